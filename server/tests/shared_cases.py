@@ -1,0 +1,13 @@
+import json
+from pathlib import Path
+
+CASES_DIRECTORY = Path(__file__).parents[2] / "test-cases"
+
+
+def load_cases(file_name):
+    """Read cases that the app's tests read too."""
+    return json.loads((CASES_DIRECTORY / file_name).read_text(encoding="utf-8"))
+
+
+def get_case_name(case):
+    return case["name"]

@@ -1,0 +1,1 @@
+"""Who may see which record. REST, sync, sockets and signed URLs all decide here."""

@@ -1,0 +1,82 @@
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, CompoundSelect, Select, exists, or_, select, union_all
+
+from verandah.access.shifts import select_working_set_shifts
+from verandah.access.teams import select_coordinated_team_ids
+from verandah.access.viewer import Viewer
+from verandah.extensions import db
+from verandah.models.clients import Client, ClientLink, Permission
+from verandah.models.shifts import Shift, ShiftAssignment
+from verandah.models.users import PORTAL_ROLES, Role
+
+
+def select_working_set_client_ids(viewer: Viewer) -> Select[UUID]:
+    """Select the clients of a staff member's own cached shifts."""
+    return select_working_set_shifts(viewer).with_only_columns(Shift.client_id).correlate(None)
+
+
+def select_coordinated_client_ids(viewer: Viewer) -> Select[UUID]:
+    """Select the clients of a coordinator's teams. The caller checks the role."""
+    return (
+        select(Client.id)
+        .where(
+            Client.org_id == viewer.org_id,
+            Client.team_id.in_(select_coordinated_team_ids(viewer)),
+        )
+        .correlate(None)
+    )
+
+
+def select_active_links(viewer: Viewer) -> Select[ClientLink]:
+    return select(ClientLink).where(
+        ClientLink.org_id == viewer.org_id,
+        ClientLink.user_id == viewer.user_id,
+        or_(ClientLink.end_date.is_(None), ClientLink.end_date >= viewer.today),
+    )
+
+
+def select_linked_client_ids(viewer: Viewer, permission: Permission | None = None) -> Select[UUID]:
+    """Select a client's or nominee's clients, or only those for whom they have `permission`."""
+    client_ids = select_active_links(viewer).with_only_columns(ClientLink.client_id).correlate(None)
+    if permission is None:
+        return client_ids
+    return client_ids.where(ClientLink.permissions.contains([permission.value]))
+
+
+def select_visible_client_ids(viewer: Viewer) -> Select[UUID] | CompoundSelect[UUID]:
+    if viewer.role in PORTAL_ROLES:
+        return select_linked_client_ids(viewer)
+    if viewer.role is Role.COORDINATOR:
+        return union_all(
+            select_working_set_client_ids(viewer), select_coordinated_client_ids(viewer)
+        )
+    return select_working_set_client_ids(viewer)
+
+
+def select_visible_clients(viewer: Viewer) -> Select[Client]:
+    return select(Client).where(
+        Client.org_id == viewer.org_id, Client.id.in_(select_visible_client_ids(viewer))
+    )
+
+
+def find_writable_client_ids(viewer: Viewer, client_ids: Collection[UUID]) -> set[UUID]:
+    """Return those of `client_ids` for whom a staff member may add records.
+
+    A past assignment counts, because a record can arrive days after it was written.
+    """
+    is_writable: ColumnElement[bool] = exists().where(
+        ShiftAssignment.org_id == viewer.org_id,
+        ShiftAssignment.worker_id == viewer.user_id,
+        ShiftAssignment.client_id == Client.id,
+    )
+    if viewer.role is Role.COORDINATOR:
+        is_writable |= Client.team_id.in_(select_coordinated_team_ids(viewer))
+    return set(
+        db.session.scalars(
+            select(Client.id).where(
+                Client.org_id == viewer.org_id, Client.id.in_(client_ids), is_writable
+            )
+        )
+    )

@@ -1,0 +1,54 @@
+"""The values that access rules depend on."""
+
+from dataclasses import dataclass, fields
+from datetime import date, datetime, time, timedelta
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import BindParameter, Date, DateTime, Uuid, bindparam
+
+from verandah.models.organisations import Organisation
+from verandah.models.users import Role, User
+
+WORKING_SET_DAYS = 7
+
+
+@dataclass(frozen=True)
+class Viewer:
+    """Holds values, or bind parameters in a statement that is built once for all users."""
+
+    role: Role
+    org_id: UUID | BindParameter[UUID]
+    user_id: UUID | BindParameter[UUID]
+    # The date in the organisation's time zone.
+    today: date | BindParameter[date]
+    window_start: datetime | BindParameter[datetime]
+    window_end: datetime | BindParameter[datetime]
+
+    def get_parameter_values(self) -> dict[str, Any]:
+        """Return the values for a statement that was built with `build_parameter_viewer`."""
+        return {f"viewer_{field.name}": getattr(self, field.name) for field in fields(self)}
+
+
+def build_viewer(user: User, organisation: Organisation, now: datetime) -> Viewer:
+    today = now.astimezone(organisation.zone_info).date()
+    midnight = datetime.combine(today, time(), organisation.zone_info)
+    return Viewer(
+        role=user.role,
+        org_id=user.org_id,
+        user_id=user.id,
+        today=today,
+        window_start=midnight - timedelta(days=WORKING_SET_DAYS),
+        window_end=midnight + timedelta(days=WORKING_SET_DAYS + 1),
+    )
+
+
+def build_parameter_viewer(role: Role) -> Viewer:
+    return Viewer(
+        role=role,
+        org_id=bindparam("viewer_org_id", type_=Uuid()),
+        user_id=bindparam("viewer_user_id", type_=Uuid()),
+        today=bindparam("viewer_today", type_=Date()),
+        window_start=bindparam("viewer_window_start", type_=DateTime(timezone=True)),
+        window_end=bindparam("viewer_window_end", type_=DateTime(timezone=True)),
+    )

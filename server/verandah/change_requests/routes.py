@@ -1,0 +1,3 @@
+from verandah.openapi import Blueprint
+
+blueprint = Blueprint("change_requests", __name__)

@@ -1,0 +1,3 @@
+from verandah.openapi import Blueprint
+
+blueprint = Blueprint("funding", __name__)

@@ -1,0 +1,40 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import Index
+from sqlalchemy.orm import Mapped
+
+from verandah.models.base import TenantModel, Versioned, build_foreign_key
+
+
+class MediaKind(StrEnum):
+    PHOTO = "photo"
+    DOCUMENT = "document"
+
+
+class MediaItem(Versioned, TenantModel):
+    """An uploaded file: part of a client's record, or an attachment in a conversation."""
+
+    __tablename__ = "media_items"
+    __table_args__ = (
+        build_foreign_key("client_id", "clients"),
+        build_foreign_key("note_id", "notes"),
+        build_foreign_key("uploader_id", "users"),
+        Index(None, "org_id", "client_id", "created_at"),
+    )
+    is_append_only = True
+
+    client_id: Mapped[UUID | None]
+    note_id: Mapped[UUID | None]
+    form_response_id: Mapped[UUID | None]
+    conversation_id: Mapped[UUID | None]
+    uploader_id: Mapped[UUID]
+    kind: Mapped[MediaKind]
+    file_name: Mapped[str]
+    mime: Mapped[str]
+    size_bytes: Mapped[int]
+    caption: Mapped[str | None]
+    storage_key: Mapped[str]
+    payload_hash: Mapped[str]
+    created_at: Mapped[datetime]

@@ -1,0 +1,64 @@
+from uuid import UUID
+
+from sqlalchemy import CompoundSelect, Select, select, true, union, union_all
+from sqlalchemy.orm import aliased
+
+from verandah.access.clients import select_working_set_client_ids
+from verandah.access.notes import is_readable_type, is_retracted
+from verandah.access.shifts import select_working_set_shift_ids
+from verandah.access.viewer import Viewer
+from verandah.models.notes import Note
+from verandah.models.users import STAFF_ROLES
+from verandah.notes.schemas import NotePayloadSchema, NoteSchema
+from verandah.notes.service import store_notes
+from verandah.push import PushHandler
+from verandah.working_set import SyncedCollection
+
+RECENT_NOTE_COUNT = 20
+
+
+def select_working_set_note_ids(viewer: Viewer) -> CompoundSelect[UUID]:
+    """Select each client's latest notes, the viewer's own on cached shifts, and their addenda."""
+    readable_originals = select(Note.id).where(
+        Note.org_id == viewer.org_id,
+        Note.parent_note_id.is_(None),
+        is_readable_type(viewer),
+        ~is_retracted(),
+    )
+    clients = select_working_set_client_ids(viewer).distinct().subquery()
+    latest_notes = (
+        readable_originals.where(Note.client_id == clients.c.client_id)
+        .order_by(Note.submitted_at.desc(), Note.id.desc())
+        .limit(RECENT_NOTE_COUNT)
+        .correlate(clients)
+        .lateral()
+    )
+    originals = union(
+        select(latest_notes.c.id).select_from(clients).join(latest_notes, true()),
+        readable_originals.where(
+            Note.author_id == viewer.user_id,
+            Note.shift_id.in_(select_working_set_shift_ids(viewer)),
+        ).correlate(None),
+    ).cte()
+    addendum = aliased(Note)
+    return union_all(
+        select(originals.c.id),
+        select(addendum.id)
+        .join(originals, addendum.parent_note_id == originals.c.id)
+        .where(addendum.org_id == viewer.org_id),
+    )
+
+
+def select_notes(viewer: Viewer) -> Select[Note]:
+    return select(Note).where(
+        Note.org_id == viewer.org_id, Note.id.in_(select_working_set_note_ids(viewer))
+    )
+
+
+COLLECTIONS = [
+    SyncedCollection(
+        "notes", STAFF_ROLES, Note, NoteSchema(), select_notes, person_id_column=Note.author_id
+    ),
+]
+
+PUSH_HANDLERS = [PushHandler("note", STAFF_ROLES, NotePayloadSchema(), Note, store_notes)]

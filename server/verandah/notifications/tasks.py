@@ -1,0 +1,3 @@
+from verandah.jobs import PeriodicJob
+
+PERIODIC_JOBS: list[PeriodicJob] = []

@@ -1,0 +1,70 @@
+"""Cursor pagination over a timestamp and id, newest first."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
+from typing import Any, Generic, TypeVar
+from uuid import UUID
+
+from marshmallow import ValidationError, fields, validate
+from sqlalchemy import Select, tuple_
+from sqlalchemy.orm import InstrumentedAttribute
+
+from verandah.extensions import db
+from verandah.schemas import RequestSchema, ResponseSchema
+
+DEFAULT_PAGE_SIZE = 50
+MAX_PAGE_SIZE = 200
+
+_EPOCH = datetime.fromtimestamp(0, UTC)
+_MICROSECOND = timedelta(microseconds=1)
+
+RecordT = TypeVar("RecordT")
+PagePosition = tuple[datetime, UUID]
+
+
+@dataclass(frozen=True)
+class Page(Generic[RecordT]):
+    items: Sequence[RecordT]
+    next_cursor: str | None
+
+
+class PageCursor(fields.String):
+    def _deserialize(self, value: Any, attr: str | None, data: Any, **kwargs: Any) -> Any:
+        microseconds, _, record_id = super()._deserialize(value, attr, data).partition("_")
+        try:
+            return _EPOCH + int(microseconds) * _MICROSECOND, UUID(record_id)
+        except (ValueError, OverflowError) as error:
+            raise ValidationError("Not a nextCursor from an earlier page.") from error
+
+
+class PageQuerySchema(RequestSchema):
+    cursor = PageCursor(load_default=None)
+    limit = fields.Integer(
+        load_default=DEFAULT_PAGE_SIZE, validate=validate.Range(1, MAX_PAGE_SIZE)
+    )
+
+
+class PageSchema(ResponseSchema):
+    """Subclasses add `items`."""
+
+    next_cursor = fields.String(allow_none=True)
+
+
+def fetch_page(
+    query: Select[RecordT],
+    timestamp_column: InstrumentedAttribute[datetime],
+    *,
+    cursor: PagePosition | None,
+    limit: int,
+) -> Page[RecordT]:
+    id_column = timestamp_column.class_.id
+    if cursor is not None:
+        query = query.where(tuple_(timestamp_column, id_column) < cursor)
+    query = query.order_by(timestamp_column.desc(), id_column.desc()).limit(limit + 1)
+    records = db.session.scalars(query).all()
+    if len(records) <= limit:
+        return Page(records, None)
+    last_record: Any = records[limit - 1]
+    microseconds = (getattr(last_record, timestamp_column.key) - _EPOCH) // _MICROSECOND
+    return Page(records[:limit], f"{microseconds}_{last_record.id}")

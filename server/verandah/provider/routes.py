@@ -1,0 +1,3 @@
+from verandah.openapi import Blueprint
+
+blueprint = Blueprint("provider", __name__)

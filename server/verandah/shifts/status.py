@@ -1,0 +1,105 @@
+"""Derives a shift's status and clock times from its evidence."""
+
+from collections import defaultdict
+from collections.abc import Collection, Sequence
+from datetime import datetime, timedelta
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import select
+
+from verandah.audit import update_record
+from verandah.extensions import db
+from verandah.models.shifts import ClockEvent, ClockEventKind, Shift, ShiftCorrection, ShiftStatus
+
+CLOCK_IN_LEAD_TIME = timedelta(minutes=15)
+MISSED_DELAY = timedelta(minutes=60)
+CLOCK_OUT_GRACE_PERIOD = timedelta(hours=4)
+
+
+def is_in_clock_in_window(shift: Shift, occurred_at: datetime) -> bool:
+    return shift.start_at - CLOCK_IN_LEAD_TIME <= occurred_at <= shift.end_at
+
+
+def derive_shift_state(
+    shift: Shift,
+    events: Sequence[ClockEvent],
+    corrections: Sequence[ShiftCorrection],
+    now: datetime,
+) -> dict[str, Any]:
+    """Return the derived columns of `shift`. Only its current worker's evidence counts."""
+    clock_in = _find_first_event(shift, events, ClockEventKind.CLOCK_IN)
+    clock_out = _find_first_event(shift, events, ClockEventKind.CLOCK_OUT)
+    clock_in_at = clock_in.occurred_at if clock_in else None
+    clock_out_at = clock_out.occurred_at if clock_out else None
+    correction = max(
+        (correction for correction in corrections if correction.worker_id == shift.worker_id),
+        key=lambda correction: correction.created_at,
+        default=None,
+    )
+    if correction is not None:
+        clock_in_at = correction.clock_in_at
+        clock_out_at = correction.clock_out_at or clock_out_at
+
+    if shift.cancelled_at is not None:
+        status = ShiftStatus.CANCELLED
+    elif clock_in_at is not None:
+        status = ShiftStatus.COMPLETED if clock_out_at else ShiftStatus.IN_PROGRESS
+    elif now >= shift.start_at + MISSED_DELAY:
+        status = ShiftStatus.MISSED
+    else:
+        status = ShiftStatus.SCHEDULED
+
+    return {
+        "status": status,
+        "clock_in_at": clock_in_at,
+        "clock_out_at": clock_out_at,
+        "clock_in_lat": clock_in.lat if clock_in else None,
+        "clock_in_lng": clock_in.lng if clock_in else None,
+        "clock_in_distance_m": clock_in.distance_m if clock_in else None,
+        "clock_out_distance_m": clock_out.distance_m if clock_out else None,
+        "location_flag": clock_in.location_flag if clock_in else None,
+    }
+
+
+def update_shift_states(org_id: UUID, shifts: Collection[Shift], now: datetime) -> None:
+    """Store the derived columns of `shifts`, which the caller has locked.
+
+    Call it after any change to a shift's times, worker, cancellation or evidence.
+    """
+    shift_ids = [shift.id for shift in shifts]
+    events: dict[UUID, list[ClockEvent]] = defaultdict(list)
+    for event in list_clock_events(org_id, shift_ids):
+        events[event.shift_id].append(event)
+    corrections: dict[UUID, list[ShiftCorrection]] = defaultdict(list)
+    for correction in db.session.scalars(
+        select(ShiftCorrection).where(
+            ShiftCorrection.org_id == org_id, ShiftCorrection.shift_id.in_(shift_ids)
+        )
+    ):
+        corrections[correction.shift_id].append(correction)
+    for shift in shifts:
+        state = derive_shift_state(shift, events[shift.id], corrections[shift.id], now)
+        update_record(shift, **state)
+
+
+def list_clock_events(org_id: UUID, shift_ids: Collection[UUID]) -> Sequence[ClockEvent]:
+    return db.session.scalars(
+        select(ClockEvent)
+        .where(ClockEvent.org_id == org_id, ClockEvent.shift_id.in_(shift_ids))
+        .order_by(ClockEvent.occurred_at)
+    ).all()
+
+
+def _find_first_event(
+    shift: Shift, events: Sequence[ClockEvent], kind: ClockEventKind
+) -> ClockEvent | None:
+    return min(
+        (
+            event
+            for event in events
+            if event.is_counted and event.kind is kind and event.author_id == shift.worker_id
+        ),
+        key=lambda event: event.occurred_at,
+        default=None,
+    )

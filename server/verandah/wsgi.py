@@ -1,0 +1,16 @@
+"""Release entry for gunicorn and the `flask` command."""
+
+import os
+
+from verandah.app import create_app
+from verandah.config import load_config
+from verandah.integrations import Integrations
+from verandah.integrations.s3 import load_s3_object_store
+from verandah.integrations.smtp import load_smtp_mailer
+from verandah.logs import configure_logging
+
+configure_logging()
+app = create_app(
+    load_config(os.environ),
+    Integrations(load_s3_object_store(os.environ), load_smtp_mailer(os.environ)),
+)

@@ -1,0 +1,1 @@
+"""Development and test entry points, stand-ins and demo data. No release imports this package."""

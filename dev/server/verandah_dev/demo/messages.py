@@ -1,0 +1,5 @@
+from verandah_dev.demo.context import Demo
+
+
+def add_messages(demo: Demo) -> None:
+    pass

@@ -1,0 +1,670 @@
+// Generated from server/openapi.json by `npm run generate:api`.
+
+export interface paths {
+    "/health": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Report that the process is running. */
+        get: operations["checkLiveness"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/health/ready": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Answer 503 without PostgreSQL. Without Redis, sync still works and status is `degraded`. */
+        get: operations["checkReadiness"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/login": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Sign in. Answers 401 for wrong credentials, and 403 for a disabled account. */
+        post: operations["logIn"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/refresh": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Exchange a refresh token for a new pair of tokens. */
+        post: operations["refreshTokens"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/logout": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** End the sign-in of the bearer token, which is an access or revocation token. */
+        post: operations["logOut"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/clients/{client_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                client_id: string;
+            };
+            cookie?: never;
+        };
+        /** Read one client. Clients and nominees receive the profile without staff fields. */
+        get: operations["getClient"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sync/pull": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Read what changed in the caller's working set since an earlier pull. */
+        get: operations["pullChanges"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sync/push": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Store outbox items. Sending an item again is safe. */
+        post: operations["pushItems"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+    schemas: {
+        Error: {
+            /** @description Stable identifier. */
+            code: string;
+            /** @description Technical description. */
+            message: string;
+            details?: {
+                [key: string]: unknown;
+            };
+        };
+        PaginationMetadata: {
+            /** @description Total number of items. */
+            total?: number;
+            /** @description Total number of pages. */
+            total_pages?: number;
+            /** @description First available page number. */
+            first_page?: number;
+            /** @description Last available page number. */
+            last_page?: number;
+            /** @description Current page number. */
+            page?: number;
+            /** @description Previous page number. */
+            previous_page?: number;
+            /** @description Next page number. */
+            next_page?: number;
+        };
+        Health: {
+            /** @enum {string} */
+            status: "ok" | "degraded";
+        };
+        LoginRequest: {
+            orgCode: string;
+            username: string;
+            password: string;
+            /** @default null */
+            deviceName?: string | null;
+        };
+        SignedInUser: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            orgId: string;
+            username: string;
+            /** @enum {string} */
+            role: "worker" | "coordinator" | "client" | "nominee";
+            displayName: string;
+        };
+        LoginResponse: {
+            accessToken: string;
+            refreshToken: string;
+            /** @description Accepted only by /auth/logout. */
+            revocationToken: string;
+            user: components["schemas"]["SignedInUser"];
+            /** @description AES-256 key in base64. */
+            databaseKey: string;
+        };
+        RefreshRequest: {
+            refreshToken: string;
+        };
+        TokenPair: {
+            accessToken: string;
+            refreshToken: string;
+        };
+        Client: {
+            /** Format: uuid */
+            id: string;
+            fullName: string;
+            preferredName: string | null;
+            /** Format: date */
+            dob: string;
+            address: string;
+            phone: string | null;
+            email: string | null;
+            siteLat: number | null;
+            siteLng: number | null;
+            ndisNumber: string | null;
+            alerts: string[];
+            /** Format: date-time */
+            alertsChangedAt: string | null;
+            keyNeeds: string[];
+            entryInstructions: string | null;
+            carePlanSummary: string | null;
+            goals: string[];
+        };
+        ClientProfile: {
+            /** Format: uuid */
+            id: string;
+            fullName: string;
+            preferredName: string | null;
+            /** Format: date */
+            dob: string;
+            address: string;
+            phone: string | null;
+            email: string | null;
+        };
+        Organisation: {
+            /** Format: uuid */
+            id: string;
+            code: string;
+            name: string;
+            timezone: string;
+            /** @enum {string} */
+            state: "ACT" | "NSW" | "NT" | "QLD" | "SA" | "TAS" | "VIC" | "WA";
+            onCallPhone: string | null;
+            contactEmail: string;
+            cancellationNoticeDays: number;
+        };
+        Person: {
+            /** Format: uuid */
+            id: string;
+            displayName: string;
+            /** @enum {string} */
+            role: "worker" | "coordinator" | "client" | "nominee";
+        };
+        EmergencyContact: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            clientId: string;
+            name: string;
+            relationship: string;
+            phone: string;
+            priority: number;
+        };
+        Shift: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            clientId: string;
+            /** Format: uuid */
+            workerId: string | null;
+            /** Format: date-time */
+            startAt: string;
+            /** Format: date-time */
+            endAt: string;
+            tasks: string[];
+            supportItem: string | null;
+            formTemplateIds: string[];
+            address: string | null;
+            siteLat: number | null;
+            siteLng: number | null;
+            /** @enum {string} */
+            status: "scheduled" | "in_progress" | "completed" | "missed" | "cancelled";
+            /** Format: date-time */
+            clockInAt: string | null;
+            /** Format: date-time */
+            clockOutAt: string | null;
+            clockInLat: number | null;
+            clockInLng: number | null;
+            clockInDistanceM: number | null;
+            clockOutDistanceM: number | null;
+            /** @enum {string|null} */
+            locationFlag: "ok" | "outside" | "unavailable" | null;
+        };
+        IncidentDetail: {
+            category: string;
+            /** @enum {string} */
+            severity: "low" | "medium" | "high" | "critical";
+            /** Format: date-time */
+            occurredAt: string;
+            peopleInvolved: string;
+            immediateAction: string;
+            reportable: boolean;
+            location: string | null;
+            witnesses: string | null;
+            harm: string | null;
+            handoverSummary: string | null;
+        };
+        Note: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            clientId: string;
+            /** Format: uuid */
+            shiftId: string | null;
+            /** Format: uuid */
+            authorId: string;
+            /** @enum {string} */
+            type: "progress" | "case" | "incident";
+            body: string;
+            goals: string[];
+            /** Format: uuid */
+            parentNoteId: string | null;
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            submittedAt: string;
+            incident: components["schemas"]["IncidentDetail"] | null;
+        };
+        ChangedRecords: {
+            organisations?: components["schemas"]["Organisation"][];
+            people?: components["schemas"]["Person"][];
+            clients?: components["schemas"]["Client"][];
+            emergencyContacts?: components["schemas"]["EmergencyContact"][];
+            shifts?: components["schemas"]["Shift"][];
+            notes?: components["schemas"]["Note"][];
+        };
+        PullResponse: {
+            cursor: string;
+            /** @description `changed` replaces the whole cache. */
+            reset: boolean;
+            /** Format: date-time */
+            serverTime: string;
+            changed: components["schemas"]["ChangedRecords"];
+            removed: {
+                [key: string]: string[];
+            };
+        };
+        UncheckedPushItem: {
+            id: string;
+            /** @description A key of `PushPayloads`. */
+            entity?: unknown;
+            /** @description `create` or `update`. */
+            op?: unknown;
+            /** @description The record's UUID, made on the phone. */
+            recordId?: unknown;
+            /** @description See `PushPayloads`. */
+            payload?: unknown;
+        };
+        PushRequest: {
+            /**
+             * Format: date-time
+             * @description The phone's own clock, without its offset.
+             */
+            deviceSentAt: string;
+            items: components["schemas"]["UncheckedPushItem"][];
+        };
+        PushResult: {
+            id: string;
+            /** @enum {string} */
+            status: "ok" | "conflict" | "rejected";
+            code?: string;
+            message?: string;
+            /** @enum {string} */
+            shiftStatus?: "scheduled" | "in_progress" | "completed" | "missed" | "cancelled";
+        };
+        PushResponse: {
+            results: components["schemas"]["PushResult"][];
+        };
+        ClockEventPayload: {
+            /** Format: uuid */
+            shiftId: string;
+            /** @enum {string} */
+            kind: "clock_in" | "clock_out";
+            /** Format: date-time */
+            occurredAt: string;
+            /** Format: date-time */
+            deviceTime: string;
+            /**
+             * @description The phone saw its clock set backwards since the last sync.
+             * @default false
+             */
+            clockChanged?: boolean;
+            /** @default null */
+            lat?: number | null;
+            /** @default null */
+            lng?: number | null;
+            /** @default null */
+            accuracyM?: number | null;
+            /** @default null */
+            reason?: string | null;
+        };
+        IncidentPayload: {
+            category: string;
+            /** @enum {string} */
+            severity: "low" | "medium" | "high" | "critical";
+            /** Format: date-time */
+            occurredAt: string;
+            /** @default  */
+            peopleInvolved?: string;
+            /** @default  */
+            immediateAction?: string;
+            reportable: boolean;
+            /** @default null */
+            location?: string | null;
+            /** @default null */
+            witnesses?: string | null;
+            /** @default null */
+            harm?: string | null;
+            /** @default null */
+            handoverSummary?: string | null;
+        };
+        NotePayload: {
+            /** Format: uuid */
+            clientId: string;
+            /**
+             * Format: uuid
+             * @default null
+             */
+            shiftId?: string | null;
+            /** @enum {string} */
+            type: "progress" | "case" | "incident";
+            body: string;
+            goals?: string[];
+            /**
+             * Format: uuid
+             * @default null
+             */
+            parentNoteId?: string | null;
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            submittedAt: string;
+            /** @default null */
+            incident?: components["schemas"]["IncidentPayload"] | null;
+        };
+        PushPayloads: {
+            clock_event: components["schemas"]["ClockEventPayload"];
+            note: components["schemas"]["NotePayload"];
+        };
+    };
+    responses: {
+        /** @description Default error response */
+        DEFAULT_ERROR: {
+            headers: {
+                [name: string]: unknown;
+            };
+            content: {
+                "application/json": components["schemas"]["Error"];
+            };
+        };
+        /** @description Unprocessable Entity */
+        UNPROCESSABLE_ENTITY: {
+            headers: {
+                [name: string]: unknown;
+            };
+            content: {
+                "application/json": components["schemas"]["Error"];
+            };
+        };
+    };
+    parameters: never;
+    requestBodies: never;
+    headers: never;
+    pathItems: never;
+}
+export type $defs = Record<string, never>;
+export interface operations {
+    checkLiveness: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Health"];
+                };
+            };
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    checkReadiness: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Health"];
+                };
+            };
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    logIn: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["LoginRequest"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["LoginResponse"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    refreshTokens: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RefreshRequest"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TokenPair"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    logOut: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description No Content */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    getClient: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                client_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Client"] | components["schemas"]["ClientProfile"];
+                };
+            };
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    pullChanges: {
+        parameters: {
+            query?: {
+                /** @description The last pull's `cursor`. */
+                since?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PullResponse"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    pushItems: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PushRequest"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PushResponse"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+}

@@ -16,6 +16,7 @@ from verandah.messages import tasks as messages_tasks
 from verandah.notes import routes as notes_routes
 from verandah.notifications import routes as notifications_routes
 from verandah.notifications import tasks as notifications_tasks
+from verandah.portal import routes as portal_routes
 from verandah.profile import routes as profile_routes
 from verandah.profile import tasks as profile_tasks
 from verandah.provider import routes as provider_routes
@@ -40,6 +41,7 @@ BLUEPRINTS = [
     messages_routes.blueprint,
     notifications_routes.blueprint,
     change_requests_routes.blueprint,
+    portal_routes.blueprint,
     profile_routes.blueprint,
     sync_routes.blueprint,
     provider_routes.blueprint,

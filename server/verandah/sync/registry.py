@@ -10,6 +10,7 @@ from verandah.media import sync as media
 from verandah.messages import sync as messages
 from verandah.notes import sync as notes
 from verandah.notifications import sync as notifications
+from verandah.portal import sync as portal
 from verandah.profile import sync as profile
 from verandah.shifts import sync as shifts
 from verandah.sync.directory import ORGANISATIONS, PEOPLE
@@ -28,6 +29,7 @@ COLLECTIONS = [
     *messages.COLLECTIONS,
     *notifications.COLLECTIONS,
     *change_requests.COLLECTIONS,
+    *portal.COLLECTIONS,
     *profile.COLLECTIONS,
 ]
 

@@ -1,0 +1,1 @@
+"""Phone numbers, stored in E.164."""

@@ -1,0 +1,3 @@
+from verandah.openapi import Blueprint
+
+blueprint = Blueprint("portal", __name__)

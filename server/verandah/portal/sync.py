@@ -1,0 +1,3 @@
+from verandah.working_set import SyncedCollection
+
+COLLECTIONS: list[SyncedCollection] = []

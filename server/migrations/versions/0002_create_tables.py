@@ -45,6 +45,19 @@ def upgrade() -> None:
         sa.UniqueConstraint("code", name=op.f("uq_organisations_code")),
     )
     op.create_table(
+        "api_keys",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("secret_hash", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_api_keys_org_id")),
+        sa.PrimaryKeyConstraint("org_id", "id", name=op.f("pk_api_keys")),
+        sa.UniqueConstraint("org_id", "secret_hash", name=op.f("uq_api_keys_org_id_secret_hash")),
+    )
+    op.execute("CALL protect_tenant_table('api_keys', append_only => false)")
+    op.create_table(
         "audit_events",
         sa.Column("org_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),

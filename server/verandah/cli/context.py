@@ -1,0 +1,53 @@
+"""The transaction and the `--org` option that commands share."""
+
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
+from functools import wraps
+from typing import Any
+
+import click
+from flask.cli import with_appcontext
+from sqlalchemy import select
+
+from verandah.database import set_organisation
+from verandah.errors import ApiError
+from verandah.extensions import db
+from verandah.models.organisations import Organisation
+from verandah.models.users import normalise_identifier
+
+
+@contextmanager
+def command_transaction() -> Iterator[None]:
+    """Commit on success, and report an `ApiError` as the command's failure."""
+    try:
+        yield
+        db.session.commit()
+    except ApiError as error:
+        raise click.ClickException(error.message) from error
+    finally:
+        db.session.close()
+
+
+def with_organisation(command: Callable[..., None]) -> Callable[..., None]:
+    """Add `--org CODE`, and pass that `Organisation` as the command's first argument.
+
+    The command runs in one transaction that is limited to the organisation. Place this decorator
+    directly above the function.
+    """
+
+    @click.option("--org", "org_code", required=True, metavar="CODE", help="Organisation code.")
+    @with_appcontext
+    @wraps(command)
+    def run_command(org_code: str, **options: Any) -> None:
+        with command_transaction():
+            organisation = db.session.scalar(
+                select(Organisation).where(Organisation.code == normalise_identifier(org_code))
+            )
+            if organisation is None:
+                raise click.BadParameter(
+                    f"no organisation has code={org_code!r}", param_hint="--org"
+                )
+            set_organisation(organisation.id)
+            command(organisation, **options)
+
+    return run_command

@@ -247,6 +247,35 @@ def upgrade() -> None:
         op.f("ix_clients_org_id_team_id"), "clients", ["org_id", "team_id"], unique=False
     )
     op.create_table(
+        "password_codes",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("is_issued_by_provider", sa.Boolean(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=True),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id", "user_id"],
+            ["users.org_id", "users.id"],
+            name=op.f("fk_password_codes_org_id_user_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_password_codes_org_id")
+        ),
+        sa.PrimaryKeyConstraint("org_id", "id", name=op.f("pk_password_codes")),
+    )
+    op.execute("CALL protect_tenant_table('password_codes', append_only => false)")
+    op.create_index(
+        op.f("ix_password_codes_org_id_user_id"),
+        "password_codes",
+        ["org_id", "user_id"],
+        unique=False,
+    )
+    op.create_table(
         "team_memberships",
         sa.Column("org_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -6,6 +6,7 @@ from sqlalchemy import func, select, update
 from verandah.access.caller import authenticate_claims
 from verandah.access.tokens import TokenClaims, TokenPurpose, create_token
 from verandah.audit import record_audit_event, set_audit_actor
+from verandah.auth.accounts import revoke_auth_session
 from verandah.auth.passwords import verify_password
 from verandah.database import set_organisation
 from verandah.errors import ForbiddenError, UnauthorizedError
@@ -96,8 +97,3 @@ def log_out(claims: TokenClaims, now: datetime) -> None:
     if auth_session is not None and auth_session.revoked_at is None:
         set_audit_actor(user_id=auth_session.user_id)
         revoke_auth_session(auth_session, now)
-
-
-def revoke_auth_session(auth_session: AuthSession, now: datetime) -> None:
-    auth_session.revoked_at = now
-    record_audit_event("sign_out", auth_session)

@@ -331,6 +331,79 @@ export interface components {
             submittedAt: string;
             incident: components["schemas"]["IncidentDetail"] | null;
         };
+        FundingCategory: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            clientId: string;
+            name: string;
+            /** Format: date */
+            periodStart: string;
+            /** Format: date */
+            periodEnd: string;
+            allocatedCents: number;
+            spentCents: number;
+            /** Format: date-time */
+            updatedAt: string;
+        };
+        ChangeRequest: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            shiftId: string;
+            /** Format: uuid */
+            clientId: string;
+            /** Format: uuid */
+            requesterId: string;
+            /** @enum {string} */
+            kind: "reschedule" | "cancel" | "other";
+            /** Format: date-time */
+            originalStart: string;
+            /** Format: date-time */
+            originalEnd: string;
+            /** Format: date-time */
+            proposedStart: string | null;
+            /** Format: date-time */
+            proposedEnd: string | null;
+            reason: string;
+            /** @enum {string} */
+            status: "pending" | "approved" | "declined" | "withdrawn";
+            responseNote: string | null;
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            closedAt: string | null;
+        };
+        ClientLink: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            clientId: string;
+            permissions: ("view_visits" | "request_changes" | "send_messages" | "view_documents" | "view_funding" | "edit_contacts")[];
+            /** Format: date */
+            endDate: string | null;
+        };
+        Visit: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            clientId: string;
+            /** Format: uuid */
+            workerId: string | null;
+            /** Format: date-time */
+            startAt: string;
+            /** Format: date-time */
+            endAt: string;
+            tasks: string[];
+            /** @description Null for a visit at home. */
+            address: string | null;
+            /** @enum {string} */
+            status: "scheduled" | "in_progress" | "completed" | "missed" | "cancelled";
+            /** Format: date-time */
+            clockInAt: string | null;
+            /** Format: date-time */
+            clockOutAt: string | null;
+        };
         ChangedRecords: {
             organisations?: components["schemas"]["Organisation"][];
             people?: components["schemas"]["Person"][];
@@ -338,6 +411,11 @@ export interface components {
             emergencyContacts?: components["schemas"]["EmergencyContact"][];
             shifts?: components["schemas"]["Shift"][];
             notes?: components["schemas"]["Note"][];
+            fundingCategories?: components["schemas"]["FundingCategory"][];
+            changeRequests?: components["schemas"]["ChangeRequest"][];
+            clientLinks?: components["schemas"]["ClientLink"][];
+            clientProfiles?: components["schemas"]["ClientProfile"][];
+            visits?: components["schemas"]["Visit"][];
         };
         PullResponse: {
             cursor: string;

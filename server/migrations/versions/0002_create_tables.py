@@ -450,6 +450,59 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "feedback",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "compliment",
+                "suggestion",
+                "complaint",
+                name="feedbackkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("acknowledged_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("acknowledged_by_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["org_id", "acknowledged_by_id"],
+            ["users.org_id", "users.id"],
+            name=op.f("fk_feedback_org_id_acknowledged_by_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "author_id"],
+            ["users.org_id", "users.id"],
+            name=op.f("fk_feedback_org_id_author_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "client_id"],
+            ["clients.org_id", "clients.id"],
+            name=op.f("fk_feedback_org_id_client_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_feedback_org_id")),
+        sa.PrimaryKeyConstraint("org_id", "id", name=op.f("pk_feedback")),
+    )
+    op.execute("CALL protect_tenant_table('feedback', append_only => false)")
+    op.create_index(
+        op.f("ix_feedback_org_id_client_id"), "feedback", ["org_id", "client_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_feedback_org_id_created_at"), "feedback", ["org_id", "created_at"], unique=False
+    )
+    op.create_table(
         "funding_categories",
         sa.Column("org_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -587,6 +640,116 @@ def upgrade() -> None:
         ["org_id", "start_at"],
         unique=False,
         postgresql_where=sa.text("status = 'scheduled'"),
+    )
+    op.create_table(
+        "change_requests",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shift_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("requester_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "reschedule",
+                "cancel",
+                "other",
+                name="changerequestkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("original_start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("original_end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("proposed_start", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("proposed_end", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "approved",
+                "declined",
+                "withdrawn",
+                name="changerequeststatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("response_note", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("decided_by_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "row_version",
+            sa.BigInteger(),
+            server_default=sa.text("generate_row_version()"),
+            nullable=False,
+        ),
+        sa.CheckConstraint(
+            "kind <> 'reschedule' OR (proposed_end > proposed_start) IS TRUE",
+            name=op.f("ck_change_requests_reschedule_has_times"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "client_id"],
+            ["clients.org_id", "clients.id"],
+            name=op.f("fk_change_requests_org_id_client_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "decided_by_id"],
+            ["users.org_id", "users.id"],
+            name=op.f("fk_change_requests_org_id_decided_by_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "requester_id"],
+            ["users.org_id", "users.id"],
+            name=op.f("fk_change_requests_org_id_requester_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "shift_id"],
+            ["shifts.org_id", "shifts.id"],
+            name=op.f("fk_change_requests_org_id_shift_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_change_requests_org_id")
+        ),
+        sa.PrimaryKeyConstraint("org_id", "id", name=op.f("pk_change_requests")),
+    )
+    op.execute("CALL protect_tenant_table('change_requests', append_only => false)")
+    op.create_index(
+        op.f("ix_change_requests_org_id_client_id"),
+        "change_requests",
+        ["org_id", "client_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_change_requests_org_id_shift_id"),
+        "change_requests",
+        ["org_id", "shift_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_change_requests_org_id_status_created_at"),
+        "change_requests",
+        ["org_id", "status", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_change_requests_pending",
+        "change_requests",
+        ["org_id", "shift_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_table(
         "clock_events",

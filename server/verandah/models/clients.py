@@ -89,3 +89,7 @@ class ClientLink(Versioned, TenantModel):
     permissions: Mapped[list[str]]
     # The last day of access, in the organisation's time zone.
     end_date: Mapped[date | None]
+
+    @property
+    def granted_permissions(self) -> list[Permission]:
+        return [permission for permission in Permission if permission in self.permissions]

@@ -626,7 +626,10 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_shifts_org_id_start_at"), "shifts", ["org_id", "start_at"], unique=False
+        op.f("ix_shifts_org_id_start_at_end_at"),
+        "shifts",
+        ["org_id", "start_at", "end_at"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_shifts_org_id_worker_id_end_at"),
@@ -917,6 +920,76 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "shift_confirmations",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "outcome",
+            sa.Enum(
+                "delivered", "client_absent", name="shiftoutcome", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("travel_to_client_km", sa.Numeric(precision=5, scale=1), nullable=False),
+        sa.Column("travel_with_client_km", sa.Numeric(precision=5, scale=1), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum(
+                "signature",
+                "typed_name",
+                "not_confirmed",
+                name="confirmationmethod",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "confirmer_role",
+            sa.Enum("client", "representative", name="confirmerrole", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("confirmer_name", sa.Text(), nullable=True),
+        sa.Column("signature", sa.Text(), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("shift_id", sa.Uuid(), nullable=False),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("payload_hash", sa.Text(), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "row_version",
+            sa.BigInteger(),
+            server_default=sa.text("generate_row_version()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "author_id"],
+            ["users.org_id", "users.id"],
+            name=op.f("fk_shift_confirmations_org_id_author_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "shift_id"],
+            ["shifts.org_id", "shifts.id"],
+            name=op.f("fk_shift_confirmations_org_id_shift_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_shift_confirmations_org_id")
+        ),
+        sa.PrimaryKeyConstraint("org_id", "id", name=op.f("pk_shift_confirmations")),
+    )
+    op.execute("CALL protect_tenant_table('shift_confirmations', append_only => true)")
+    op.create_index(
+        op.f("ix_shift_confirmations_org_id_shift_id"),
+        "shift_confirmations",
+        ["org_id", "shift_id"],
+        unique=False,
+    )
+    op.create_table(
         "shift_corrections",
         sa.Column("org_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -966,6 +1039,8 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("shift_id", sa.Uuid(), nullable=False),
         sa.Column("reasons", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("pending_reasons", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("evidence_author_id", sa.Uuid(), nullable=True),
         sa.Column(
             "status",
             sa.Enum(
@@ -982,6 +1057,19 @@ def upgrade() -> None:
         sa.Column("opened_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("resolved_by_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "row_version",
+            sa.BigInteger(),
+            server_default=sa.text("generate_row_version()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "evidence_author_id"],
+            ["users.org_id", "users.id"],
+            name=op.f("fk_shift_reviews_org_id_evidence_author_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
         sa.ForeignKeyConstraint(
             ["org_id", "resolved_by_id"],
             ["users.org_id", "users.id"],
@@ -1009,6 +1097,95 @@ def upgrade() -> None:
         ["org_id", "opened_at"],
         unique=False,
         postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_table(
+        "task_outcomes",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("task", sa.Text(), nullable=False),
+        sa.Column("occurrence", sa.Integer(), nullable=False),
+        sa.Column("is_done", sa.Boolean(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("shift_id", sa.Uuid(), nullable=False),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("payload_hash", sa.Text(), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "row_version",
+            sa.BigInteger(),
+            server_default=sa.text("generate_row_version()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "author_id"],
+            ["users.org_id", "users.id"],
+            name=op.f("fk_task_outcomes_org_id_author_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "shift_id"],
+            ["shifts.org_id", "shifts.id"],
+            name=op.f("fk_task_outcomes_org_id_shift_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_task_outcomes_org_id")
+        ),
+        sa.PrimaryKeyConstraint("org_id", "id", name=op.f("pk_task_outcomes")),
+    )
+    op.execute("CALL protect_tenant_table('task_outcomes', append_only => true)")
+    op.create_index(
+        op.f("ix_task_outcomes_org_id_shift_id"),
+        "task_outcomes",
+        ["org_id", "shift_id"],
+        unique=False,
+    )
+    op.create_table(
+        "time_correction_requests",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("clock_in_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("clock_out_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("shift_id", sa.Uuid(), nullable=False),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("payload_hash", sa.Text(), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "row_version",
+            sa.BigInteger(),
+            server_default=sa.text("generate_row_version()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "author_id"],
+            ["users.org_id", "users.id"],
+            name=op.f("fk_time_correction_requests_org_id_author_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "shift_id"],
+            ["shifts.org_id", "shifts.id"],
+            name=op.f("fk_time_correction_requests_org_id_shift_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_time_correction_requests_org_id")
+        ),
+        sa.PrimaryKeyConstraint("org_id", "id", name=op.f("pk_time_correction_requests")),
+    )
+    op.execute("CALL protect_tenant_table('time_correction_requests', append_only => true)")
+    op.create_index(
+        op.f("ix_time_correction_requests_org_id_shift_id"),
+        "time_correction_requests",
+        ["org_id", "shift_id"],
+        unique=False,
     )
     op.create_table(
         "incident_details",

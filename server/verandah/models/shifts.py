@@ -31,7 +31,7 @@ class Shift(Versioned, TenantModel):
         CheckConstraint("end_at > start_at", name="end_after_start"),
         Index(None, "org_id", "worker_id", "end_at"),
         Index(None, "org_id", "client_id", "start_at"),
-        Index(None, "org_id", "start_at"),
+        Index(None, "org_id", "start_at", "end_at"),
         Index(
             "ix_shifts_scheduled",
             "org_id",
@@ -148,6 +148,7 @@ class ReviewReason(StrEnum):
     NO_CLOCK_OUT = "no_clock_out"
     TIME_CORRECTION = "time_correction"
     SHIFT_CHANGED = "shift_changed"
+    CLIENT_ABSENT = "client_absent"
 
 
 class ReviewStatus(StrEnum):
@@ -158,12 +159,13 @@ class ReviewStatus(StrEnum):
     CLEARED = "cleared"
 
 
-class ShiftReview(TenantModel):
+class ShiftReview(Versioned, TenantModel):
     """A shift's problems for a coordinator. A new problem reopens it."""
 
     __tablename__ = "shift_reviews"
     __table_args__ = (
         build_foreign_key("shift_id", "shifts"),
+        build_foreign_key("evidence_author_id", "users"),
         build_foreign_key("resolved_by_id", "users"),
         UniqueConstraint("org_id", "shift_id"),
         Index(
@@ -177,7 +179,12 @@ class ShiftReview(TenantModel):
     shift_id: Mapped[UUID]
     # Values of `ReviewReason`.
     reasons: Mapped[list[str]]
+    # Those of `reasons` that arose after the last decision.
+    pending_reasons: Mapped[list[str]] = mapped_column(default=list)
+    # Who sent the latest evidence that added a reason. None if only jobs added reasons.
+    evidence_author_id: Mapped[UUID | None]
     status: Mapped[ReviewStatus]
+    # When the latest reason arose.
     opened_at: Mapped[datetime]
     resolved_at: Mapped[datetime | None]
     resolved_by_id: Mapped[UUID | None]

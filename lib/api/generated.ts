@@ -331,6 +331,29 @@ export interface components {
             submittedAt: string;
             incident: components["schemas"]["IncidentDetail"] | null;
         };
+        IncidentHandover: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            clientId: string;
+            /** Format: uuid */
+            authorId: string;
+            summary: string;
+            /** Format: date-time */
+            changedAt: string;
+        };
+        IncidentReceipt: {
+            /** Format: uuid */
+            id: string;
+            /** Format: date-time */
+            alertedAt: string | null;
+            /** Format: date-time */
+            acknowledgedAt: string | null;
+            /** Format: uuid */
+            acknowledgedById: string | null;
+            /** Format: date-time */
+            closedAt: string | null;
+        };
         FundingCategory: {
             /** Format: uuid */
             id: string;
@@ -411,6 +434,8 @@ export interface components {
             emergencyContacts?: components["schemas"]["EmergencyContact"][];
             shifts?: components["schemas"]["Shift"][];
             notes?: components["schemas"]["Note"][];
+            incidentHandovers?: components["schemas"]["IncidentHandover"][];
+            incidentReceipts?: components["schemas"]["IncidentReceipt"][];
             fundingCategories?: components["schemas"]["FundingCategory"][];
             changeRequests?: components["schemas"]["ChangeRequest"][];
             clientLinks?: components["schemas"]["ClientLink"][];

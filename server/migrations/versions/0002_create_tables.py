@@ -867,6 +867,12 @@ def upgrade() -> None:
     )
     op.execute("CALL protect_tenant_table('notes', append_only => true)")
     op.create_index(
+        op.f("ix_notes_org_id_author_id_submitted_at_id"),
+        "notes",
+        ["org_id", "author_id", "submitted_at", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_notes_org_id_client_id_submitted_at_id"),
         "notes",
         ["org_id", "client_id", "submitted_at", "id"],
@@ -884,6 +890,12 @@ def upgrade() -> None:
         op.f("ix_notes_org_id_submitted_at_id"),
         "notes",
         ["org_id", "submitted_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notes_org_id_type_submitted_at_id"),
+        "notes",
+        ["org_id", "type", "submitted_at", "id"],
         unique=False,
     )
     op.create_table(
@@ -1235,6 +1247,105 @@ def upgrade() -> None:
     )
     op.execute("CALL protect_tenant_table('incident_details', append_only => true)")
     op.create_table(
+        "incident_reviews",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("category", sa.Text(), nullable=False),
+        sa.Column(
+            "severity",
+            sa.Enum(
+                "low",
+                "medium",
+                "high",
+                "critical",
+                name="incidentseverity",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reportable", sa.Boolean(), nullable=False),
+        sa.Column("handover_summary", sa.Text(), nullable=True),
+        sa.Column("handover_changed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("alerted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("escalated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("acknowledged_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("acknowledged_by_id", sa.Uuid(), nullable=True),
+        sa.Column("aware_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("classification_reminded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("outcome", sa.Text(), nullable=True),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("closed_by_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "row_version",
+            sa.BigInteger(),
+            server_default=sa.text("generate_row_version()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "acknowledged_by_id"],
+            ["users.org_id", "users.id"],
+            name=op.f("fk_incident_reviews_org_id_acknowledged_by_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "author_id"],
+            ["users.org_id", "users.id"],
+            name=op.f("fk_incident_reviews_org_id_author_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "client_id"],
+            ["clients.org_id", "clients.id"],
+            name=op.f("fk_incident_reviews_org_id_client_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "closed_by_id"],
+            ["users.org_id", "users.id"],
+            name=op.f("fk_incident_reviews_org_id_closed_by_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "id"],
+            ["notes.org_id", "notes.id"],
+            name=op.f("fk_incident_reviews_org_id_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_incident_reviews_org_id")
+        ),
+        sa.PrimaryKeyConstraint("org_id", "id", name=op.f("pk_incident_reviews")),
+    )
+    op.execute("CALL protect_tenant_table('incident_reviews', append_only => false)")
+    op.create_index(
+        "ix_incident_reviews_open",
+        "incident_reviews",
+        ["org_id", "submitted_at"],
+        unique=False,
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_incident_reviews_org_id_author_id_submitted_at"),
+        "incident_reviews",
+        ["org_id", "author_id", "submitted_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_incident_reviews_org_id_client_id_handover_changed_at"),
+        "incident_reviews",
+        ["org_id", "client_id", "handover_changed_at"],
+        unique=False,
+    )
+    op.create_table(
         "media_items",
         sa.Column("org_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1323,3 +1434,127 @@ def upgrade() -> None:
         sa.UniqueConstraint("org_id", "note_id", name=op.f("uq_note_retractions_org_id_note_id")),
     )
     op.execute("CALL protect_tenant_table('note_retractions', append_only => true)")
+    op.create_table(
+        "incident_classifications",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("review_id", sa.Uuid(), nullable=False),
+        sa.Column("coordinator_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "scheme",
+            sa.Enum(
+                "ndis",
+                "sirs",
+                "cims",
+                "other",
+                name="reportingscheme",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "reportable_type",
+            sa.Enum(
+                "death",
+                "serious_injury",
+                "abuse_or_neglect",
+                "unlawful_contact",
+                "sexual_misconduct",
+                "unauthorised_restrictive_practice",
+                "unreasonable_force",
+                "unlawful_sexual_contact",
+                "psychological_abuse",
+                "unexpected_death",
+                "stealing_or_coercion",
+                "neglect",
+                "inappropriate_restrictive_practice",
+                "unexplained_absence",
+                name="reportabletype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("caused_harm", sa.Boolean(), nullable=True),
+        sa.Column("priority", sa.Integer(), nullable=True),
+        sa.Column("scheme_name", sa.Text(), nullable=True),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["org_id", "coordinator_id"],
+            ["users.org_id", "users.id"],
+            name=op.f("fk_incident_classifications_org_id_coordinator_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "review_id"],
+            ["incident_reviews.org_id", "incident_reviews.id"],
+            name=op.f("fk_incident_classifications_org_id_review_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_incident_classifications_org_id")
+        ),
+        sa.PrimaryKeyConstraint("org_id", "id", name=op.f("pk_incident_classifications")),
+    )
+    op.execute("CALL protect_tenant_table('incident_classifications', append_only => false)")
+    op.create_index(
+        op.f("ix_incident_classifications_org_id_review_id"),
+        "incident_classifications",
+        ["org_id", "review_id"],
+        unique=False,
+    )
+    op.create_table(
+        "incident_deadlines",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("review_id", sa.Uuid(), nullable=False),
+        sa.Column("classification_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "first_notice", "full_report", name="deadlinekind", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("remind_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reminded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("notified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reference", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["org_id", "classification_id"],
+            ["incident_classifications.org_id", "incident_classifications.id"],
+            name=op.f("fk_incident_deadlines_org_id_classification_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "review_id"],
+            ["incident_reviews.org_id", "incident_reviews.id"],
+            name=op.f("fk_incident_deadlines_org_id_review_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_incident_deadlines_org_id")
+        ),
+        sa.PrimaryKeyConstraint("org_id", "id", name=op.f("pk_incident_deadlines")),
+    )
+    op.execute("CALL protect_tenant_table('incident_deadlines', append_only => false)")
+    op.create_index(
+        op.f("ix_incident_deadlines_org_id_review_id"),
+        "incident_deadlines",
+        ["org_id", "review_id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_incident_deadlines_unreminded",
+        "incident_deadlines",
+        ["org_id", "remind_at"],
+        unique=False,
+        postgresql_where=sa.text("notified_at IS NULL AND reminded_at IS NULL"),
+    )

@@ -50,6 +50,8 @@ class Note(Versioned, SubmittedRecord):
         build_foreign_key("parent_note_id", "notes"),
         Index(None, "org_id", "client_id", "submitted_at", "id"),
         Index(None, "org_id", "submitted_at", "id"),
+        Index(None, "org_id", "author_id", "submitted_at", "id"),
+        Index(None, "org_id", "type", "submitted_at", "id"),
         Index(None, "org_id", "shift_id"),
         Index(
             None, "org_id", "parent_note_id", postgresql_where=text("parent_note_id IS NOT NULL")

@@ -1,13 +1,18 @@
+from datetime import date
 from typing import Any
 
 from marshmallow import ValidationError, fields, validate, validates_schema
 
 from verandah.models.notes import IncidentSeverity, NoteType
+from verandah.pagination import PageQuerySchema, PageSchema
 from verandah.schemas import Choice, RequestSchema, ResponseSchema, Text, Timestamp
 
 MAX_BODY_LENGTH = 20_000
 MAX_DETAIL_LENGTH = 4000
 MAX_GOAL_COUNT = 50
+MAX_SEARCH_LENGTH = 100
+
+_DATE_RANGE = validate.Range(date(1900, 1, 1), date(2999, 12, 31))
 
 
 class IncidentPayloadSchema(RequestSchema):
@@ -70,3 +75,51 @@ class NoteSchema(ResponseSchema):
     created_at = Timestamp()
     submitted_at = Timestamp()
     incident = fields.Nested(IncidentDetailSchema, allow_none=True)
+
+
+class NameSchema(ResponseSchema):
+    id = fields.UUID()
+    name = fields.String()
+
+
+class NoteThreadSchema(ResponseSchema):
+    note = fields.Nested(NoteSchema)
+    addenda = fields.List(fields.Nested(NoteSchema), metadata={"description": "Oldest first."})
+    client_name = fields.String()
+    authors = fields.List(fields.Nested(NameSchema))
+
+
+class NoteQuerySchema(PageQuerySchema):
+    client_id = fields.UUID(load_default=None)
+    author_id = fields.UUID(load_default=None)
+    type = Choice(NoteType, load_default=None)
+    from_date = fields.Date(
+        load_default=None,
+        validate=_DATE_RANGE,
+        metadata={"description": "The first day, in the organisation's time zone."},
+    )
+    to_date = fields.Date(
+        load_default=None, validate=_DATE_RANGE, metadata={"description": "The last day."}
+    )
+    search = Text(
+        MAX_SEARCH_LENGTH,
+        load_default="",
+        metadata={"description": "Words that the thread must all contain, in any case."},
+    )
+
+
+class NoteThreadPageSchema(PageSchema):
+    items = fields.List(fields.Nested(NoteThreadSchema))
+    searched_until = Timestamp(
+        allow_none=True,
+        metadata={"description": "Set if a search stopped here; `nextCursor` continues it."},
+    )
+
+
+class NoteFilterOptionsSchema(ResponseSchema):
+    clients = fields.List(fields.Nested(NameSchema))
+    authors = fields.List(fields.Nested(NameSchema))
+
+
+class RetractionRequestSchema(RequestSchema):
+    reason = Text(MAX_DETAIL_LENGTH, required=True)

@@ -105,6 +105,64 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/clients/{client_id}/form-responses": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                client_id: string;
+            };
+            cookie?: never;
+        };
+        /** List a client's responses, newest first: a worker's own, or all for a coordinator. */
+        get: operations["listClientFormResponses"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/form-responses/{response_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                response_id: string;
+            };
+            cookie?: never;
+        };
+        /** Read one response with its template version and addenda. */
+        get: operations["getFormResponse"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/form-templates/{template_id}/versions/{version}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                template_id: string;
+                version: number;
+            };
+            cookie?: never;
+        };
+        /** Read any published version of a template. */
+        get: operations["getFormTemplateVersion"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/sync/pull": {
         parameters: {
             query?: never;
@@ -237,6 +295,120 @@ export interface components {
             phone: string | null;
             email: string | null;
         };
+        FormResponseSummary: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            templateId: string;
+            /** Format: uuid */
+            shiftId: string | null;
+            name: string;
+            /** @enum {string} */
+            kind: "checklist" | "assessment" | "workflow";
+            authorName: string;
+            /** Format: date-time */
+            submittedAt: string;
+        };
+        FormResponsePage: {
+            nextCursor: string | null;
+            items: components["schemas"]["FormResponseSummary"][];
+        };
+        FormResponse: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            templateId: string;
+            templateVersion: number;
+            /** Format: uuid */
+            clientId: string;
+            /** Format: uuid */
+            shiftId: string | null;
+            /** Format: uuid */
+            authorId: string;
+            answers: {
+                [key: string]: unknown;
+            };
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            submittedAt: string;
+        };
+        FormCondition: {
+            field: string;
+            /** @enum {string} */
+            operator: "answered" | "equals" | "not_equals" | "includes" | "greater_than" | "less_than";
+            value?: string | number | boolean;
+        };
+        FormVisibilityRule: {
+            /** @enum {string} */
+            match?: "all" | "any";
+            conditions: components["schemas"]["FormCondition"][];
+        };
+        FormOption: {
+            value: string;
+            label: string;
+        };
+        FormField: {
+            id: string;
+            /** @enum {string} */
+            type: "text" | "long_text" | "number" | "date" | "time" | "yes_no" | "single_choice" | "multiple_choice" | "scale" | "photo" | "signature" | "instructions";
+            label: string;
+            help?: string;
+            required?: boolean;
+            showIf?: components["schemas"]["FormVisibilityRule"];
+            options?: components["schemas"]["FormOption"][];
+            min?: number;
+            max?: number;
+            earliest?: string;
+            latest?: string;
+            integer?: boolean;
+            unit?: string;
+            minLabel?: string;
+            maxLabel?: string;
+        };
+        FormSection: {
+            id: string;
+            title: string;
+            description?: string;
+            showIf?: components["schemas"]["FormVisibilityRule"];
+            fields: components["schemas"]["FormField"][];
+        };
+        FormDefinition: {
+            sections: components["schemas"]["FormSection"][];
+        };
+        FormTemplateVersion: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            templateId: string;
+            version: number;
+            name: string;
+            /** @enum {string} */
+            kind: "checklist" | "assessment" | "workflow";
+            schema: components["schemas"]["FormDefinition"];
+        };
+        FormAddendum: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            responseId: string;
+            /** Format: uuid */
+            clientId: string;
+            /** Format: uuid */
+            authorId: string;
+            body: string;
+            /** Format: date-time */
+            submittedAt: string;
+        };
+        FormResponseDetail: {
+            response: components["schemas"]["FormResponse"];
+            templateVersion: components["schemas"]["FormTemplateVersion"];
+            addenda: components["schemas"]["FormAddendum"][];
+            clientName: string;
+            authorNames: {
+                [key: string]: string;
+            };
+        };
         Organisation: {
             /** Format: uuid */
             id: string;
@@ -354,6 +526,15 @@ export interface components {
             /** Format: date-time */
             closedAt: string | null;
         };
+        FormTemplate: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+            /** @enum {string} */
+            kind: "checklist" | "assessment" | "workflow";
+            /** @description The version that a new response uses. */
+            version: number;
+        };
         FundingCategory: {
             /** Format: uuid */
             id: string;
@@ -436,6 +617,10 @@ export interface components {
             notes?: components["schemas"]["Note"][];
             incidentHandovers?: components["schemas"]["IncidentHandover"][];
             incidentReceipts?: components["schemas"]["IncidentReceipt"][];
+            formTemplates?: components["schemas"]["FormTemplate"][];
+            formTemplateVersions?: components["schemas"]["FormTemplateVersion"][];
+            formResponses?: components["schemas"]["FormResponse"][];
+            formAddenda?: components["schemas"]["FormAddendum"][];
             fundingCategories?: components["schemas"]["FundingCategory"][];
             changeRequests?: components["schemas"]["ChangeRequest"][];
             clientLinks?: components["schemas"]["ClientLink"][];
@@ -551,9 +736,39 @@ export interface components {
             /** @default null */
             incident?: components["schemas"]["IncidentPayload"] | null;
         };
+        FormResponsePayload: {
+            /** Format: uuid */
+            templateId: string;
+            templateVersion: number;
+            /** Format: uuid */
+            clientId: string;
+            /**
+             * Format: uuid
+             * @default null
+             */
+            shiftId?: string | null;
+            answers: {
+                [key: string]: unknown;
+            };
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            submittedAt: string;
+        };
+        FormAddendumPayload: {
+            /** Format: uuid */
+            responseId: string;
+            /** Format: uuid */
+            clientId: string;
+            body: string;
+            /** Format: date-time */
+            submittedAt: string;
+        };
         PushPayloads: {
             clock_event: components["schemas"]["ClockEventPayload"];
             note: components["schemas"]["NotePayload"];
+            form_response: components["schemas"]["FormResponsePayload"];
+            form_addendum: components["schemas"]["FormAddendumPayload"];
         };
     };
     responses: {
@@ -714,6 +929,81 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Client"] | components["schemas"]["ClientProfile"];
+                };
+            };
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    listClientFormResponses: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+                shiftId?: string | null;
+            };
+            header?: never;
+            path: {
+                client_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["FormResponsePage"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    getFormResponse: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                response_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["FormResponseDetail"];
+                };
+            };
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    getFormTemplateVersion: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                template_id: string;
+                version: number;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["FormTemplateVersion"];
                 };
             };
             default: components["responses"]["DEFAULT_ERROR"];

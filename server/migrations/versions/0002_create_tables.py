@@ -113,6 +113,36 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "form_templates",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("external_id", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "checklist", "assessment", "workflow", name="formkind", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("is_archived", sa.Boolean(), nullable=False),
+        sa.Column(
+            "row_version",
+            sa.BigInteger(),
+            server_default=sa.text("generate_row_version()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_form_templates_org_id")
+        ),
+        sa.PrimaryKeyConstraint("org_id", "id", name=op.f("pk_form_templates")),
+        sa.UniqueConstraint(
+            "org_id", "external_id", name=op.f("uq_form_templates_org_id_external_id")
+        ),
+    )
+    op.execute("CALL protect_tenant_table('form_templates', append_only => false)")
+    op.create_table(
         "teams",
         sa.Column("org_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -246,6 +276,49 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_clients_org_id_team_id"), "clients", ["org_id", "team_id"], unique=False
     )
+    op.create_table(
+        "form_template_versions",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("template_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "checklist", "assessment", "workflow", name="formkind", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "schema", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "row_version",
+            sa.BigInteger(),
+            server_default=sa.text("generate_row_version()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "template_id"],
+            ["form_templates.org_id", "form_templates.id"],
+            name=op.f("fk_form_template_versions_org_id_template_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_form_template_versions_org_id")
+        ),
+        sa.PrimaryKeyConstraint("org_id", "id", name=op.f("pk_form_template_versions")),
+        sa.UniqueConstraint(
+            "org_id",
+            "template_id",
+            "version",
+            name=op.f("uq_form_template_versions_org_id_template_id_version"),
+        ),
+    )
+    op.execute("CALL protect_tenant_table('form_template_versions', append_only => true)")
     op.create_table(
         "password_codes",
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -809,6 +882,90 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "form_responses",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("template_id", sa.Uuid(), nullable=False),
+        sa.Column("template_version", sa.Integer(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("shift_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "answers", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("payload_hash", sa.Text(), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "row_version",
+            sa.BigInteger(),
+            server_default=sa.text("generate_row_version()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "author_id"],
+            ["users.org_id", "users.id"],
+            name=op.f("fk_form_responses_org_id_author_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "client_id"],
+            ["clients.org_id", "clients.id"],
+            name=op.f("fk_form_responses_org_id_client_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "shift_id"],
+            ["shifts.org_id", "shifts.id"],
+            name=op.f("fk_form_responses_org_id_shift_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "template_id", "template_version"],
+            [
+                "form_template_versions.org_id",
+                "form_template_versions.template_id",
+                "form_template_versions.version",
+            ],
+            name=op.f("fk_form_responses_org_id_template_id_template_version"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_form_responses_org_id")
+        ),
+        sa.PrimaryKeyConstraint("org_id", "id", name=op.f("pk_form_responses")),
+    )
+    op.execute("CALL protect_tenant_table('form_responses', append_only => true)")
+    op.create_index(
+        op.f("ix_form_responses_org_id_author_id_submitted_at"),
+        "form_responses",
+        ["org_id", "author_id", "submitted_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_form_responses_org_id_client_id_submitted_at_id"),
+        "form_responses",
+        ["org_id", "client_id", "submitted_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_form_responses_org_id_shift_id"),
+        "form_responses",
+        ["org_id", "shift_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_form_responses_org_id_submitted_at_id"),
+        "form_responses",
+        ["org_id", "submitted_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "notes",
         sa.Column("org_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1197,6 +1354,56 @@ def upgrade() -> None:
         op.f("ix_time_correction_requests_org_id_shift_id"),
         "time_correction_requests",
         ["org_id", "shift_id"],
+        unique=False,
+    )
+    op.create_table(
+        "form_addenda",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("response_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("payload_hash", sa.Text(), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "row_version",
+            sa.BigInteger(),
+            server_default=sa.text("generate_row_version()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "author_id"],
+            ["users.org_id", "users.id"],
+            name=op.f("fk_form_addenda_org_id_author_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "client_id"],
+            ["clients.org_id", "clients.id"],
+            name=op.f("fk_form_addenda_org_id_client_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "response_id"],
+            ["form_responses.org_id", "form_responses.id"],
+            name=op.f("fk_form_addenda_org_id_response_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_form_addenda_org_id")
+        ),
+        sa.PrimaryKeyConstraint("org_id", "id", name=op.f("pk_form_addenda")),
+    )
+    op.execute("CALL protect_tenant_table('form_addenda', append_only => true)")
+    op.create_index(
+        op.f("ix_form_addenda_org_id_response_id"),
+        "form_addenda",
+        ["org_id", "response_id"],
         unique=False,
     )
     op.create_table(

@@ -105,6 +105,25 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/clients/{client_id}/emergency-contacts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                client_id: string;
+            };
+            cookie?: never;
+        };
+        /** List a client's emergency contacts, first to call first. */
+        get: operations["listEmergencyContacts"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/clients/{client_id}/form-responses": {
         parameters: {
             query?: never;
@@ -155,6 +174,118 @@ export interface paths {
         };
         /** Read any published version of a template. */
         get: operations["getFormTemplateVersion"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/media": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Store a photo or PDF for a client or a conversation. Sending it again is safe. */
+        post: operations["uploadMedia"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/media/{media_id}/url": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                media_id: string;
+            };
+            cookie?: never;
+        };
+        /** Create a short-lived URL that downloads a file, or a photo's thumbnail. */
+        get: operations["getMediaUrl"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/clients/{client_id}/media": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                client_id: string;
+            };
+            cookie?: never;
+        };
+        /** List a client's photos and files, newest first. */
+        get: operations["listClientMedia"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/clients/{client_id}/documents": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                client_id: string;
+            };
+            cookie?: never;
+        };
+        /** List the client's documents that the caller may read, newest first. */
+        get: operations["listClientDocuments"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/documents/{document_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                document_id: string;
+            };
+            cookie?: never;
+        };
+        /** Read one document's metadata. */
+        get: operations["getDocument"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/documents/{document_id}/url": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                document_id: string;
+            };
+            cookie?: never;
+        };
+        /** Create a short-lived URL that downloads the document's PDF. */
+        get: operations["getDocumentUrl"];
         put?: never;
         post?: never;
         delete?: never;
@@ -295,6 +426,16 @@ export interface components {
             phone: string | null;
             email: string | null;
         };
+        EmergencyContact: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            clientId: string;
+            name: string;
+            relationship: string;
+            phone: string;
+            priority: number;
+        };
         FormResponseSummary: {
             /** Format: uuid */
             id: string;
@@ -409,6 +550,118 @@ export interface components {
                 [key: string]: string;
             };
         };
+        MediaUpload: {
+            /**
+             * Format: uuid
+             * @description Made on the phone.
+             */
+            id: string;
+            /**
+             * Format: binary
+             * @description JPEG, PNG or PDF, at most 25 MB.
+             */
+            file: string;
+            /**
+             * Format: uuid
+             * @default null
+             */
+            clientId?: string | null;
+            /**
+             * Format: uuid
+             * @default null
+             */
+            noteId?: string | null;
+            /**
+             * Format: uuid
+             * @default null
+             */
+            formResponseId?: string | null;
+            /**
+             * Format: uuid
+             * @default null
+             */
+            conversationId?: string | null;
+            /** @default null */
+            fileName?: string | null;
+            /** @default null */
+            caption?: string | null;
+            /**
+             * Format: date-time
+             * @default null
+             */
+            createdAt?: string | null;
+        };
+        UploadedMediaItem: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            clientId: string | null;
+            /** Format: uuid */
+            noteId: string | null;
+            /** Format: uuid */
+            formResponseId: string | null;
+            /** Format: uuid */
+            conversationId: string | null;
+            /** Format: uuid */
+            uploaderId: string;
+            /** @enum {string} */
+            kind: "photo" | "document";
+            fileName: string;
+            mime: string;
+            sizeBytes: number;
+            caption: string | null;
+            /** Format: date-time */
+            createdAt: string;
+            storageKey: string;
+        };
+        SignedUrl: {
+            url: string;
+            /** Format: date-time */
+            expiresAt: string;
+        };
+        MediaItem: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            clientId: string | null;
+            /** Format: uuid */
+            noteId: string | null;
+            /** Format: uuid */
+            formResponseId: string | null;
+            /** Format: uuid */
+            conversationId: string | null;
+            /** Format: uuid */
+            uploaderId: string;
+            /** @enum {string} */
+            kind: "photo" | "document";
+            fileName: string;
+            mime: string;
+            sizeBytes: number;
+            caption: string | null;
+            /** Format: date-time */
+            createdAt: string;
+        };
+        MediaPage: {
+            nextCursor: string | null;
+            items: components["schemas"]["MediaItem"][];
+        };
+        Document: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            clientId: string;
+            /** @enum {string} */
+            kind: "care_plan" | "service_agreement" | "statement" | "other";
+            title: string;
+            summary: string | null;
+            sizeBytes: number;
+            /** Format: date-time */
+            publishedAt: string;
+        };
+        DocumentPage: {
+            nextCursor: string | null;
+            items: components["schemas"]["Document"][];
+        };
         Organisation: {
             /** Format: uuid */
             id: string;
@@ -427,16 +680,6 @@ export interface components {
             displayName: string;
             /** @enum {string} */
             role: "worker" | "coordinator" | "client" | "nominee";
-        };
-        EmergencyContact: {
-            /** Format: uuid */
-            id: string;
-            /** Format: uuid */
-            clientId: string;
-            name: string;
-            relationship: string;
-            phone: string;
-            priority: number;
         };
         Shift: {
             /** Format: uuid */
@@ -535,6 +778,14 @@ export interface components {
             /** @description The version that a new response uses. */
             version: number;
         };
+        DocumentRead: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            documentId: string;
+            /** Format: date-time */
+            readAt: string;
+        };
         FundingCategory: {
             /** Format: uuid */
             id: string;
@@ -621,6 +872,9 @@ export interface components {
             formTemplateVersions?: components["schemas"]["FormTemplateVersion"][];
             formResponses?: components["schemas"]["FormResponse"][];
             formAddenda?: components["schemas"]["FormAddendum"][];
+            mediaItems?: components["schemas"]["MediaItem"][];
+            documents?: components["schemas"]["Document"][];
+            documentReads?: components["schemas"]["DocumentRead"][];
             fundingCategories?: components["schemas"]["FundingCategory"][];
             changeRequests?: components["schemas"]["ChangeRequest"][];
             clientLinks?: components["schemas"]["ClientLink"][];
@@ -764,11 +1018,18 @@ export interface components {
             /** Format: date-time */
             submittedAt: string;
         };
+        DocumentReadPayload: {
+            /** Format: uuid */
+            documentId: string;
+            /** Format: date-time */
+            readAt: string;
+        };
         PushPayloads: {
             clock_event: components["schemas"]["ClockEventPayload"];
             note: components["schemas"]["NotePayload"];
             form_response: components["schemas"]["FormResponsePayload"];
             form_addendum: components["schemas"]["FormAddendumPayload"];
+            document_read: components["schemas"]["DocumentReadPayload"];
         };
     };
     responses: {
@@ -934,6 +1195,29 @@ export interface operations {
             default: components["responses"]["DEFAULT_ERROR"];
         };
     };
+    listEmergencyContacts: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                client_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["EmergencyContact"][];
+                };
+            };
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
     listClientFormResponses: {
         parameters: {
             query?: {
@@ -1004,6 +1288,160 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["FormTemplateVersion"];
+                };
+            };
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    uploadMedia: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "multipart/form-data": components["schemas"]["MediaUpload"];
+            };
+        };
+        responses: {
+            /** @description Created */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["UploadedMediaItem"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    getMediaUrl: {
+        parameters: {
+            query?: {
+                variant?: "original" | "thumbnail";
+            };
+            header?: never;
+            path: {
+                media_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SignedUrl"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    listClientMedia: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+                noteId?: string | null;
+                formResponseId?: string | null;
+            };
+            header?: never;
+            path: {
+                client_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["MediaPage"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    listClientDocuments: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path: {
+                client_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DocumentPage"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    getDocument: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                document_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Document"];
+                };
+            };
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    getDocumentUrl: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                document_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SignedUrl"];
                 };
             };
             default: components["responses"]["DEFAULT_ERROR"];

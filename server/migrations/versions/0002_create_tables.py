@@ -882,6 +882,45 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "document_reads",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "row_version",
+            sa.BigInteger(),
+            server_default=sa.text("generate_row_version()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "document_id"],
+            ["documents.org_id", "documents.id"],
+            name=op.f("fk_document_reads_org_id_document_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "user_id"],
+            ["users.org_id", "users.id"],
+            name=op.f("fk_document_reads_org_id_user_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_document_reads_org_id")
+        ),
+        sa.PrimaryKeyConstraint("org_id", "id", name=op.f("pk_document_reads")),
+        sa.UniqueConstraint(
+            "org_id",
+            "user_id",
+            "document_id",
+            name=op.f("uq_document_reads_org_id_user_id_document_id"),
+        ),
+    )
+    op.execute("CALL protect_tenant_table('document_reads', append_only => true)")
+    op.create_table(
         "form_responses",
         sa.Column("org_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1573,6 +1612,7 @@ def upgrade() -> None:
         sa.Column("storage_key", sa.Text(), nullable=False),
         sa.Column("payload_hash", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column(
             "row_version",
             sa.BigInteger(),

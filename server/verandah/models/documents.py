@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Index
+from sqlalchemy import Index, UniqueConstraint
 from sqlalchemy.orm import Mapped
 
 from verandah.models.base import TenantModel, Versioned, build_foreign_key
@@ -36,3 +36,19 @@ class Document(Versioned, TenantModel):
     content_hash: Mapped[str]
     published_at: Mapped[datetime]
     withdrawn_at: Mapped[datetime | None]
+
+
+class DocumentRead(Versioned, TenantModel):
+    """Records that a user has opened a document."""
+
+    __tablename__ = "document_reads"
+    __table_args__ = (
+        build_foreign_key("document_id", "documents"),
+        build_foreign_key("user_id", "users"),
+        UniqueConstraint("org_id", "user_id", "document_id"),
+    )
+    is_append_only = True
+
+    user_id: Mapped[UUID]
+    document_id: Mapped[UUID]
+    read_at: Mapped[datetime]

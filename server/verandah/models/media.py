@@ -37,4 +37,11 @@ class MediaItem(Versioned, TenantModel):
     caption: Mapped[str | None]
     storage_key: Mapped[str]
     payload_hash: Mapped[str]
+    # When the file was captured, by the phone's corrected clock.
     created_at: Mapped[datetime]
+    received_at: Mapped[datetime]
+
+    @property
+    def thumbnail_key(self) -> str:
+        """Only a photo has an object under this key."""
+        return f"{self.storage_key}-thumbnail"

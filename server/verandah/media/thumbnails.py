@@ -1,0 +1,33 @@
+from io import BytesIO
+from typing import IO
+
+from PIL import Image, ImageOps
+
+from verandah.errors import InvalidInputError
+
+# A small file can decode to gigabytes, on the server and on every phone that opens it.
+MAX_PIXEL_COUNT = 25_000_000
+THUMBNAIL_EDGE_PX = 480
+THUMBNAIL_QUALITY = 70
+
+
+def create_thumbnail(content: IO[bytes]) -> BytesIO:
+    """Return a small upright JPEG. Decoding also proves that the image is complete."""
+    thumbnail = BytesIO()
+    try:
+        with Image.open(content, formats=["JPEG", "PNG"]) as image:
+            if image.width * image.height > MAX_PIXEL_COUNT:
+                raise Image.DecompressionBombError
+            image.thumbnail((THUMBNAIL_EDGE_PX, THUMBNAIL_EDGE_PX))
+            upright_image = ImageOps.exif_transpose(image).convert("RGB")
+            upright_image.save(thumbnail, "JPEG", quality=THUMBNAIL_QUALITY)
+    except Image.DecompressionBombError as error:
+        raise InvalidInputError(
+            f"image exceeds the limit of {MAX_PIXEL_COUNT} pixels", code="image_too_large"
+        ) from error
+    # Pillow reports a damaged file with any of these.
+    except (OSError, SyntaxError, ValueError) as error:
+        raise InvalidInputError("image cannot be decoded", code="damaged_file") from error
+    content.seek(0)
+    thumbnail.seek(0)
+    return thumbnail

@@ -294,6 +294,23 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/socket-tokens": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Get a token for Socket.IO at `/ws?token=`. It lasts 30 seconds and opens nothing else. */
+        post: operations["createSocketToken"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/sync/pull": {
         parameters: {
             query?: never;
@@ -662,6 +679,9 @@ export interface components {
             nextCursor: string | null;
             items: components["schemas"]["Document"][];
         };
+        SocketToken: {
+            token: string;
+        };
         Organisation: {
             /** Format: uuid */
             id: string;
@@ -801,6 +821,22 @@ export interface components {
             /** Format: date-time */
             updatedAt: string;
         };
+        Notification: {
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            kind: "incident_reported" | "incident_escalated" | "incident_acknowledged" | "incident_deadline" | "shift_assigned" | "shift_moved" | "shift_cancelled" | "shift_unassigned" | "shift_times_corrected" | "change_request_approved" | "change_request_declined" | "change_requested" | "feedback_received" | "feedback_answered" | "document_published" | "roster_changed";
+            /** Format: uuid */
+            recordId: string | null;
+            /** Format: uuid */
+            clientId: string | null;
+            /** Format: date-time */
+            eventAt: string | null;
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            readAt: string | null;
+        };
         ChangeRequest: {
             /** Format: uuid */
             id: string;
@@ -876,6 +912,7 @@ export interface components {
             documents?: components["schemas"]["Document"][];
             documentReads?: components["schemas"]["DocumentRead"][];
             fundingCategories?: components["schemas"]["FundingCategory"][];
+            notifications?: components["schemas"]["Notification"][];
             changeRequests?: components["schemas"]["ChangeRequest"][];
             clientLinks?: components["schemas"]["ClientLink"][];
             clientProfiles?: components["schemas"]["ClientProfile"][];
@@ -1018,6 +1055,9 @@ export interface components {
             /** Format: date-time */
             submittedAt: string;
         };
+        NotificationReadPayload: {
+            notificationIds: string[];
+        };
         DocumentReadPayload: {
             /** Format: uuid */
             documentId: string;
@@ -1029,6 +1069,7 @@ export interface components {
             note: components["schemas"]["NotePayload"];
             form_response: components["schemas"]["FormResponsePayload"];
             form_addendum: components["schemas"]["FormAddendumPayload"];
+            notification_read: components["schemas"]["NotificationReadPayload"];
             document_read: components["schemas"]["DocumentReadPayload"];
         };
     };
@@ -1442,6 +1483,27 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["SignedUrl"];
+                };
+            };
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    createSocketToken: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SocketToken"];
                 };
             };
             default: components["responses"]["DEFAULT_ERROR"];

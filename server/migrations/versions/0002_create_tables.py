@@ -143,6 +143,48 @@ def upgrade() -> None:
     )
     op.execute("CALL protect_tenant_table('form_templates', append_only => false)")
     op.create_table(
+        "queued_emails",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_queued_emails_org_id")
+        ),
+        sa.PrimaryKeyConstraint("org_id", "id", name=op.f("pk_queued_emails")),
+    )
+    op.execute("CALL protect_tenant_table('queued_emails', append_only => false)")
+    op.create_index(
+        op.f("ix_queued_emails_org_id_next_attempt_at"),
+        "queued_emails",
+        ["org_id", "next_attempt_at"],
+        unique=False,
+    )
+    op.create_table(
+        "socket_connections",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("sid", sa.Text(), nullable=False),
+        sa.Column("connected_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_socket_connections_org_id")
+        ),
+        sa.PrimaryKeyConstraint("org_id", "id", name=op.f("pk_socket_connections")),
+    )
+    op.execute("CALL protect_tenant_table('socket_connections', append_only => false)")
+    op.create_index(
+        op.f("ix_socket_connections_org_id_user_id"),
+        "socket_connections",
+        ["org_id", "user_id"],
+        unique=False,
+    )
+    op.create_table(
         "teams",
         sa.Column("org_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -277,6 +319,66 @@ def upgrade() -> None:
         op.f("ix_clients_org_id_team_id"), "clients", ["org_id", "team_id"], unique=False
     )
     op.create_table(
+        "conversations",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "team", "direct", "client", name="conversationkind", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=True),
+        sa.Column("first_user_id", sa.Uuid(), nullable=True),
+        sa.Column("second_user_id", sa.Uuid(), nullable=True),
+        sa.Column("last_sequence", sa.Integer(), server_default=sa.text("0"), nullable=False),
+        sa.Column("last_activity_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "row_version",
+            sa.BigInteger(),
+            server_default=sa.text("generate_row_version()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "first_user_id"],
+            ["users.org_id", "users.id"],
+            name=op.f("fk_conversations_org_id_first_user_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "second_user_id"],
+            ["users.org_id", "users.id"],
+            name=op.f("fk_conversations_org_id_second_user_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_conversations_org_id")
+        ),
+        sa.PrimaryKeyConstraint("org_id", "id", name=op.f("pk_conversations")),
+        sa.UniqueConstraint(
+            "org_id",
+            "first_user_id",
+            "second_user_id",
+            name=op.f("uq_conversations_org_id_first_user_id_second_user_id"),
+        ),
+    )
+    op.execute("CALL protect_tenant_table('conversations', append_only => false)")
+    op.create_index(
+        op.f("ix_conversations_org_id_last_activity_at"),
+        "conversations",
+        ["org_id", "last_activity_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_conversations_org_id_second_user_id"),
+        "conversations",
+        ["org_id", "second_user_id"],
+        unique=False,
+    )
+    op.create_table(
         "form_template_versions",
         sa.Column("org_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -319,6 +421,80 @@ def upgrade() -> None:
         ),
     )
     op.execute("CALL protect_tenant_table('form_template_versions', append_only => true)")
+    op.create_table(
+        "notifications",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "incident_reported",
+                "incident_escalated",
+                "incident_acknowledged",
+                "incident_deadline",
+                "shift_assigned",
+                "shift_moved",
+                "shift_cancelled",
+                "shift_unassigned",
+                "shift_times_corrected",
+                "change_request_approved",
+                "change_request_declined",
+                "change_requested",
+                "feedback_received",
+                "feedback_answered",
+                "document_published",
+                "roster_changed",
+                name="notificationkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("record_id", sa.Uuid(), nullable=True),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("event_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("delivered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "row_version",
+            sa.BigInteger(),
+            server_default=sa.text("generate_row_version()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "user_id"],
+            ["users.org_id", "users.id"],
+            name=op.f("fk_notifications_org_id_user_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_notifications_org_id")
+        ),
+        sa.PrimaryKeyConstraint("org_id", "id", name=op.f("pk_notifications")),
+    )
+    op.execute("CALL protect_tenant_table('notifications', append_only => false)")
+    op.create_index(
+        op.f("ix_notifications_org_id_created_at"),
+        "notifications",
+        ["org_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notifications_org_id_user_id_created_at"),
+        "notifications",
+        ["org_id", "user_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_notifications_undelivered",
+        "notifications",
+        ["org_id"],
+        unique=False,
+        postgresql_where=sa.text("delivered_at IS NULL"),
+    )
     op.create_table(
         "password_codes",
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -613,6 +789,52 @@ def upgrade() -> None:
         op.f("ix_funding_categories_org_id_client_id"),
         "funding_categories",
         ["org_id", "client_id"],
+        unique=False,
+    )
+    op.create_table(
+        "read_cursors",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "row_version",
+            sa.BigInteger(),
+            server_default=sa.text("generate_row_version()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "conversation_id"],
+            ["conversations.org_id", "conversations.id"],
+            name=op.f("fk_read_cursors_org_id_conversation_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "user_id"],
+            ["users.org_id", "users.id"],
+            name=op.f("fk_read_cursors_org_id_user_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_read_cursors_org_id")
+        ),
+        sa.PrimaryKeyConstraint("org_id", "id", name=op.f("pk_read_cursors")),
+        sa.UniqueConstraint(
+            "org_id",
+            "user_id",
+            "conversation_id",
+            name=op.f("uq_read_cursors_org_id_user_id_conversation_id"),
+        ),
+    )
+    op.execute("CALL protect_tenant_table('read_cursors', append_only => false)")
+    op.create_index(
+        op.f("ix_read_cursors_org_id_conversation_id_sequence"),
+        "read_cursors",
+        ["org_id", "conversation_id", "sequence"],
         unique=False,
     )
     op.create_table(
@@ -1754,6 +1976,55 @@ def upgrade() -> None:
         ["org_id", "review_id"],
         unique=False,
     )
+    op.create_table(
+        "messages",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("media_id", sa.Uuid(), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("payload_hash", sa.Text(), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "row_version",
+            sa.BigInteger(),
+            server_default=sa.text("generate_row_version()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "author_id"],
+            ["users.org_id", "users.id"],
+            name=op.f("fk_messages_org_id_author_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "conversation_id"],
+            ["conversations.org_id", "conversations.id"],
+            name=op.f("fk_messages_org_id_conversation_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "media_id"],
+            ["media_items.org_id", "media_items.id"],
+            name=op.f("fk_messages_org_id_media_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_messages_org_id")),
+        sa.PrimaryKeyConstraint("org_id", "id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "org_id",
+            "conversation_id",
+            "sequence",
+            name=op.f("uq_messages_org_id_conversation_id_sequence"),
+        ),
+    )
+    op.execute("CALL protect_tenant_table('messages', append_only => true)")
     op.create_table(
         "incident_deadlines",
         sa.Column("org_id", sa.Uuid(), nullable=False),

@@ -5,7 +5,10 @@ from tests.media.builders import PDF, build_image
 from verandah.documents.service import withdraw_document
 from verandah.errors import InvalidInputError
 from verandah.extensions import db
-from verandah.models.documents import Document, DocumentRead
+from verandah.models.clients import Permission
+from verandah.models.documents import Document, DocumentKind, DocumentRead
+from verandah.models.notifications import Notification
+from verandah.models.users import Role
 
 pytestmark = pytest.mark.usefixtures("shift")
 
@@ -32,6 +35,17 @@ def test_new_content_replaces_the_document_on_phones(worker_api, publish):
     replacement = publish(content=PDF + b"\n")
 
     assert worker_api.pull_ids("documents") == {str(replacement.id)}
+
+
+def test_only_people_who_may_read_a_document_are_notified(factory, client, publish):
+    reader, other_nominee = factory.create_user(Role.NOMINEE), factory.create_user(Role.NOMINEE)
+    factory.create_link(reader, client, [Permission.VIEW_FUNDING])
+    factory.create_link(other_nominee, client, [Permission.VIEW_DOCUMENTS])
+
+    statement = publish(DocumentKind.STATEMENT)
+
+    [notification] = factory.list_records(Notification)
+    assert (notification.user_id, notification.record_id) == (reader.id, statement.id)
 
 
 def test_only_a_pdf_can_be_published(publish):

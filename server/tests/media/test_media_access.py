@@ -5,6 +5,7 @@ import pytest
 
 from tests.api import get_now
 from tests.media.builders import PDF, upload
+from verandah.models.forms import FormKind, FormResponse, FormTemplate, FormTemplateVersion
 from verandah.models.notes import NoteRetraction, NoteType
 from verandah.models.users import Role
 
@@ -21,6 +22,31 @@ def colleague_api(factory, client):
 @pytest.fixture
 def incident(factory, worker, client):
     return factory.create_note(worker, client, type=NoteType.INCIDENT)
+
+
+@pytest.fixture
+def form_response(factory, worker, client):
+    identity = {"name": "Home safety", "kind": FormKind.CHECKLIST, "version": 1}
+    template = factory.create(FormTemplate, external_id="safety", **identity)
+    factory.create(
+        FormTemplateVersion,
+        template_id=template.id,
+        schema={"sections": []},
+        published_at=get_now(),
+        **identity,
+    )
+    return factory.create(
+        FormResponse,
+        template_id=template.id,
+        template_version=1,
+        client_id=client.id,
+        author_id=worker.id,
+        answers={},
+        payload_hash="test",
+        created_at=get_now(),
+        submitted_at=get_now(),
+        received_at=get_now(),
+    )
 
 
 def get_url_status(api, item):
@@ -108,6 +134,28 @@ def test_another_workers_incident_is_refused(colleague_api, client, incident):
 
 def test_unknown_form_response_is_refused(worker_api, client):
     assert upload(worker_api, clientId=client.id, formResponseId=uuid4()).status_code == 404
+
+
+def test_form_photo_is_for_its_author_and_coordinators(
+    worker_api, coordinator_api, colleague_api, client, form_response
+):
+    item = upload(worker_api, clientId=client.id, formResponseId=form_response.id).json
+
+    statuses = [get_url_status(api, item) for api in (worker_api, coordinator_api, colleague_api)]
+
+    assert statuses == [200, 200, 404]
+
+
+def test_attachment_is_for_the_conversations_members(worker_api, coordinator_api, factory, client):
+    user = factory.create_user(Role.CLIENT)
+    factory.create_link(user, client)
+    item = upload(factory.sign_in(user), conversationId=client.id).json
+
+    assert [get_url_status(api, item) for api in (coordinator_api, worker_api)] == [200, 404]
+
+
+def test_upload_to_another_conversation_is_refused(worker_api, client):
+    assert upload(worker_api, conversationId=client.id).status_code == 404
 
 
 def test_working_set_holds_the_latest_30_items_of_a_client(worker_api, client):

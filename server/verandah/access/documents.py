@@ -1,3 +1,5 @@
+from datetime import date
+
 from sqlalchemy import ColumnElement, Select, and_, or_, select
 
 from verandah.access.clients import (
@@ -6,23 +8,29 @@ from verandah.access.clients import (
     select_working_set_client_ids,
 )
 from verandah.access.viewer import Viewer
-from verandah.models.clients import Permission
+from verandah.models.clients import ClientLink, Permission
 from verandah.models.documents import Document, DocumentKind
-from verandah.models.users import PORTAL_ROLES, Role
+from verandah.models.users import PORTAL_ROLES, Role, User
 
 # The other kinds hold financial information.
 CARE_DOCUMENT_KINDS = (DocumentKind.CARE_PLAN, DocumentKind.OTHER)
-
-
-def get_required_permission(kind: DocumentKind) -> Permission:
-    """Return the permission that a client or nominee needs to read a document of `kind`."""
-    return Permission.VIEW_FUNDING if kind is DocumentKind.STATEMENT else Permission.VIEW_DOCUMENTS
 
 
 def select_visible_documents(viewer: Viewer) -> Select[Document]:
     return select(Document).where(
         Document.org_id == viewer.org_id, Document.withdrawn_at.is_(None), _is_readable(viewer)
     )
+
+
+def select_linked_readers(document: Document, today: date) -> Select[User]:
+    """Select the clients and nominees who may read `document`."""
+    user_ids = select(ClientLink.user_id).where(
+        ClientLink.org_id == document.org_id,
+        ClientLink.client_id == document.client_id,
+        ClientLink.permissions.contains([_get_required_permission(document.kind).value]),
+        or_(ClientLink.end_date.is_(None), ClientLink.end_date >= today),
+    )
+    return select(User).where(User.org_id == document.org_id, User.id.in_(user_ids))
 
 
 def _is_readable(viewer: Viewer) -> ColumnElement[bool]:
@@ -44,5 +52,10 @@ def _is_readable(viewer: Viewer) -> ColumnElement[bool]:
 
 
 def _is_permitted_kind(viewer: Viewer, kind: DocumentKind) -> ColumnElement[bool]:
-    client_ids = select_linked_client_ids(viewer, get_required_permission(kind))
+    client_ids = select_linked_client_ids(viewer, _get_required_permission(kind))
     return and_(Document.kind == kind, Document.client_id.in_(client_ids))
+
+
+def _get_required_permission(kind: DocumentKind) -> Permission:
+    """Return the permission that a client or nominee needs to read a document of `kind`."""
+    return Permission.VIEW_FUNDING if kind is DocumentKind.STATEMENT else Permission.VIEW_DOCUMENTS

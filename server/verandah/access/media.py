@@ -1,13 +1,17 @@
 """Media is visible only to those who can see its parent."""
 
-from typing import Any
-
-from sqlalchemy import ColumnElement, Select, false, or_, select
+from sqlalchemy import ColumnElement, Select, and_, or_, select
 
 from verandah.access.clients import find_writable_client_ids, select_visible_client_ids
+from verandah.access.conversations import (
+    find_visible_conversation_ids,
+    select_visible_conversation_ids,
+)
+from verandah.access.forms import find_amendable_response_client_ids, select_visible_form_responses
 from verandah.access.notes import is_readable_type, select_visible_notes
 from verandah.access.viewer import Viewer
 from verandah.extensions import db
+from verandah.models.forms import FormResponse
 from verandah.models.media import MediaItem
 from verandah.models.notes import Note
 from verandah.models.users import STAFF_ROLES
@@ -16,11 +20,19 @@ from verandah.models.users import STAFF_ROLES
 def has_readable_parent(viewer: Viewer) -> ColumnElement[bool]:
     """Return a condition on a `MediaItem` of a client whom the staff member can see."""
     visible_note = select_visible_notes(viewer).where(Note.id == MediaItem.note_id)
-    return or_(MediaItem.note_id.is_(None), visible_note.correlate(MediaItem).exists())
+    visible_response = select_visible_form_responses(viewer).where(
+        FormResponse.id == MediaItem.form_response_id
+    )
+    return and_(
+        or_(MediaItem.note_id.is_(None), visible_note.correlate(MediaItem).exists()),
+        or_(MediaItem.form_response_id.is_(None), visible_response.correlate(MediaItem).exists()),
+    )
 
 
 def select_visible_media(viewer: Viewer) -> Select[MediaItem]:
-    is_visible: ColumnElement[bool] = false()
+    is_visible: ColumnElement[bool] = MediaItem.conversation_id.in_(
+        select_visible_conversation_ids(viewer)
+    )
     if viewer.role in STAFF_ROLES:
         is_visible_client = MediaItem.client_id.in_(select_visible_client_ids(viewer))
         is_visible |= is_visible_client & has_readable_parent(viewer)
@@ -29,21 +41,18 @@ def select_visible_media(viewer: Viewer) -> Select[MediaItem]:
 
 def can_attach_media(viewer: Viewer, item: MediaItem) -> bool:
     """Return whether the viewer may add `item` to the records that it names."""
+    if item.conversation_id is not None:
+        return bool(find_visible_conversation_ids(viewer, [item.conversation_id]))
     if viewer.role not in STAFF_ROLES or item.client_id is None:
         return False
     if not find_writable_client_ids(viewer, [item.client_id]):
         return False
     if item.note_id is not None:
-        return _has_rows(
-            select(Note).where(
-                Note.org_id == viewer.org_id,
-                Note.id == item.note_id,
-                Note.client_id == item.client_id,
-                is_readable_type(viewer),
-            )
+        note_client_id = select(Note.client_id).where(
+            Note.org_id == viewer.org_id, Note.id == item.note_id, is_readable_type(viewer)
         )
-    return item.form_response_id is None
-
-
-def _has_rows(query: Select[Any]) -> bool:
-    return bool(db.session.scalar(select(query.exists())))
+        return db.session.scalar(note_client_id) == item.client_id
+    if item.form_response_id is not None:
+        client_ids = find_amendable_response_client_ids(viewer, [item.form_response_id])
+        return client_ids.get(item.form_response_id) == item.client_id
+    return True

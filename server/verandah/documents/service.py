@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from verandah.access.caller import Caller
-from verandah.access.documents import select_visible_documents
+from verandah.access.documents import select_linked_readers, select_visible_documents
 from verandah.audit import add_record, update_record
 from verandah.clients.service import get_client
 from verandah.errors import NotFoundError
@@ -15,6 +15,9 @@ from verandah.media.downloads import SignedUrl, create_download_url
 from verandah.media.files import PDF_MIME, inspect_file
 from verandah.models.clients import Client
 from verandah.models.documents import Document, DocumentKind
+from verandah.models.notifications import NotificationKind
+from verandah.models.organisations import Organisation
+from verandah.notifications.service import create_notifications
 from verandah.pagination import Page, PagePosition, fetch_page
 
 
@@ -59,6 +62,7 @@ def publish_document(
     document.storage_key = f"{document.org_id}/documents/{document.id}"
     get_integrations().object_store.put_object(document.storage_key, content, PDF_MIME)
     add_record(document)
+    _notify_readers(document, now)
     return document
 
 
@@ -96,3 +100,14 @@ def list_client_documents(
 def create_document_url(caller: Caller, document_id: UUID) -> SignedUrl:
     document = get_document(caller, document_id)
     return create_download_url(document, document.storage_key, PDF_MIME, caller.now)
+
+
+def _notify_readers(document: Document, now: datetime) -> None:
+    organisation = db.session.get_one(Organisation, document.org_id)
+    today = now.astimezone(organisation.zone_info).date()
+    create_notifications(
+        db.session.scalars(select_linked_readers(document, today)).all(),
+        NotificationKind.DOCUMENT_PUBLISHED,
+        record_id=document.id,
+        client_id=document.client_id,
+    )

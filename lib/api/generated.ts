@@ -124,6 +124,231 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/notes": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List notes with their addenda, newest first. */
+        get: operations["listNoteThreads"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/notes/filter-options": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the clients and staff by which the caller can filter notes. */
+        get: operations["listNoteFilterOptions"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/notes/{note_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                note_id: string;
+            };
+            cookie?: never;
+        };
+        /** Read one note with its addenda. */
+        get: operations["getNoteThread"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/notes/{note_id}/retraction": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                note_id: string;
+            };
+            cookie?: never;
+        };
+        get?: never;
+        /** Remove a note that was filed on the wrong client. It stays stored for audit. */
+        put: operations["retractNote"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/incidents/open": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the 200 most urgent open incidents of the caller's teams. */
+        get: operations["listOpenIncidentReviews"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/incidents/{note_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                note_id: string;
+            };
+            cookie?: never;
+        };
+        /** Read an incident's report, classifications and deadlines. */
+        get: operations["getIncidentReview"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/incidents/{note_id}/acknowledgement": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                note_id: string;
+            };
+            cookie?: never;
+        };
+        get?: never;
+        /** Tell the author that the incident was seen, and stop its escalation. */
+        put: operations["acknowledgeIncident"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/incidents/{note_id}/awareness": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                note_id: string;
+            };
+            cookie?: never;
+        };
+        get?: never;
+        /** Record when the provider became aware. Deadlines count from this time. */
+        put: operations["recordIncidentAwareness"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/incidents/{note_id}/classifications": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                note_id: string;
+            };
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Classify the incident under a reporting scheme. Sending it again is safe. */
+        post: operations["addIncidentClassification"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/incidents/{note_id}/classifications/{classification_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                note_id: string;
+                classification_id: string;
+            };
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Remove a classification for which no notice is recorded. */
+        delete: operations["removeIncidentClassification"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/incidents/{note_id}/deadlines/{deadline_id}/notice": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                note_id: string;
+                deadline_id: string;
+            };
+            cookie?: never;
+        };
+        get?: never;
+        /** Record that the provider notified the regulator. Verandah itself notifies none. */
+        put: operations["recordRegulatorNotice"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/incidents/{note_id}/closure": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                note_id: string;
+            };
+            cookie?: never;
+        };
+        get?: never;
+        /** Close the review with an outcome. Every deadline must have a recorded notice. */
+        put: operations["closeIncident"];
+        post?: never;
+        /** Open a closed review again. */
+        delete: operations["reopenIncident"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/clients/{client_id}/form-responses": {
         parameters: {
             query?: never;
@@ -453,6 +678,194 @@ export interface components {
             phone: string;
             priority: number;
         };
+        IncidentDetail: {
+            category: string;
+            /** @enum {string} */
+            severity: "low" | "medium" | "high" | "critical";
+            /** Format: date-time */
+            occurredAt: string;
+            peopleInvolved: string;
+            immediateAction: string;
+            reportable: boolean;
+            location: string | null;
+            witnesses: string | null;
+            harm: string | null;
+            handoverSummary: string | null;
+        };
+        Note: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            clientId: string;
+            /** Format: uuid */
+            shiftId: string | null;
+            /** Format: uuid */
+            authorId: string;
+            /** @enum {string} */
+            type: "progress" | "case" | "incident";
+            body: string;
+            goals: string[];
+            /** Format: uuid */
+            parentNoteId: string | null;
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            submittedAt: string;
+            incident: components["schemas"]["IncidentDetail"] | null;
+        };
+        Name: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+        };
+        NoteThread: {
+            note: components["schemas"]["Note"];
+            /** @description Oldest first. */
+            addenda: components["schemas"]["Note"][];
+            clientName: string;
+            authors: components["schemas"]["Name"][];
+        };
+        NoteThreadPage: {
+            nextCursor: string | null;
+            items: components["schemas"]["NoteThread"][];
+            /**
+             * Format: date-time
+             * @description Set if a search stopped here; `nextCursor` continues it.
+             */
+            searchedUntil: string | null;
+        };
+        NoteFilterOptions: {
+            clients: components["schemas"]["Name"][];
+            authors: components["schemas"]["Name"][];
+        };
+        RetractionRequest: {
+            reason: string;
+        };
+        NextDeadline: {
+            /** Format: date-time */
+            dueAt: string;
+            /** @enum {string} */
+            kind: "first_notice" | "full_report";
+            /**
+             * @description Null while a reportable incident has no classification.
+             * @enum {string|null}
+             */
+            scheme: "ndis" | "sirs" | "cims" | "other" | null;
+        };
+        IncidentSummary: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            clientId: string;
+            clientName: string;
+            authorName: string;
+            category: string;
+            /** @enum {string} */
+            severity: "low" | "medium" | "high" | "critical";
+            reportable: boolean;
+            /** Format: date-time */
+            submittedAt: string;
+            /** Format: date-time */
+            acknowledgedAt: string | null;
+            nextDeadline: components["schemas"]["NextDeadline"] | null;
+        };
+        OpenIncidents: {
+            items: components["schemas"]["IncidentSummary"][];
+            totalCount: number;
+        };
+        IncidentClassification: {
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            scheme: "ndis" | "sirs" | "cims" | "other";
+            /** @enum {string|null} */
+            reportableType: "death" | "serious_injury" | "abuse_or_neglect" | "unlawful_contact" | "sexual_misconduct" | "unauthorised_restrictive_practice" | "unreasonable_force" | "unlawful_sexual_contact" | "psychological_abuse" | "unexpected_death" | "stealing_or_coercion" | "neglect" | "inappropriate_restrictive_practice" | "unexplained_absence" | null;
+            causedHarm: boolean | null;
+            priority: number | null;
+            schemeName: string | null;
+        };
+        IncidentDeadline: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            classificationId: string;
+            /** @enum {string} */
+            kind: "first_notice" | "full_report";
+            /** Format: date-time */
+            dueAt: string;
+            /** Format: date-time */
+            notifiedAt: string | null;
+            reference: string | null;
+        };
+        ReportableTypes: {
+            ndis: ("death" | "serious_injury" | "abuse_or_neglect" | "unlawful_contact" | "sexual_misconduct" | "unauthorised_restrictive_practice" | "unreasonable_force" | "unlawful_sexual_contact" | "psychological_abuse" | "unexpected_death" | "stealing_or_coercion" | "neglect" | "inappropriate_restrictive_practice" | "unexplained_absence")[];
+            sirs: ("death" | "serious_injury" | "abuse_or_neglect" | "unlawful_contact" | "sexual_misconduct" | "unauthorised_restrictive_practice" | "unreasonable_force" | "unlawful_sexual_contact" | "psychological_abuse" | "unexpected_death" | "stealing_or_coercion" | "neglect" | "inappropriate_restrictive_practice" | "unexplained_absence")[];
+        };
+        IncidentReview: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            clientId: string;
+            clientName: string;
+            authorName: string;
+            category: string;
+            /** @enum {string} */
+            severity: "low" | "medium" | "high" | "critical";
+            reportable: boolean;
+            /** Format: date-time */
+            submittedAt: string;
+            /** Format: date-time */
+            acknowledgedAt: string | null;
+            nextDeadline: components["schemas"]["NextDeadline"] | null;
+            thread: components["schemas"]["NoteThread"];
+            authorPhone: string | null;
+            acknowledgedByName: string | null;
+            /** Format: date-time */
+            awareAt: string | null;
+            classifications: components["schemas"]["IncidentClassification"][];
+            deadlines: components["schemas"]["IncidentDeadline"][];
+            outcome: string | null;
+            /** Format: date-time */
+            closedAt: string | null;
+            closedByName: string | null;
+            reportableTypes: components["schemas"]["ReportableTypes"];
+        };
+        AwarenessRequest: {
+            /** Format: date-time */
+            awareAt: string;
+        };
+        ClassificationRequest: {
+            /** @enum {string} */
+            scheme: "ndis" | "sirs" | "cims" | "other";
+            /**
+             * @description For NDIS and SIRS.
+             * @enum {string}
+             */
+            reportableType?: "death" | "serious_injury" | "abuse_or_neglect" | "unlawful_contact" | "sexual_misconduct" | "unauthorised_restrictive_practice" | "unreasonable_force" | "unlawful_sexual_contact" | "psychological_abuse" | "unexpected_death" | "stealing_or_coercion" | "neglect" | "inappropriate_restrictive_practice" | "unexplained_absence";
+            /** @description For an unauthorised restrictive practice. */
+            causedHarm?: boolean;
+            /**
+             * @description For SIRS.
+             * @enum {integer}
+             */
+            priority?: 1 | 2;
+            /** @description For another scheme. */
+            schemeName?: string;
+            /**
+             * Format: date
+             * @description For another scheme.
+             */
+            dueDate?: string;
+        };
+        RegulatorNoticeRequest: {
+            /** Format: date-time */
+            notifiedAt: string;
+            /** @default null */
+            reference?: string | null;
+        };
+        ClosureRequest: {
+            outcome: string;
+        };
         FormResponseSummary: {
             /** Format: uuid */
             id: string;
@@ -730,41 +1143,6 @@ export interface components {
             clockOutDistanceM: number | null;
             /** @enum {string|null} */
             locationFlag: "ok" | "outside" | "unavailable" | null;
-        };
-        IncidentDetail: {
-            category: string;
-            /** @enum {string} */
-            severity: "low" | "medium" | "high" | "critical";
-            /** Format: date-time */
-            occurredAt: string;
-            peopleInvolved: string;
-            immediateAction: string;
-            reportable: boolean;
-            location: string | null;
-            witnesses: string | null;
-            harm: string | null;
-            handoverSummary: string | null;
-        };
-        Note: {
-            /** Format: uuid */
-            id: string;
-            /** Format: uuid */
-            clientId: string;
-            /** Format: uuid */
-            shiftId: string | null;
-            /** Format: uuid */
-            authorId: string;
-            /** @enum {string} */
-            type: "progress" | "case" | "incident";
-            body: string;
-            goals: string[];
-            /** Format: uuid */
-            parentNoteId: string | null;
-            /** Format: date-time */
-            createdAt: string;
-            /** Format: date-time */
-            submittedAt: string;
-            incident: components["schemas"]["IncidentDetail"] | null;
         };
         IncidentHandover: {
             /** Format: uuid */
@@ -1254,6 +1632,337 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["EmergencyContact"][];
+                };
+            };
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    listNoteThreads: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+                clientId?: string | null;
+                authorId?: string | null;
+                type?: "progress" | "case" | "incident" | null;
+                /** @description The first day, in the organisation's time zone. */
+                fromDate?: string | null;
+                /** @description The last day. */
+                toDate?: string | null;
+                /** @description Words that the thread must all contain, in any case. */
+                search?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["NoteThreadPage"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    listNoteFilterOptions: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["NoteFilterOptions"];
+                };
+            };
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    getNoteThread: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                note_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["NoteThread"];
+                };
+            };
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    retractNote: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                note_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RetractionRequest"];
+            };
+        };
+        responses: {
+            /** @description No Content */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    listOpenIncidentReviews: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["OpenIncidents"];
+                };
+            };
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    getIncidentReview: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                note_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["IncidentReview"];
+                };
+            };
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    acknowledgeIncident: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                note_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["IncidentReview"];
+                };
+            };
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    recordIncidentAwareness: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                note_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AwarenessRequest"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["IncidentReview"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    addIncidentClassification: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                note_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ClassificationRequest"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["IncidentReview"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    removeIncidentClassification: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                note_id: string;
+                classification_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["IncidentReview"];
+                };
+            };
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    recordRegulatorNotice: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                note_id: string;
+                deadline_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RegulatorNoticeRequest"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["IncidentReview"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    closeIncident: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                note_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ClosureRequest"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["IncidentReview"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    reopenIncident: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                note_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["IncidentReview"];
                 };
             };
             default: components["responses"]["DEFAULT_ERROR"];

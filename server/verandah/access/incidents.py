@@ -7,10 +7,14 @@ from verandah.models.notes import NoteRetraction
 
 
 def select_coordinated_reviews(viewer: Viewer) -> Select[IncidentReview]:
-    """Select the reviews of a coordinator's teams. The caller checks the role."""
+    """Select the reviews of a coordinator's teams. The caller checks the role.
+
+    An escalation goes to every coordinator, so each of them can work on it until it is closed.
+    """
+    is_escalated = IncidentReview.escalated_at.is_not(None) & IncidentReview.closed_at.is_(None)
     return select(IncidentReview).where(
         IncidentReview.org_id == viewer.org_id,
-        IncidentReview.client_id.in_(select_coordinated_client_ids(viewer)),
+        IncidentReview.client_id.in_(select_coordinated_client_ids(viewer)) | is_escalated,
     )
 
 

@@ -92,6 +92,11 @@ class IncidentDeadlineSchema(ResponseSchema):
     reference = fields.String(allow_none=True)
 
 
+class ReportableTypesSchema(ResponseSchema):
+    ndis = fields.List(Choice(ReportableType))
+    sirs = fields.List(Choice(ReportableType))
+
+
 class IncidentReviewSchema(IncidentSummarySchema):
     thread = fields.Nested(NoteThreadSchema)
     author_phone = fields.String(allow_none=True)
@@ -102,11 +107,7 @@ class IncidentReviewSchema(IncidentSummarySchema):
     outcome = fields.String(attribute="review.outcome", allow_none=True)
     closed_at = Timestamp(attribute="review.closed_at", allow_none=True)
     closed_by_name = fields.String(allow_none=True)
-
-
-class ReportingSchemeTypesSchema(ResponseSchema):
-    ndis = fields.List(Choice(ReportableType))
-    sirs = fields.List(Choice(ReportableType))
+    reportable_types = fields.Nested(ReportableTypesSchema)
 
 
 class AwarenessRequestSchema(RequestSchema):
@@ -119,7 +120,9 @@ class ClassificationRequestSchema(RequestSchema):
     caused_harm = fields.Boolean(
         metadata={"description": "For an unauthorised restrictive practice."}
     )
-    priority = fields.Integer(validate=validate.OneOf([1, 2]), metadata={"description": "For SIRS."})
+    priority = fields.Integer(
+        validate=validate.OneOf([1, 2]), metadata={"description": "For SIRS."}
+    )
     scheme_name = Text(MAX_NAME_LENGTH, metadata={"description": "For another scheme."})
     due_date = fields.Date(
         validate=validate.Range(date(2000, 1, 1), date(2099, 12, 31)),

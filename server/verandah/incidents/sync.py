@@ -4,9 +4,12 @@ from sqlalchemy import Select, select
 
 from verandah.access.incidents import select_handover_reviews
 from verandah.access.viewer import Viewer
+from verandah.incidents.intake import receive_notes
 from verandah.incidents.schemas import IncidentHandoverSchema, IncidentReceiptSchema
 from verandah.models.incidents import IncidentReview
+from verandah.models.notes import Note
 from verandah.models.users import STAFF_ROLES
+from verandah.notes.schemas import NotePayloadSchema
 from verandah.push import PushHandler
 from verandah.working_set import SyncedCollection
 
@@ -47,4 +50,4 @@ COLLECTIONS = [
     ),
 ]
 
-PUSH_HANDLERS: list[PushHandler] = []
+PUSH_HANDLERS = [PushHandler("note", STAFF_ROLES, NotePayloadSchema(), Note, receive_notes)]

@@ -1,4 +1,5 @@
 from collections.abc import Collection, Mapping, Sequence
+from dataclasses import dataclass
 from uuid import UUID
 
 from sqlalchemy import select
@@ -9,19 +10,24 @@ from verandah.audit import add_record
 from verandah.errors import InvalidInputError, NotFoundError
 from verandah.extensions import db
 from verandah.models.notes import IncidentDetail, Note, NoteType
-from verandah.push import PushContext, PushItem, Rejections
+from verandah.push import PushItem, Rejections
 from verandah.shifts.evidence import RecordTargets, review_changed_shifts
 
 
-def store_notes(context: PushContext, items: Sequence[PushItem]) -> Rejections:
-    caller = context.caller
+@dataclass(frozen=True)
+class StoredNote:
+    note: Note
+    incident: IncidentDetail | None
+
+
+def store_notes(caller: Caller, items: Sequence[PushItem]) -> tuple[list[StoredNote], Rejections]:
     targets = RecordTargets(
         caller, [(item.payload["client_id"], item.payload["shift_id"]) for item in items]
     )
     parents = _find_parents(caller, {item.payload["parent_note_id"] for item in items} - {None})
 
     rejections: Rejections = {}
-    notes: list[Note] = []
+    stored_notes: list[StoredNote] = []
     for item in items:
         try:
             targets.check(item.payload["client_id"], item.payload["shift_id"])
@@ -30,18 +36,19 @@ def store_notes(context: PushContext, items: Sequence[PushItem]) -> Rejections:
             rejections[item.record_id] = error
             continue
         add_record(note)
-        if item.payload["incident"] is not None:
-            db.session.add(
-                IncidentDetail(org_id=note.org_id, note_id=note.id, **item.payload["incident"])
-            )
-        notes.append(note)
+        incident = None
+        if values := item.payload["incident"]:
+            incident = IncidentDetail(org_id=note.org_id, note_id=note.id, **values)
+            db.session.add(incident)
+        stored_notes.append(StoredNote(note, incident))
         # An addendum can arrive in the same batch as its note.
         parents[note.id] = note
 
+    notes = [stored_note.note for stored_note in stored_notes]
     review_changed_shifts(
         caller, [(note.shift_id, note.submitted_at) for note in notes if note.shift_id]
     )
-    return rejections
+    return stored_notes, rejections
 
 
 def _find_parents(caller: Caller, note_ids: Collection[UUID]) -> dict[UUID, Note]:

@@ -9,8 +9,7 @@ from verandah.access.shifts import select_working_set_shift_ids
 from verandah.access.viewer import Viewer
 from verandah.models.notes import Note
 from verandah.models.users import STAFF_ROLES
-from verandah.notes.schemas import NotePayloadSchema, NoteSchema
-from verandah.notes.service import store_notes
+from verandah.notes.schemas import NoteSchema
 from verandah.push import PushHandler
 from verandah.working_set import SyncedCollection
 
@@ -61,4 +60,5 @@ COLLECTIONS = [
     ),
 ]
 
-PUSH_HANDLERS = [PushHandler("note", STAFF_ROLES, NotePayloadSchema(), Note, store_notes)]
+# A note can open an incident review, so its handler is in `incidents.sync`.
+PUSH_HANDLERS: list[PushHandler] = []

@@ -1,0 +1,88 @@
+"""Chooses who is told about an incident. Urgent notifications also go by email."""
+
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+
+from verandah.access.teams import list_team_coordinators, select_active_coordinators
+from verandah.audit import update_record
+from verandah.extensions import db
+from verandah.models.clients import Client
+from verandah.models.incidents import IncidentReview
+from verandah.models.notifications import NotificationKind
+from verandah.models.users import User
+from verandah.notifications.service import create_notifications
+
+
+def send_alerts(org_id: UUID, reviews: Sequence[IncidentReview], now: datetime) -> None:
+    """Alert each team's coordinators. An earlier acknowledgement does not cover a new alert."""
+    coordinators = _find_coordinators_by_client(org_id, reviews)
+    for review in reviews:
+        update_record(
+            review, alerted_at=now, escalated_at=None, acknowledged_at=None, acknowledged_by_id=None
+        )
+        _notify_urgently(coordinators[review.client_id], NotificationKind.INCIDENT_REPORTED, review)
+
+
+def send_escalations(org_id: UUID, reviews: Sequence[IncidentReview]) -> None:
+    if not reviews:
+        return
+    coordinators = db.session.scalars(select_active_coordinators(org_id)).all()
+    for review in reviews:
+        _notify_urgently(coordinators, NotificationKind.INCIDENT_ESCALATED, review)
+
+
+def send_deadline_reminders(
+    org_id: UUID, reminders: Sequence[tuple[IncidentReview, datetime]]
+) -> None:
+    """`reminders` holds each review with the time that is due."""
+    coordinators = _find_coordinators_by_client(org_id, [review for review, _ in reminders])
+    for review, due_at in reminders:
+        _notify_urgently(
+            coordinators[review.client_id], NotificationKind.INCIDENT_DEADLINE, review, due_at
+        )
+
+
+def notify_author_of_acknowledgement(review: IncidentReview) -> None:
+    if review.author_id != review.acknowledged_by_id:
+        create_notifications(
+            [db.session.get_one(User, (review.org_id, review.author_id))],
+            NotificationKind.INCIDENT_ACKNOWLEDGED,
+            record_id=review.id,
+            client_id=review.client_id,
+        )
+
+
+def _notify_urgently(
+    recipients: Sequence[User],
+    kind: NotificationKind,
+    review: IncidentReview,
+    event_at: datetime | None = None,
+) -> None:
+    create_notifications(
+        recipients,
+        kind,
+        record_id=review.id,
+        client_id=review.client_id,
+        event_at=event_at,
+        send_email=True,
+    )
+
+
+def _find_coordinators_by_client(
+    org_id: UUID, reviews: Sequence[IncidentReview]
+) -> dict[UUID, list[User]]:
+    if not reviews:
+        return {}
+    clients = db.session.execute(
+        select(Client.id, Client.team_id).where(
+            Client.org_id == org_id, Client.id.in_({review.client_id for review in reviews})
+        )
+    ).all()
+    coordinators_by_team = {
+        team_id: list_team_coordinators(org_id, team_id)
+        for team_id in {client.team_id for client in clients}
+    }
+    return {client.id: coordinators_by_team[client.team_id] for client in clients}

@@ -536,6 +536,253 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/change-requests": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the requests of the coordinator's teams, newest first. */
+        get: operations["listChangeRequests"];
+        put?: never;
+        /** Ask to change a scheduled visit that starts in more than 24 hours. */
+        post: operations["createChangeRequest"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/change-requests/{change_request_id}/withdraw": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                change_request_id: string;
+            };
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Withdraw a pending request. */
+        post: operations["withdrawChangeRequest"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/change-requests/{change_request_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                change_request_id: string;
+            };
+            cookie?: never;
+        };
+        /** Read a request, with anything that prevents or complicates its approval. */
+        get: operations["reviewChangeRequest"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/change-requests/{change_request_id}/approve": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                change_request_id: string;
+            };
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Approve a pending request, and move or cancel its shift. */
+        post: operations["approveChangeRequest"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/change-requests/{change_request_id}/decline": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                change_request_id: string;
+            };
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Decline a pending request, with a note for the requester. */
+        post: operations["declineChangeRequest"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/clients/{client_id}/past-visits": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                client_id: string;
+            };
+            cookie?: never;
+        };
+        /** List the visits that have started, newest first. */
+        get: operations["listPastVisits"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/clients/{client_id}/access": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                client_id: string;
+            };
+            cookie?: never;
+        };
+        /** List the people who can currently read the client's information in the app. */
+        get: operations["listPeopleWithAccess"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/clients/{client_id}/contact-details": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                client_id: string;
+            };
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** Change the phone number or email address that staff use to reach the client. */
+        patch: operations["updateClientContactDetails"];
+        trace?: never;
+    };
+    "/clients/{client_id}/emergency-contacts/{contact_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                client_id: string;
+                contact_id: string;
+            };
+            cookie?: never;
+        };
+        get?: never;
+        /** Add or change an emergency contact. The phone makes the id of a new one. */
+        put: operations["saveEmergencyContact"];
+        post?: never;
+        /** Delete an emergency contact. */
+        delete: operations["deleteEmergencyContact"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/clients/{client_id}/emergency-contact-order": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                client_id: string;
+            };
+            cookie?: never;
+        };
+        get?: never;
+        /** Set the order in which emergency contacts are called. */
+        put: operations["orderEmergencyContacts"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/feedback": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List a coordinator's teams' feedback, or the caller's own, newest first. */
+        get: operations["listFeedback"];
+        put?: never;
+        /** Send feedback or a complaint to the provider. */
+        post: operations["createFeedback"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/feedback/{feedback_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                feedback_id: string;
+            };
+            cookie?: never;
+        };
+        /** Read one item of feedback. */
+        get: operations["getFeedback"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/feedback/{feedback_id}/acknowledge": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                feedback_id: string;
+            };
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Record that a coordinator has read the feedback, with any reply to its author. */
+        post: operations["acknowledgeFeedback"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/sync/pull": {
         parameters: {
             query?: never;
@@ -1095,6 +1342,214 @@ export interface components {
         SocketToken: {
             token: string;
         };
+        NewChangeRequest: {
+            /**
+             * Format: uuid
+             * @description Made on the phone, so that a retry is safe.
+             */
+            id: string;
+            /** Format: uuid */
+            shiftId: string;
+            /**
+             * Format: date-time
+             * @description The visit's start as the requester saw it.
+             */
+            originalStart: string;
+            /** @enum {string} */
+            kind: "reschedule" | "cancel" | "other";
+            /**
+             * Format: date-time
+             * @default null
+             */
+            proposedStart?: string | null;
+            /**
+             * Format: date-time
+             * @default null
+             */
+            proposedEnd?: string | null;
+            reason: string;
+        };
+        ChangeRequest: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            shiftId: string;
+            /** Format: uuid */
+            clientId: string;
+            /** Format: uuid */
+            requesterId: string;
+            /** @enum {string} */
+            kind: "reschedule" | "cancel" | "other";
+            /** Format: date-time */
+            originalStart: string;
+            /** Format: date-time */
+            originalEnd: string;
+            /** Format: date-time */
+            proposedStart: string | null;
+            /** Format: date-time */
+            proposedEnd: string | null;
+            reason: string;
+            /** @enum {string} */
+            status: "pending" | "approved" | "declined" | "withdrawn";
+            responseNote: string | null;
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            closedAt: string | null;
+        };
+        TeamChangeRequest: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            shiftId: string;
+            /** Format: uuid */
+            clientId: string;
+            /** Format: uuid */
+            requesterId: string;
+            /** @enum {string} */
+            kind: "reschedule" | "cancel" | "other";
+            /** Format: date-time */
+            originalStart: string;
+            /** Format: date-time */
+            originalEnd: string;
+            /** Format: date-time */
+            proposedStart: string | null;
+            /** Format: date-time */
+            proposedEnd: string | null;
+            reason: string;
+            /** @enum {string} */
+            status: "pending" | "approved" | "declined" | "withdrawn";
+            responseNote: string | null;
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            closedAt: string | null;
+            clientName: string;
+            requesterName: string;
+        };
+        ChangeRequestPage: {
+            nextCursor: string | null;
+            items: components["schemas"]["TeamChangeRequest"][];
+        };
+        RosterClash: {
+            /** Format: uuid */
+            id: string;
+            /** Format: date-time */
+            startAt: string;
+            /** Format: date-time */
+            endAt: string;
+        };
+        ChangeRequestReview: {
+            changeRequest: components["schemas"]["TeamChangeRequest"];
+            workerName: string | null;
+            /** @enum {string|null} */
+            approvalBlocker: "visit_changed" | "visit_started" | "proposed_time_passed" | null;
+            clashes: components["schemas"]["RosterClash"][];
+        };
+        Approval: {
+            /** @default null */
+            note?: string | null;
+            /** @description The clashing shifts that the coordinator has seen. */
+            acceptedClashIds?: string[];
+        };
+        Refusal: {
+            note: string;
+        };
+        Visit: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            clientId: string;
+            /** Format: uuid */
+            workerId: string | null;
+            /** Format: date-time */
+            startAt: string;
+            /** Format: date-time */
+            endAt: string;
+            tasks: string[];
+            /** @description Null for a visit at home. */
+            address: string | null;
+            /** @enum {string} */
+            status: "scheduled" | "in_progress" | "completed" | "missed" | "cancelled";
+            /** Format: date-time */
+            clockInAt: string | null;
+            /** Format: date-time */
+            clockOutAt: string | null;
+        };
+        PastVisit: {
+            visit: components["schemas"]["Visit"];
+            workerName: string | null;
+        };
+        PastVisitPage: {
+            nextCursor: string | null;
+            items: components["schemas"]["PastVisit"][];
+        };
+        PersonWithAccess: {
+            /** Format: uuid */
+            id: string;
+            displayName: string;
+            /** @enum {string} */
+            role: "worker" | "coordinator" | "client" | "nominee";
+            /** @description Empty for staff. */
+            permissions: ("view_visits" | "request_changes" | "send_messages" | "view_documents" | "view_funding" | "edit_contacts")[];
+            /** Format: date */
+            endDate: string | null;
+        };
+        AccessList: {
+            items: components["schemas"]["PersonWithAccess"][];
+        };
+        ClientContactDetails: {
+            phone?: string | null;
+            email?: string | null;
+        };
+        EmergencyContactValues: {
+            name: string;
+            relationship: string;
+            phone: string;
+        };
+        EmergencyContactOrder: {
+            /** @description Every contact, first to call first. */
+            contactIds: string[];
+        };
+        EmergencyContactList: {
+            items: components["schemas"]["EmergencyContact"][];
+        };
+        NewFeedback: {
+            /**
+             * Format: uuid
+             * @description Made on the phone, so that a retry is safe.
+             */
+            id: string;
+            /** Format: uuid */
+            clientId: string;
+            /** @enum {string} */
+            kind: "compliment" | "suggestion" | "complaint";
+            body: string;
+        };
+        Feedback: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            clientId: string;
+            clientName: string;
+            authorName: string;
+            /** @enum {string} */
+            kind: "compliment" | "suggestion" | "complaint";
+            body: string;
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            acknowledgedAt: string | null;
+            reply: string | null;
+        };
+        FeedbackPage: {
+            nextCursor: string | null;
+            items: components["schemas"]["Feedback"][];
+        };
+        FeedbackAcknowledgement: {
+            /** @default null */
+            reply?: string | null;
+        };
         Organisation: {
             /** Format: uuid */
             id: string;
@@ -1215,34 +1670,6 @@ export interface components {
             /** Format: date-time */
             readAt: string | null;
         };
-        ChangeRequest: {
-            /** Format: uuid */
-            id: string;
-            /** Format: uuid */
-            shiftId: string;
-            /** Format: uuid */
-            clientId: string;
-            /** Format: uuid */
-            requesterId: string;
-            /** @enum {string} */
-            kind: "reschedule" | "cancel" | "other";
-            /** Format: date-time */
-            originalStart: string;
-            /** Format: date-time */
-            originalEnd: string;
-            /** Format: date-time */
-            proposedStart: string | null;
-            /** Format: date-time */
-            proposedEnd: string | null;
-            reason: string;
-            /** @enum {string} */
-            status: "pending" | "approved" | "declined" | "withdrawn";
-            responseNote: string | null;
-            /** Format: date-time */
-            createdAt: string;
-            /** Format: date-time */
-            closedAt: string | null;
-        };
         ClientLink: {
             /** Format: uuid */
             id: string;
@@ -1251,27 +1678,6 @@ export interface components {
             permissions: ("view_visits" | "request_changes" | "send_messages" | "view_documents" | "view_funding" | "edit_contacts")[];
             /** Format: date */
             endDate: string | null;
-        };
-        Visit: {
-            /** Format: uuid */
-            id: string;
-            /** Format: uuid */
-            clientId: string;
-            /** Format: uuid */
-            workerId: string | null;
-            /** Format: date-time */
-            startAt: string;
-            /** Format: date-time */
-            endAt: string;
-            tasks: string[];
-            /** @description Null for a visit at home. */
-            address: string | null;
-            /** @enum {string} */
-            status: "scheduled" | "in_progress" | "completed" | "missed" | "cancelled";
-            /** Format: date-time */
-            clockInAt: string | null;
-            /** Format: date-time */
-            clockOutAt: string | null;
         };
         ChangedRecords: {
             organisations?: components["schemas"]["Organisation"][];
@@ -2215,6 +2621,420 @@ export interface operations {
                     "application/json": components["schemas"]["SocketToken"];
                 };
             };
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    listChangeRequests: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+                status?: "pending" | "approved" | "declined" | "withdrawn" | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ChangeRequestPage"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    createChangeRequest: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["NewChangeRequest"];
+            };
+        };
+        responses: {
+            /** @description Created */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ChangeRequest"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    withdrawChangeRequest: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                change_request_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ChangeRequest"];
+                };
+            };
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    reviewChangeRequest: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                change_request_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ChangeRequestReview"];
+                };
+            };
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    approveChangeRequest: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                change_request_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["Approval"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ChangeRequest"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    declineChangeRequest: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                change_request_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["Refusal"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ChangeRequest"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    listPastVisits: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path: {
+                client_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PastVisitPage"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    listPeopleWithAccess: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                client_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AccessList"];
+                };
+            };
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    updateClientContactDetails: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                client_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ClientContactDetails"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ClientProfile"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    saveEmergencyContact: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                client_id: string;
+                contact_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["EmergencyContactValues"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["EmergencyContact"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    deleteEmergencyContact: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                client_id: string;
+                contact_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description No Content */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    orderEmergencyContacts: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                client_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["EmergencyContactOrder"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["EmergencyContactList"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    listFeedback: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+                isAcknowledged?: boolean | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["FeedbackPage"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    createFeedback: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["NewFeedback"];
+            };
+        };
+        responses: {
+            /** @description Created */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Feedback"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    getFeedback: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                feedback_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Feedback"];
+                };
+            };
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    acknowledgeFeedback: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                feedback_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["FeedbackAcknowledgement"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Feedback"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
             default: components["responses"]["DEFAULT_ERROR"];
         };
     };

@@ -720,6 +720,7 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("acknowledged_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("acknowledged_by_id", sa.Uuid(), nullable=True),
+        sa.Column("reply", sa.Text(), nullable=True),
         sa.ForeignKeyConstraint(
             ["org_id", "acknowledged_by_id"],
             ["users.org_id", "users.id"],

@@ -3,9 +3,12 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Index, text
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from verandah.models.base import TenantModel, Versioned, build_foreign_key
+from verandah.models.clients import Client
+from verandah.models.shifts import Shift
+from verandah.models.users import User
 
 
 class ChangeRequestKind(StrEnum):
@@ -60,3 +63,9 @@ class ChangeRequest(Versioned, TenantModel):
     # When the request was approved, declined or withdrawn.
     closed_at: Mapped[datetime | None]
     decided_by_id: Mapped[UUID | None]
+
+    shift: Mapped[Shift] = relationship(viewonly=True)
+    client: Mapped[Client] = relationship(viewonly=True)
+    requester: Mapped[User] = relationship(
+        foreign_keys="[ChangeRequest.org_id, ChangeRequest.requester_id]", viewonly=True
+    )

@@ -3,9 +3,11 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import Index
-from sqlalchemy.orm import Mapped
+from sqlalchemy.orm import Mapped, relationship
 
 from verandah.models.base import TenantModel, build_foreign_key
+from verandah.models.clients import Client
+from verandah.models.users import User
 
 
 class FeedbackKind(StrEnum):
@@ -33,3 +35,9 @@ class Feedback(TenantModel):
     created_at: Mapped[datetime]
     acknowledged_at: Mapped[datetime | None]
     acknowledged_by_id: Mapped[UUID | None]
+    reply: Mapped[str | None]
+
+    client: Mapped[Client] = relationship(viewonly=True)
+    author: Mapped[User] = relationship(
+        foreign_keys="[Feedback.org_id, Feedback.author_id]", viewonly=True
+    )

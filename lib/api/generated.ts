@@ -958,6 +958,8 @@ export interface components {
             createdAt: string;
             /** Format: date-time */
             submittedAt: string;
+            /** Format: date-time */
+            receivedAt: string;
             incident: components["schemas"]["IncidentDetail"] | null;
         };
         Name: {

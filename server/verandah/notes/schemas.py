@@ -74,6 +74,7 @@ class NoteSchema(ResponseSchema):
     parent_note_id = fields.UUID(allow_none=True)
     created_at = Timestamp()
     submitted_at = Timestamp()
+    received_at = Timestamp()
     incident = fields.Nested(IncidentDetailSchema, allow_none=True)
 
 

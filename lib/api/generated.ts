@@ -519,6 +519,78 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/conversations": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Add the conversation with a colleague or a client to the caller's next pull. */
+        post: operations["openConversation"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/conversations/recipients": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Search the people with whom the caller can open a conversation. */
+        get: operations["listMessageRecipients"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/conversations/{conversation_id}/members": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                conversation_id: string;
+            };
+            cookie?: never;
+        };
+        /** List who can read a conversation now, and how far each has read. */
+        get: operations["listConversationMembers"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/conversations/{conversation_id}/messages": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                conversation_id: string;
+            };
+            cookie?: never;
+        };
+        /** Page a conversation's messages, newest first. The oldest has `sequence` 1. */
+        get: operations["listMessages"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/socket-tokens": {
         parameters: {
             query?: never;
@@ -1341,6 +1413,79 @@ export interface components {
             nextCursor: string | null;
             items: components["schemas"]["Document"][];
         };
+        OpenConversation: {
+            /** Format: uuid */
+            userId?: string;
+            /** Format: uuid */
+            clientId?: string;
+        };
+        Conversation: {
+            /**
+             * Format: uuid
+             * @description For a team or client, that record's id.
+             */
+            id: string;
+            /** @enum {string} */
+            kind: "team" | "direct" | "client";
+            /** @description The team's or client's name. */
+            title: string | null;
+            /** Format: uuid */
+            firstUserId: string | null;
+            /** Format: uuid */
+            secondUserId: string | null;
+            lastSequence: number;
+        };
+        Participant: {
+            /** Format: uuid */
+            id: string;
+            displayName: string;
+            /** @enum {string} */
+            role: "worker" | "coordinator" | "client" | "nominee";
+        };
+        ClientRecipient: {
+            /** Format: uuid */
+            id: string;
+            fullName: string;
+        };
+        Recipients: {
+            staff: components["schemas"]["Participant"][];
+            clients: components["schemas"]["ClientRecipient"][];
+            /** @description A longer `search` finds the rest. */
+            isTruncated: boolean;
+        };
+        ConversationMember: {
+            /** Format: uuid */
+            id: string;
+            displayName: string;
+            /** @enum {string} */
+            role: "worker" | "coordinator" | "client" | "nominee";
+            /** @description The last message that they read. */
+            readSequence: number;
+        };
+        ConversationMembers: {
+            items: components["schemas"]["ConversationMember"][];
+        };
+        Message: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            conversationId: string;
+            sequence: number;
+            /** Format: uuid */
+            senderId: string;
+            body: string;
+            /** Format: uuid */
+            mediaId: string | null;
+            attachment: components["schemas"]["MediaItem"] | null;
+            /** Format: date-time */
+            sentAt: string;
+            /** Format: date-time */
+            receivedAt: string;
+        };
+        MessagePage: {
+            items: components["schemas"]["Message"][];
+            senders: components["schemas"]["Participant"][];
+        };
         SocketToken: {
             token: string;
         };
@@ -1656,6 +1801,17 @@ export interface components {
             /** Format: date-time */
             updatedAt: string;
         };
+        ReadCursor: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            conversationId: string;
+            /** Format: uuid */
+            userId: string;
+            sequence: number;
+            /** Format: date-time */
+            readAt: string;
+        };
         Notification: {
             /** Format: uuid */
             id: string;
@@ -1698,6 +1854,9 @@ export interface components {
             documents?: components["schemas"]["Document"][];
             documentReads?: components["schemas"]["DocumentRead"][];
             fundingCategories?: components["schemas"]["FundingCategory"][];
+            conversations?: components["schemas"]["Conversation"][];
+            messages?: components["schemas"]["Message"][];
+            readCursors?: components["schemas"]["ReadCursor"][];
             notifications?: components["schemas"]["Notification"][];
             changeRequests?: components["schemas"]["ChangeRequest"][];
             clientLinks?: components["schemas"]["ClientLink"][];
@@ -1841,6 +2000,24 @@ export interface components {
             /** Format: date-time */
             submittedAt: string;
         };
+        MessagePayload: {
+            /** Format: uuid */
+            conversationId: string;
+            /** @default  */
+            body?: string;
+            /**
+             * Format: uuid
+             * @default null
+             */
+            mediaId?: string | null;
+            /** Format: date-time */
+            sentAt: string;
+        };
+        ReadCursorPayload: {
+            /** Format: uuid */
+            conversationId: string;
+            sequence: number;
+        };
         NotificationReadPayload: {
             notificationIds: string[];
         };
@@ -1855,6 +2032,8 @@ export interface components {
             note: components["schemas"]["NotePayload"];
             form_response: components["schemas"]["FormResponsePayload"];
             form_addendum: components["schemas"]["FormAddendumPayload"];
+            message: components["schemas"]["MessagePayload"];
+            read_cursor: components["schemas"]["ReadCursorPayload"];
             notification_read: components["schemas"]["NotificationReadPayload"];
             document_read: components["schemas"]["DocumentReadPayload"];
         };
@@ -2602,6 +2781,106 @@ export interface operations {
                     "application/json": components["schemas"]["SignedUrl"];
                 };
             };
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    openConversation: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["OpenConversation"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Conversation"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    listMessageRecipients: {
+        parameters: {
+            query?: {
+                search?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Recipients"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    listConversationMembers: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                conversation_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ConversationMembers"];
+                };
+            };
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    listMessages: {
+        parameters: {
+            query?: {
+                beforeSequence?: number;
+                limit?: number;
+            };
+            header?: never;
+            path: {
+                conversation_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["MessagePage"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
             default: components["responses"]["DEFAULT_ERROR"];
         };
     };

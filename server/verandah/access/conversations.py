@@ -55,7 +55,7 @@ def find_visible_conversation_ids(viewer: Viewer, conversation_ids: Collection[U
     return set(db.session.scalars(visible_ids.where(Conversation.id.in_(conversation_ids))))
 
 
-def select_members(conversation: Conversation, today: date) -> Select[User]:
+def select_members(conversation: Conversation, today: date | ColumnElement[date]) -> Select[User]:
     """Select the active users who can see `conversation`: the inverse of the rules above."""
     org_id = conversation.org_id
     if conversation.kind is ConversationKind.DIRECT:

@@ -1,6 +1,112 @@
+from datetime import datetime, timedelta
+
+from sqlalchemy import ColumnElement, Select, Subquery, case, select, true, union_all
+from sqlalchemy.orm import aliased
+
+from verandah.access.conversations import select_visible_conversations
+from verandah.access.viewer import Viewer
+from verandah.messages.read_cursors import store_read_cursors
+from verandah.messages.schemas import (
+    ConversationSchema,
+    MessagePayloadSchema,
+    MessageSchema,
+    ReadCursorPayloadSchema,
+    ReadCursorSchema,
+)
+from verandah.messages.service import store_messages
+from verandah.models.messages import Conversation, ConversationKind, Message, ReadCursor
+from verandah.models.users import ALL_ROLES, Role
 from verandah.push import PushHandler
 from verandah.working_set import SyncedCollection
 
-COLLECTIONS: list[SyncedCollection] = []
+RECENT_MESSAGE_COUNT = 30
+# Enough for "Read by Dana and others"; the members endpoint has everyone's cursor.
+OTHER_READER_COUNT = 3
+# Counted back from the start of the working set's window.
+CLIENT_CONVERSATION_MAX_IDLE_TIME = timedelta(days=90)
 
-PUSH_HANDLERS: list[PushHandler] = []
+
+def select_conversations(viewer: Viewer) -> Select[Conversation]:
+    """A coordinator can have thousands of clients, so their idle conversations are left out."""
+    conversations = select_visible_conversations(viewer)
+    if viewer.role is not Role.COORDINATOR:
+        return conversations
+    return conversations.where(
+        _is_staff_or_active(viewer.window_start - CLIENT_CONVERSATION_MAX_IDLE_TIME)
+    )
+
+
+def select_messages(viewer: Viewer) -> Select[Message]:
+    conversations, message = _build_conversation_subquery(viewer), aliased(Message)
+    latest = (
+        select(message.id)
+        .where(message.org_id == viewer.org_id, message.conversation_id == conversations.c.id)
+        .order_by(message.sequence.desc())
+        .limit(conversations.c.message_count)
+        .correlate(conversations)
+        .lateral()
+    )
+    message_ids = select(latest.c.id).select_from(conversations).join(latest, true())
+    return select(Message).where(Message.org_id == viewer.org_id, Message.id.in_(message_ids))
+
+
+def select_read_cursors(viewer: Viewer) -> Select[ReadCursor]:
+    """Select the viewer's cursor, and those of the members who have read furthest."""
+    conversations, cursor = _build_conversation_subquery(viewer), aliased(ReadCursor)
+    cursors = (
+        select(cursor.id)
+        .where(cursor.org_id == viewer.org_id, cursor.conversation_id == conversations.c.id)
+        .correlate(conversations)
+    )
+    selected = union_all(
+        cursors.where(cursor.user_id == viewer.user_id),
+        cursors.where(cursor.user_id != viewer.user_id)
+        .order_by(cursor.sequence.desc(), cursor.read_at, cursor.id)
+        .limit(OTHER_READER_COUNT),
+    ).lateral()
+    cursor_ids = select(selected.c.id).select_from(conversations).join(selected, true())
+    return select(ReadCursor).where(
+        ReadCursor.org_id == viewer.org_id, ReadCursor.id.in_(cursor_ids)
+    )
+
+
+def _build_conversation_subquery(viewer: Viewer) -> Subquery:
+    """Return the id of each cached conversation, and the count of its messages to cache."""
+    # A coordinator's quiet client conversation keeps only the message that the list shows.
+    is_fully_cached = (
+        _is_staff_or_active(viewer.window_start) if viewer.role is Role.COORDINATOR else true()
+    )
+    message_count = case((is_fully_cached, RECENT_MESSAGE_COUNT), else_=1).label("message_count")
+    return select_conversations(viewer).with_only_columns(Conversation.id, message_count).subquery()
+
+
+def _is_staff_or_active(since: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:
+    return (Conversation.kind != ConversationKind.CLIENT) | (Conversation.last_activity_at > since)
+
+
+COLLECTIONS = [
+    SyncedCollection(
+        "conversations", ALL_ROLES, Conversation, ConversationSchema(), select_conversations
+    ),
+    SyncedCollection(
+        "messages",
+        ALL_ROLES,
+        Message,
+        MessageSchema(),
+        select_messages,
+        person_id_column=Message.author_id,
+    ),
+    SyncedCollection(
+        "readCursors",
+        ALL_ROLES,
+        ReadCursor,
+        ReadCursorSchema(),
+        select_read_cursors,
+        person_id_column=ReadCursor.user_id,
+    ),
+]
+
+PUSH_HANDLERS = [
+    PushHandler("message", ALL_ROLES, MessagePayloadSchema(), Message, store_messages),
+    PushHandler("read_cursor", ALL_ROLES, ReadCursorPayloadSchema(), None, store_read_cursors),
+]

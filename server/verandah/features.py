@@ -12,7 +12,6 @@ from verandah.incidents import routes as incidents_routes
 from verandah.incidents import tasks as incidents_tasks
 from verandah.media import routes as media_routes
 from verandah.messages import routes as messages_routes
-from verandah.messages import tasks as messages_tasks
 from verandah.notes import routes as notes_routes
 from verandah.notifications import routes as notifications_routes
 from verandah.notifications import tasks as notifications_tasks
@@ -54,7 +53,6 @@ PERIODIC_JOBS = [
     *shifts_tasks.PERIODIC_JOBS,
     *incidents_tasks.PERIODIC_JOBS,
     *notifications_tasks.PERIODIC_JOBS,
-    *messages_tasks.PERIODIC_JOBS,
     *profile_tasks.PERIODIC_JOBS,
     *provider_tasks.PERIODIC_JOBS,
 ]

@@ -1,4 +1,4 @@
-"""Cursor pagination over a timestamp and id, newest first."""
+"""Cursor pagination over a timestamp and id."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -7,7 +7,7 @@ from typing import Any, Generic, TypeVar
 from uuid import UUID
 
 from marshmallow import ValidationError, fields, validate
-from sqlalchemy import Select, tuple_
+from sqlalchemy import Select, asc, desc, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
 
 from verandah.extensions import db
@@ -57,11 +57,14 @@ def fetch_page(
     *,
     cursor: PagePosition | None,
     limit: int,
+    oldest_first: bool = False,
 ) -> Page[RecordT]:
     id_column = timestamp_column.class_.id
+    position = tuple_(timestamp_column, id_column)
     if cursor is not None:
-        query = query.where(tuple_(timestamp_column, id_column) < cursor)
-    query = query.order_by(timestamp_column.desc(), id_column.desc()).limit(limit + 1)
+        query = query.where(position > cursor if oldest_first else position < cursor)
+    order = asc if oldest_first else desc
+    query = query.order_by(order(timestamp_column), order(id_column)).limit(limit + 1)
     records = db.session.scalars(query).all()
     if len(records) <= limit:
         return Page(records, None)

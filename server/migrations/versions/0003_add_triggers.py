@@ -51,3 +51,18 @@ def upgrade() -> None:
         CREATE TRIGGER set_alerts_changed_at BEFORE UPDATE ON clients FOR EACH ROW
         WHEN (OLD.alerts <> NEW.alerts) EXECUTE FUNCTION set_alerts_changed_at()
     """)
+
+    for table, kind, name_column in (("teams", "team", "name"), ("clients", "client", "full_name")):
+        op.execute(f"""
+            CREATE FUNCTION upsert_{kind}_conversation() RETURNS trigger LANGUAGE plpgsql AS $$
+            BEGIN
+                INSERT INTO conversations (org_id, id, kind, title)
+                VALUES (NEW.org_id, NEW.id, '{kind}', NEW.{name_column})
+                ON CONFLICT (org_id, id) DO UPDATE SET title = EXCLUDED.title;
+                RETURN NULL;
+            END $$
+        """)
+        op.execute(f"""
+            CREATE TRIGGER upsert_conversation AFTER INSERT OR UPDATE OF {name_column} ON {table}
+            FOR EACH ROW EXECUTE FUNCTION upsert_{kind}_conversation()
+        """)

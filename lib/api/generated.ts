@@ -889,6 +889,214 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/provider/teams": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create or update records by external id. A batch applies whole or not at all. */
+        post: operations["upsertTeams"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/provider/users": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create or update records by external id. A batch applies whole or not at all. */
+        post: operations["upsertUsers"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/provider/clients": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create or update records by external id. A batch applies whole or not at all. */
+        post: operations["upsertClients"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/provider/emergency-contacts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create or update records by external id. A batch applies whole or not at all. */
+        post: operations["upsertEmergencyContacts"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/provider/client-links": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create or update records by external id. A batch applies whole or not at all. */
+        post: operations["upsertClientLinks"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/provider/shifts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create or update records by external id. A batch applies whole or not at all. */
+        post: operations["upsertShifts"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/provider/form-templates": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create or update records by external id. A batch applies whole or not at all. */
+        post: operations["upsertFormTemplates"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/provider/funding-categories": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create or update records by external id. A batch applies whole or not at all. */
+        post: operations["upsertFundingCategories"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/provider/documents": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Publish a PDF for a client. Other content under the same external id replaces it. */
+        post: operations["uploadDocument"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/provider/documents/withdraw": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Remove a document from every phone. The server retains it. */
+        post: operations["withdrawDocument"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/provider/imports/{kind}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                kind: "teams" | "users" | "clients" | "emergency-contacts" | "client-links" | "shifts" | "funding";
+            };
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Queue a CSV or XLSX file for import. */
+        post: operations["startImport"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/provider/imports/{import_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                import_id: string;
+            };
+            cookie?: never;
+        };
+        /** Read an import's status, progress, counts and errors. */
+        get: operations["getImport"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
@@ -1904,6 +2112,363 @@ export interface components {
         };
         PushResponse: {
             results: components["schemas"]["PushResult"][];
+        };
+        TeamRecord: {
+            externalId: string;
+            name: string;
+        };
+        TeamBatch: {
+            /**
+             * @description Report the changes without making them.
+             * @default false
+             */
+            dryRun?: boolean;
+            /**
+             * @description Replace contact edits and approved change requests.
+             * @default false
+             */
+            overwriteAppEdits?: boolean;
+            records: components["schemas"]["TeamRecord"][];
+        };
+        ChangeCounts: {
+            created: number;
+            updated: number;
+            unchanged: number;
+            /** @description Shifts that a replace range cancelled. */
+            cancelled: number;
+        };
+        RecordChange: {
+            index: number;
+            externalId: string | null;
+            /** @enum {string} */
+            action: "created" | "updated" | "unchanged" | "cancelled";
+            values: {
+                [key: string]: unknown;
+            };
+            previousValues: {
+                [key: string]: unknown;
+            };
+        };
+        RecordDifference: {
+            index: number;
+            externalId: string | null;
+            /** Format: uuid */
+            recordId: string;
+            field: string;
+            sentValue: unknown;
+            storedValue: unknown;
+            /** @enum {string} */
+            reason: "clock_evidence" | "approved_change_request" | "contact_edit" | "deletion_request";
+            /** @description Whether the sent value was stored. */
+            applied: boolean;
+        };
+        BatchResult: {
+            dryRun: boolean;
+            counts: components["schemas"]["ChangeCounts"];
+            changes: components["schemas"]["RecordChange"][];
+            differences: components["schemas"]["RecordDifference"][];
+        };
+        UserRecord: {
+            externalId: string;
+            username: string;
+            displayName: string;
+            /** @enum {string} */
+            role: "worker" | "coordinator" | "client" | "nominee";
+            /** @enum {string} */
+            status?: "active" | "disabled";
+            email?: string | null;
+            phone?: string | null;
+            teamExternalIds?: string[];
+        };
+        UserBatch: {
+            /**
+             * @description Report the changes without making them.
+             * @default false
+             */
+            dryRun?: boolean;
+            /**
+             * @description Replace contact edits and approved change requests.
+             * @default false
+             */
+            overwriteAppEdits?: boolean;
+            records: components["schemas"]["UserRecord"][];
+        };
+        ClientRecord: {
+            externalId: string;
+            siteLat?: number | null;
+            siteLng?: number | null;
+            fullName: string;
+            preferredName?: string | null;
+            /** Format: date */
+            dob: string;
+            address: string;
+            ndisNumber?: string | null;
+            phone?: string | null;
+            email?: string | null;
+            teamExternalId?: string;
+            alerts?: string[];
+            keyNeeds?: string[];
+            goals?: string[];
+            entryInstructions?: string | null;
+            carePlanSummary?: string | null;
+        };
+        ClientBatch: {
+            /**
+             * @description Report the changes without making them.
+             * @default false
+             */
+            dryRun?: boolean;
+            /**
+             * @description Replace contact edits and approved change requests.
+             * @default false
+             */
+            overwriteAppEdits?: boolean;
+            records: components["schemas"]["ClientRecord"][];
+        };
+        EmergencyContactRecord: {
+            externalId: string;
+            clientExternalId: string;
+            name: string;
+            relationship: string;
+            phone: string;
+            priority?: number;
+            /** @default false */
+            removed?: boolean;
+        };
+        EmergencyContactBatch: {
+            /**
+             * @description Report the changes without making them.
+             * @default false
+             */
+            dryRun?: boolean;
+            /**
+             * @description Replace contact edits and approved change requests.
+             * @default false
+             */
+            overwriteAppEdits?: boolean;
+            records: components["schemas"]["EmergencyContactRecord"][];
+        };
+        ClientLinkRecord: {
+            externalId: string;
+            userExternalId: string;
+            clientExternalId: string;
+            permissions?: ("view_visits" | "request_changes" | "send_messages" | "view_documents" | "view_funding" | "edit_contacts")[];
+            /** Format: date */
+            endDate?: string | null;
+        };
+        ClientLinkBatch: {
+            /**
+             * @description Report the changes without making them.
+             * @default false
+             */
+            dryRun?: boolean;
+            /**
+             * @description Replace contact edits and approved change requests.
+             * @default false
+             */
+            overwriteAppEdits?: boolean;
+            records: components["schemas"]["ClientLinkRecord"][];
+        };
+        ShiftRecord: {
+            externalId: string;
+            siteLat?: number | null;
+            siteLng?: number | null;
+            clientExternalId: string;
+            workerExternalId?: string | null;
+            /** Format: date-time */
+            startAt: string;
+            /** Format: date-time */
+            endAt: string;
+            /**
+             * @default scheduled
+             * @enum {string}
+             */
+            status?: "scheduled" | "cancelled";
+            tasks?: string[];
+            supportItem?: string | null;
+            formTemplateExternalIds?: string[];
+            address?: string | null;
+        };
+        ShiftBatch: {
+            /**
+             * @description Report the changes without making them.
+             * @default false
+             */
+            dryRun?: boolean;
+            /**
+             * @description Replace contact edits and approved change requests.
+             * @default false
+             */
+            overwriteAppEdits?: boolean;
+            records: components["schemas"]["ShiftRecord"][];
+        };
+        FormTemplateRecord: {
+            name: string;
+            /** @enum {string} */
+            kind: "checklist" | "assessment" | "workflow";
+            schema: components["schemas"]["FormDefinition"];
+            externalId: string;
+            /** @default false */
+            isArchived?: boolean;
+        };
+        FormTemplateBatch: {
+            /**
+             * @description Report the changes without making them.
+             * @default false
+             */
+            dryRun?: boolean;
+            /**
+             * @description Replace contact edits and approved change requests.
+             * @default false
+             */
+            overwriteAppEdits?: boolean;
+            records: components["schemas"]["FormTemplateRecord"][];
+        };
+        FundingCategoryRecord: {
+            externalId: string;
+            clientExternalId: string;
+            name: string;
+            /** Format: date */
+            periodStart: string;
+            /** Format: date */
+            periodEnd: string;
+            allocatedCents: number;
+            spentCents: number;
+        };
+        FundingCategoryBatch: {
+            /**
+             * @description Report the changes without making them.
+             * @default false
+             */
+            dryRun?: boolean;
+            /**
+             * @description Replace contact edits and approved change requests.
+             * @default false
+             */
+            overwriteAppEdits?: boolean;
+            records: components["schemas"]["FundingCategoryRecord"][];
+        };
+        DocumentUpload: {
+            externalId: string;
+            clientExternalId: string;
+            /** @enum {string} */
+            kind: "care_plan" | "service_agreement" | "statement" | "other";
+            title: string;
+            /** @default null */
+            summary?: string | null;
+            /**
+             * Format: binary
+             * @description A PDF of at most 25 MB.
+             */
+            file: string;
+        };
+        ProviderDocument: {
+            /** Format: uuid */
+            id: string;
+            externalId: string;
+            /** @enum {string} */
+            kind: "care_plan" | "service_agreement" | "statement" | "other";
+            title: string;
+            sizeBytes: number;
+            /** Format: date-time */
+            publishedAt: string;
+            /** Format: date-time */
+            withdrawnAt: string | null;
+        };
+        DocumentWithdrawal: {
+            externalId: string;
+        };
+        ImportUpload: {
+            /**
+             * @description Report the changes without making them.
+             * @default false
+             */
+            dryRun?: boolean;
+            /**
+             * @description Replace contact edits and approved change requests.
+             * @default false
+             */
+            overwriteAppEdits?: boolean;
+            /**
+             * Format: date
+             * @description Cancel unstarted shifts from this date that the file lacks.
+             */
+            replaceFrom?: string;
+            /**
+             * Format: date
+             * @description The last date of the replace range.
+             */
+            replaceTo?: string;
+            /**
+             * @description Of a CSV file; utf-8 by default.
+             * @enum {string}
+             */
+            encoding?: "utf-8" | "utf-16" | "windows-1252" | "macintosh";
+            /** @description The name of a workbook's sheet. */
+            sheet?: string;
+            /**
+             * Format: binary
+             * @description CSV or XLSX, at most 20 MB.
+             */
+            file: string;
+        };
+        ImportProgress: {
+            /** @enum {string} */
+            stage: "reading" | "writing";
+            completedRowCount: number;
+            totalRowCount: number | null;
+        };
+        RowChange: {
+            externalId: string | null;
+            /** @enum {string} */
+            action: "created" | "updated" | "unchanged" | "cancelled";
+            values: {
+                [key: string]: unknown;
+            };
+            previousValues: {
+                [key: string]: unknown;
+            };
+            row: number | null;
+        };
+        RowDifference: {
+            externalId: string | null;
+            /** Format: uuid */
+            recordId: string;
+            field: string;
+            sentValue: unknown;
+            storedValue: unknown;
+            /** @enum {string} */
+            reason: "clock_evidence" | "approved_change_request" | "contact_edit" | "deletion_request";
+            /** @description Whether the sent value was stored. */
+            applied: boolean;
+            row: number | null;
+        };
+        RowError: {
+            row: number | null;
+            column: string | null;
+            value: string | null;
+            message: string;
+        };
+        ImportJob: {
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            kind: "teams" | "users" | "clients" | "emergency-contacts" | "client-links" | "shifts" | "funding";
+            /** @enum {string} */
+            status: "pending" | "succeeded" | "failed";
+            dryRun: boolean;
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            finishedAt: string | null;
+            progress: components["schemas"]["ImportProgress"] | null;
+            counts: components["schemas"]["ChangeCounts"];
+            changes: components["schemas"]["RowChange"][];
+            differences: components["schemas"]["RowDifference"][];
+            createdTeams: string[];
+            ignoredColumns: string[];
+            errors: components["schemas"]["RowError"][];
+            errorCount: number;
         };
         ClockEventPayload: {
             /** Format: uuid */
@@ -3367,6 +3932,317 @@ export interface operations {
                 };
             };
             422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    upsertTeams: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["TeamBatch"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BatchResult"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    upsertUsers: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["UserBatch"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BatchResult"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    upsertClients: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ClientBatch"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BatchResult"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    upsertEmergencyContacts: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["EmergencyContactBatch"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BatchResult"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    upsertClientLinks: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ClientLinkBatch"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BatchResult"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    upsertShifts: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ShiftBatch"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BatchResult"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    upsertFormTemplates: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["FormTemplateBatch"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BatchResult"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    upsertFundingCategories: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["FundingCategoryBatch"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BatchResult"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    uploadDocument: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "multipart/form-data": components["schemas"]["DocumentUpload"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ProviderDocument"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    withdrawDocument: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["DocumentWithdrawal"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ProviderDocument"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    startImport: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                kind: "teams" | "users" | "clients" | "emergency-contacts" | "client-links" | "shifts" | "funding";
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "multipart/form-data": components["schemas"]["ImportUpload"];
+            };
+        };
+        responses: {
+            /** @description Accepted */
+            202: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ImportJob"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    getImport: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                import_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ImportJob"];
+                };
+            };
             default: components["responses"]["DEFAULT_ERROR"];
         };
     };

@@ -422,6 +422,67 @@ def upgrade() -> None:
     )
     op.execute("CALL protect_tenant_table('form_template_versions', append_only => true)")
     op.create_table(
+        "import_jobs",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("api_key_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "teams",
+                "users",
+                "clients",
+                "emergency-contacts",
+                "client-links",
+                "shifts",
+                "funding",
+                name="importkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "options", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("content", sa.LargeBinary(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "succeeded", "failed", name="importstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "progress", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column(
+            "result", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["org_id", "api_key_id"],
+            ["api_keys.org_id", "api_keys.id"],
+            name=op.f("fk_import_jobs_org_id_api_key_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_import_jobs_org_id")
+        ),
+        sa.PrimaryKeyConstraint("org_id", "id", name=op.f("pk_import_jobs")),
+    )
+    op.execute("CALL protect_tenant_table('import_jobs', append_only => false)")
+    op.create_index(
+        "ix_import_jobs_pending",
+        "import_jobs",
+        ["org_id", "created_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_table(
         "notifications",
         sa.Column("org_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -1,3 +1,6 @@
-from verandah.jobs import PeriodicJob
+from datetime import timedelta
 
-PERIODIC_JOBS: list[PeriodicJob] = []
+from verandah.jobs import PeriodicJob
+from verandah.provider.imports.jobs import resume_pending_imports
+
+PERIODIC_JOBS = [PeriodicJob(resume_pending_imports, timedelta(seconds=30))]

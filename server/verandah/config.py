@@ -6,6 +6,8 @@ from dataclasses import dataclass, field
 from sqlalchemy import URL, make_url
 
 MIN_SECRET_KEY_LENGTH = 32
+MIN_SECRET_KEY_DISTINCT_CHARACTERS = 10
+PLACEHOLDER_WORDS = ("secret", "change", "example", "password", "develop")
 
 
 class ConfigError(Exception):
@@ -55,3 +57,12 @@ def load_config(environment: Mapping[str, str]) -> Config:
         database_pool_size=get_integer_setting(environment, "DATABASE_POOL_SIZE", 10),
         trusted_proxy_count=get_integer_setting(environment, "TRUSTED_PROXY_COUNT", 0),
     )
+
+
+def load_release_config(environment: Mapping[str, str]) -> Config:
+    """Also refuse a SECRET_KEY that was typed or copied from an example."""
+    config = load_config(environment)
+    is_repetitive = len(set(config.secret_key)) < MIN_SECRET_KEY_DISTINCT_CHARACTERS
+    if is_repetitive or any(word in config.secret_key.lower() for word in PLACEHOLDER_WORDS):
+        raise ConfigError("SECRET_KEY is not random; generate one with `openssl rand -hex 32`")
+    return config

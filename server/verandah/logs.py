@@ -20,6 +20,9 @@ class RedactingFormatter(logging.Formatter):
     def format(self, record: logging.LogRecord) -> str:
         record.request_id = g.get("request_id", "-") if has_app_context() else "-"
         record.exc_text = None
+        # Celery puts the exception's repr into the message of a failed or retried task.
+        if isinstance(record.args, dict) and "exc" in record.args:
+            record.args = {**record.args, "exc": "(message omitted)"}
         return super().format(record)
 
     def formatException(self, exc_info: Any) -> str:  # noqa: N802

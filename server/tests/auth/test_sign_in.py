@@ -4,22 +4,8 @@ import pytest
 import time_machine
 
 from tests.api import ApiClient, get_now
-from tests.factories import PASSWORD
 from verandah.models.audit import AuditEvent
 from verandah.models.users import UserStatus
-
-
-@pytest.fixture
-def log_in(anonymous_api, factory, worker):
-    def post_login(**overrides):
-        body = {
-            "orgCode": factory.organisation.code,
-            "username": worker.username,
-            "password": PASSWORD,
-        }
-        return anonymous_api.post("/auth/login", json=body | overrides)
-
-    return post_login
 
 
 @pytest.fixture

@@ -1,14 +1,32 @@
-from marshmallow import fields
+from marshmallow import fields, validate
 
+from verandah.auth.passwords import MIN_PASSWORD_LENGTH
 from verandah.models.users import Role
 from verandah.schemas import Choice, RequestSchema, ResponseSchema, Text
 
+MAX_PASSWORD_LENGTH = 1000
 
-class LoginRequestSchema(RequestSchema):
+
+class NewPassword(Text):
+    def __init__(self) -> None:
+        super().__init__(
+            MAX_PASSWORD_LENGTH, required=True, validate=validate.Length(min=MIN_PASSWORD_LENGTH)
+        )
+
+
+class PasswordCodeRequestSchema(RequestSchema):
     org_code = Text(200, required=True)
     username = Text(200, required=True)
-    password = Text(1000, required=True)
+
+
+class LoginRequestSchema(PasswordCodeRequestSchema):
+    password = Text(MAX_PASSWORD_LENGTH, required=True)
     device_name = Text(200, load_default=None)
+
+
+class PasswordResetSchema(LoginRequestSchema):
+    code = Text(20, required=True)
+    password = NewPassword()
 
 
 class RefreshRequestSchema(RequestSchema):

@@ -48,7 +48,7 @@ def log_in(
     # Returns the connection to the pool while the hash is computed.
     db.session.commit()
     is_password_correct = verify_password(user.password_hash if user else None, password)
-    if user is None or not is_password_correct:
+    if user is None or not is_password_correct or _has_password_changed(user):
         if user is not None:
             record_audit_event("sign_in_failure", user)
             db.session.commit()
@@ -57,7 +57,17 @@ def log_in(
         )
     if user.status is UserStatus.DISABLED:
         raise ForbiddenError(f"user_id={user.id} is disabled", code="account_disabled")
+    return create_login(user, device_name, now)
 
+
+def _has_password_changed(user: User) -> bool:
+    """Lock the user's row, so that a concurrent password change also ends this sign-in."""
+    verified_hash = user.password_hash
+    db.session.refresh(user, with_for_update={"read": True})
+    return user.password_hash != verified_hash
+
+
+def create_login(user: User, device_name: str | None, now: datetime) -> Login:
     auth_session = AuthSession(
         org_id=user.org_id, user_id=user.id, device_name=device_name, created_at=now
     )

@@ -4,6 +4,7 @@ from collections.abc import Mapping
 from dataclasses import dataclass, field
 from typing import cast
 
+from flask import current_app
 from flask_mail import Connection, Mail, Message
 
 from verandah.config import get_integer_setting, get_required_setting
@@ -31,7 +32,8 @@ class _VerifiedConnection(Connection):
     """Flask-Mail's own connection verifies no certificate and has no timeout."""
 
     def __init__(self, mailer: SmtpMailer) -> None:
-        super().__init__(cast(Mail, Mail().init_mail({})))
+        # A `Message` reads its encoding settings from the app's extension.
+        super().__init__(cast(Mail, Mail().init_app(current_app)))
         self._mailer = mailer
 
     def configure_host(self) -> smtplib.SMTP:

@@ -1,0 +1,4 @@
+export type FormRoutes = {
+  FormPicker: { clientId: string; shiftId?: string };
+  FormResponse: { responseId: string };
+};

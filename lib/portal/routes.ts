@@ -1,0 +1,5 @@
+export type PortalRoutes = {
+  VisitDetail: { shiftId: string };
+  ChangeRequestReview: { changeRequestId: string };
+  FeedbackReview: { feedbackId: string };
+};

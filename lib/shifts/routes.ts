@@ -1,0 +1,3 @@
+export type ShiftRoutes = {
+  ShiftDetail: { shiftId: string };
+};

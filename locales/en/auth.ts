@@ -1,0 +1,20 @@
+export const auth = {
+  welcome: 'Welcome',
+  title: 'Sign in to\nyour provider',
+  orgCode: 'Organisation code',
+  username: 'Username',
+  password: 'Password',
+  signIn: 'Sign in',
+  orgCodeRequired: 'Enter the code that your provider gave you.',
+  usernameRequired: 'Enter your username.',
+  passwordRequired: 'Enter your password.',
+  wrongCredentials: 'The organisation code, username or password is not right.',
+  offline: 'You are offline. Connect to the internet to sign in.',
+  unreadableTitle: 'Verandah could not open',
+  unreadableMessage: 'Your records are safe. Make sure your phone is unlocked, then try again.',
+  reasons: {
+    account_disabled: 'This account has been turned off. Please contact your provider.',
+    session_revoked: 'This phone was signed out. Sign in again to keep going.',
+    sign_in_expired: 'Sign in again to send what is saved on this phone.',
+  },
+} as const;

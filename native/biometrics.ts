@@ -1,0 +1,5 @@
+import type { BiometricsAdapter } from '@/lib/adapters/biometrics';
+
+export function createNativeBiometricsAdapter(): BiometricsAdapter {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { CrashReporter } from '@/lib/adapters/crashReporter';
+
+export function createNativeCrashReporter(): CrashReporter {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { FileAdapter } from '@/lib/adapters/files';
+
+export function createNativeFileAdapter(): FileAdapter {
+  return {};
+}

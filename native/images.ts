@@ -1,0 +1,5 @@
+import type { ImageAdapter } from '@/lib/adapters/images';
+
+export function createNativeImageAdapter(): ImageAdapter {
+  return {};
+}

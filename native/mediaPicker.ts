@@ -1,0 +1,5 @@
+import type { MediaPickerAdapter } from '@/lib/adapters/mediaPicker';
+
+export function createNativeMediaPickerAdapter(): MediaPickerAdapter {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ReminderAdapter } from '@/lib/adapters/reminders';
+
+export function createNativeReminderAdapter(): ReminderAdapter {
+  return {};
+}

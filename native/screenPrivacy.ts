@@ -1,0 +1,5 @@
+import type { ScreenPrivacyAdapter } from '@/lib/adapters/screenPrivacy';
+
+export function createNativeScreenPrivacyAdapter(): ScreenPrivacyAdapter {
+  return {};
+}

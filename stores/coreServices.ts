@@ -1,0 +1,132 @@
+import { QueryClient } from '@tanstack/react-query';
+import type { TFunction } from 'i18next';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Adapters } from '@/lib/adapters';
+import type { Cipher } from '@/lib/adapters/crypto';
+import type { ApiClient } from '@/lib/api/apiClient';
+import type { Schemas } from '@/lib/api/types';
+import { createEncryptedStorage, type EncryptedStorage } from '@/lib/storage/encryptedStorage';
+import { createSyncEngine, type SyncEngine, type SyncStatus } from '@/lib/sync/engine';
+import type { NewOutboxItem } from '@/lib/sync/outboxItem';
+import { createServerClock, type ServerClock } from '@/lib/time/serverClock';
+
+import { createDraftsStore, type DraftsStore } from './drafts';
+import { createOutboxStore, type OutboxStore } from './outbox';
+import type { PreferencesStore } from './preferences';
+import { createRecordsStore, type RecordsStore } from './records';
+
+export interface FeatureServices {
+  /** Begins background work. */
+  start(): void;
+  /** Stops background work. It deletes nothing. */
+  dispose(): Promise<void>;
+}
+
+export interface CoreServicesOptions {
+  adapters: Adapters;
+  apiUrl: string;
+  apiClient: ApiClient;
+  preferences: PreferencesStore;
+  t: TFunction;
+  user: Schemas['SignedInUser'];
+  databaseKey: string;
+}
+
+/** One user's storage, stores and sync engine, which every feature builds on. */
+export interface CoreServices extends FeatureServices, Omit<CoreServicesOptions, 'databaseKey'> {
+  cipher: Cipher;
+  storage: EncryptedStorage;
+  serverClock: ServerClock;
+  records: RecordsStore;
+  outbox: OutboxStore;
+  drafts: DraftsStore;
+  syncStatus: StoreApi<SyncStatus>;
+  syncEngine: SyncEngine;
+  /** Holds, in memory, what screens read over REST. */
+  queryClient: QueryClient;
+  /** Stores a record in the outbox, deletes its draft and starts a sync. */
+  submit(item: NewOutboxItem): Promise<void>;
+}
+
+export async function createCoreServices({
+  databaseKey,
+  ...options
+}: CoreServicesOptions): Promise<CoreServices> {
+  const { adapters, apiClient, user } = options;
+  const cipher = await adapters.crypto.createCipher(databaseKey);
+  const storage = createEncryptedStorage(adapters.storage, cipher, user.id);
+  const records = await createRecordsStore(storage);
+  const serverClock = createServerClock(adapters.clock, () => records.getState().syncTime);
+  const outbox = await createOutboxStore(storage, adapters.crypto, serverClock);
+  const drafts = await createDraftsStore(
+    storage,
+    (id) =>
+      outbox.getState().items.some((item) => item.recordId === id) ||
+      Object.values(records.getState().records).some((collection) => id in collection),
+  );
+  const syncStatus = createStore<SyncStatus>(() => ({ isSyncing: false, problem: null }));
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      // The screens offer a retry, and the cache lasts until sign-out.
+      queries: { retry: false, networkMode: 'always', gcTime: Infinity },
+      mutations: { networkMode: 'always', gcTime: Infinity },
+    },
+  });
+  const syncEngine = createSyncEngine({
+    apiClient,
+    clock: adapters.clock,
+    outbox: { ...outbox.getState(), getItems: () => outbox.getState().items },
+    cache: {
+      getCursor: () => records.getState().cursor,
+      storePull(pull, deviceTime) {
+        serverClock.markSynced();
+        void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+        return records.getState().storePull(pull, deviceTime);
+      },
+    },
+    onStatusChange: syncStatus.setState,
+  });
+  let subscriptions: (() => void)[] = [];
+
+  return {
+    ...options,
+    cipher,
+    storage,
+    serverClock,
+    records,
+    outbox,
+    drafts,
+    syncStatus,
+    syncEngine,
+    queryClient,
+    async submit(item) {
+      await outbox.getState().enqueue(item);
+      void syncEngine.sync();
+      // The record is safe, and the next launch deletes a draft that remains.
+      await drafts
+        .getState()
+        .remove(item.recordId)
+        .catch(() => undefined);
+    },
+    start() {
+      subscriptions = [
+        adapters.network.subscribe((isConnected) => {
+          if (isConnected) void syncEngine.resume();
+          else syncStatus.setState({ problem: 'offline' });
+        }),
+        adapters.appState.subscribe((state) => {
+          if (state === 'active') void syncEngine.resume();
+        }),
+      ];
+      void syncEngine.sync();
+    },
+    async dispose() {
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      syncEngine.dispose();
+      apiClient.close();
+      queryClient.clear();
+      await storage.close();
+    },
+  };
+}

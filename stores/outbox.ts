@@ -1,0 +1,95 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { CryptoAdapter } from '@/lib/adapters/crypto';
+import type { EncryptedStorage, StorageKey } from '@/lib/storage/encryptedStorage';
+import { storedOutboxItemSchema, type NewOutboxItem, type OutboxItem } from '@/lib/sync/outboxItem';
+import type { ItemOutcome } from '@/lib/sync/push';
+import type { ServerClock } from '@/lib/time/serverClock';
+
+export interface OutboxState {
+  /** Oldest first. */
+  items: readonly OutboxItem[];
+  /** Stored entries that could not be read. They are never overwritten. */
+  unreadableCount: number;
+  /** Resolves once the item is stored. A second item with the same `recordId` is ignored. */
+  enqueue(item: NewOutboxItem): Promise<void>;
+  recordOutcomes(outcomes: ReadonlyMap<string, ItemOutcome>): Promise<void>;
+  retry(id: string): Promise<void>;
+  remove(ids: readonly string[]): Promise<void>;
+}
+
+export type OutboxStore = StoreApi<OutboxState>;
+
+const getKey = (id: string): StorageKey => `outbox/${id}`;
+
+export async function createOutboxStore(
+  storage: EncryptedStorage,
+  crypto: CryptoAdapter,
+  serverClock: ServerClock,
+): Promise<OutboxStore> {
+  const stored = await storage.readAll('outbox/', storedOutboxItemSchema);
+  const storedItems = ([...stored.values.values()] as OutboxItem[]).sort(
+    (first, second) => first.sequence - second.sequence,
+  );
+  let lastSequence = storedItems.at(-1)?.sequence ?? 0;
+  const writesByRecordId = new Map(storedItems.map((item) => [item.recordId, Promise.resolve()]));
+
+  return createStore<OutboxState>((set, get) => {
+    async function addItem(newItem: NewOutboxItem): Promise<void> {
+      const item = {
+        ...newItem,
+        id: crypto.createUuid(),
+        sequence: ++lastSequence,
+        op: 'create',
+        createdAt: serverClock.getIsoNow(),
+        attempts: 0,
+        state: 'pending',
+      } satisfies OutboxItem;
+      try {
+        await storage.write({ [getKey(item.id)]: item });
+      } catch (error) {
+        writesByRecordId.delete(item.recordId);
+        throw error;
+      }
+      set({ items: [...get().items, item] });
+    }
+
+    return {
+      items: storedItems,
+      unreadableCount: stored.unreadableKeys.length,
+
+      enqueue(newItem) {
+        const write = writesByRecordId.get(newItem.recordId) ?? addItem(newItem);
+        writesByRecordId.set(newItem.recordId, write);
+        return write;
+      },
+
+      async recordOutcomes(outcomes) {
+        const items = get().items.map((item) =>
+          outcomes.has(item.id)
+            ? { ...item, ...outcomes.get(item.id), attempts: item.attempts + 1 }
+            : item,
+        );
+        set({ items });
+        // Only failures are stored. After a restart any other item is sent again, which is safe.
+        const failedItems = items.filter((item) => outcomes.get(item.id)?.state === 'failed');
+        await storage.write(Object.fromEntries(failedItems.map((item) => [getKey(item.id), item])));
+      },
+
+      async retry(id) {
+        const failedItem = get().items.find((item) => item.id === id && item.state === 'failed');
+        if (!failedItem) return;
+        const pendingItem: OutboxItem = { ...failedItem, state: 'pending', lastError: undefined };
+        await storage.write({ [getKey(id)]: pendingItem });
+        set({ items: get().items.map((item) => (item.id === id ? pendingItem : item)) });
+      },
+
+      async remove(ids) {
+        if (ids.length === 0) return;
+        await storage.remove(ids.map(getKey));
+        const removedIds = new Set(ids);
+        set({ items: get().items.filter((item) => !removedIds.has(item.id)) });
+      },
+    };
+  });
+}

@@ -1,0 +1,5 @@
+import type { FormRoutes } from '@/lib/forms/routes';
+
+import type { ScreenMap } from './types';
+
+export const FORM_SCREENS: ScreenMap<FormRoutes> = {};

@@ -1,0 +1,3 @@
+export function UploadList(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AddSheet(_props: { isOpen: boolean; onClose: () => void }): null {
+  return null;
+}

@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
+import { useClocking } from '@/hooks/useClocking';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useClockValue, useTimeFormatter, useToday } from '@/hooks/useTime';
+import { getClientFirstName } from '@/lib/people/names';
+import {
+  getClockInOpeningTime,
+  getClockInWindow,
+  isClockedIn,
+  type Client,
+  type Shift,
+} from '@/lib/shifts/shift';
+import { formatPlainDate } from '@/lib/time/plainDate';
+
+import { LocationReasonSheet } from './LocationReasonSheet';
+
+export function ShiftFooter({ shift, client }: { shift: Shift; client: Client }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const clocking = useClocking(shift, client);
+  const disabledReason = useClockInDisabledReason(shift);
+  const openNoteEditor = (): void =>
+    navigation.navigate('NoteEditor', { clientId: client.id, shiftId: shift.id });
+
+  return (
+    <>
+      {clocking.errorMessage && !clocking.attempt && (
+        <Notice tone="danger" message={clocking.errorMessage} />
+      )}
+      {shift.clockInAt === null && (
+        <Button
+          label={t('shifts.actions.clock_in')}
+          busyLabel={t('shifts.location.checking')}
+          disabledReason={disabledReason}
+          onPress={() => clocking.start('clock_in')}
+        />
+      )}
+      {isClockedIn(shift) && (
+        <Row wrap>
+          <Button
+            variant="secondary"
+            icon="edit-3"
+            label={t('shifts.actions.note')}
+            onPress={openNoteEditor}
+            style={styles.secondaryAction}
+          />
+          <Button
+            label={t('shifts.actions.clock_out')}
+            busyLabel={t('shifts.location.checking')}
+            onPress={() => clocking.start('clock_out')}
+            style={styles.mainAction}
+          />
+        </Row>
+      )}
+      {shift.clockOutAt !== null && (
+        <Button icon="edit-3" label={t('shifts.actions.writeNote')} onPress={openNoteEditor} />
+      )}
+      {clocking.attempt && (
+        <LocationReasonSheet
+          clocking={clocking}
+          attempt={clocking.attempt}
+          siteName={
+            shift.address
+              ? t('shifts.location.meetingPlace')
+              : t('shifts.location.home', { name: getClientFirstName(client) })
+          }
+        />
+      )}
+    </>
+  );
+}
+
+function useClockInDisabledReason(shift: Shift): string | null {
+  const { t } = useTranslation();
+  const formatter = useTimeFormatter();
+  const today = useToday();
+  const clockInWindow = useClockValue((now) => getClockInWindow(shift, now));
+  if (shift.status === 'cancelled') return t('shifts.window.cancelled');
+  if (clockInWindow === 'open') return null;
+  if (clockInWindow === 'closed') return t('shifts.window.closed');
+  const openingTime = getClockInOpeningTime(shift);
+  const date = formatter.getDate(openingTime);
+  const time = formatter.formatTime(openingTime);
+  return date === today
+    ? t('shifts.window.earlyToday', { time })
+    : t('shifts.window.early', { time, day: formatPlainDate(date) });
+}
+
+const styles = StyleSheet.create({
+  secondaryAction: { flexGrow: 1 },
+  mainAction: { flexGrow: 6, maxWidth: '100%' },
+});

@@ -1,0 +1,32 @@
+import Feather from '@expo/vector-icons/Feather';
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Colors } from '@/constants/theme';
+import { useColors } from '@/hooks/useColors';
+
+export type IconName = ComponentProps<typeof Feather>['name'];
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: keyof Colors;
+}
+
+/** Decorative: the control or text beside it carries the meaning. */
+export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactElement {
+  return <Feather name={name} size={size} color={useColors()[color]} aria-hidden />;
+}
+
+/** An icon on a small tile, at the start of a row. */
+export function IconTile({ name, color }: Omit<IconProps, 'size'>): ReactElement {
+  return (
+    <View style={[styles.tile, { backgroundColor: useColors().inset }]}>
+      <Icon name={name} size={18} color={color} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { width: 36, height: 36, borderRadius: 10, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,72 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getTint, getToneColor, RADII, SPACING, type Tone } from '@/constants/theme';
+import { useColors } from '@/hooks/useColors';
+
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Column } from './Layout';
+import { Strong, Text } from './Text';
+
+const DEFAULT_ICONS: Record<Tone, IconName> = {
+  neutral: 'info',
+  info: 'info',
+  success: 'check-circle',
+  warning: 'alert-triangle',
+  danger: 'alert-triangle',
+};
+
+interface NoticeProps {
+  tone?: Tone;
+  icon?: IconName;
+  /** Bold words that open the message. */
+  title?: string;
+  message?: string;
+  /** Content below the message. */
+  children?: ReactNode;
+  action?: { label: string; onPress(): unknown };
+}
+
+/** A tinted message. A screen reader announces it when it changes. */
+export function Notice({
+  tone = 'neutral',
+  icon = DEFAULT_ICONS[tone],
+  title,
+  message,
+  children,
+  action,
+}: NoticeProps): ReactElement {
+  const backgroundColor = getTint(getToneColor(useColors(), tone));
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor }, action && styles.noticeWithAction]}
+    >
+      <Icon name={icon} color={tone === 'neutral' ? 'secondary' : tone} />
+      <Column gap="none" fill>
+        {title || message ? (
+          <Text variant="supporting" color="text">
+            {title ? <Strong>{title}</Strong> : null}
+            {title && message ? ' ' : null}
+            {message}
+          </Text>
+        ) : null}
+        {children}
+        {action && <Button variant="link" label={action.label} onPress={action.onPress} />}
+      </Column>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    gap: SPACING.md,
+    paddingHorizontal: 14,
+    paddingVertical: SPACING.md,
+    borderRadius: RADII.input,
+  },
+  noticeWithAction: { paddingBottom: 0 },
+});

@@ -1,0 +1,11 @@
+import { registerRootComponent } from 'expo';
+
+import { App } from '@/app/App';
+import { createNativeAdapters } from '@/native';
+
+import { createFakePushService } from '../push';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:8000';
+const adapters = { ...createNativeAdapters(apiUrl), push: createFakePushService() };
+
+registerRootComponent(() => <App adapters={adapters} apiUrl={apiUrl} />);

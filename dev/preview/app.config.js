@@ -1,0 +1,5 @@
+module.exports = {
+  ...require('../phone/app.config'),
+  platforms: ['web'],
+  web: { output: 'single' },
+};

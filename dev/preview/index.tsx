@@ -1,0 +1,18 @@
+import { registerRootComponent } from 'expo';
+
+import { App } from '@/app/App';
+
+import { createBrowserDevice } from './browserDevice';
+import { ControlPanel } from './ControlPanel';
+
+// The browser tests name their own server, and control the device without the panel.
+const testApiUrl = new URLSearchParams(window.location.search).get('api');
+const apiUrl = testApiUrl ?? process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:8000';
+const device = createBrowserDevice();
+
+registerRootComponent(() => (
+  <>
+    <App adapters={device} apiUrl={apiUrl} />
+    {!testApiUrl && <ControlPanel device={device} />}
+  </>
+));

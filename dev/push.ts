@@ -1,0 +1,5 @@
+import type { PushService } from '@/lib/adapters/push';
+
+export function createFakePushService(): PushService {
+  return {};
+}

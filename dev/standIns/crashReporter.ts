@@ -1,0 +1,7 @@
+import type { CrashReporter } from '@/lib/adapters/crashReporter';
+
+import type { DeviceMemory } from './memory';
+
+export function createFakeCrashReporter(_memory: DeviceMemory): CrashReporter {
+  return {};
+}

@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '@/lib/api/types';
+import { checkLocation, type LocationCheck } from '@/lib/shifts/location';
+import { getSite, type Client, type Shift } from '@/lib/shifts/shift';
+import type { EventTime } from '@/lib/time/serverClock';
+
+import { useErrorMessage } from './useErrorMessage';
+import { useFeedback } from './useFeedback';
+import { useUserServices } from './useServices';
+
+type ClockEventKind = Schemas['ClockEventPayload']['kind'];
+
+export interface ClockAttempt {
+  recordId: string;
+  kind: ClockEventKind;
+  /** Taken at the tap, so that waiting for a fix or giving a reason does not delay it. */
+  time: EventTime;
+  check: LocationCheck;
+}
+
+export interface Clocking {
+  /** An attempt that is waiting for the worker's reason. */
+  attempt: ClockAttempt | null;
+  errorMessage: string | null;
+  start(kind: ClockEventKind): Promise<void>;
+  checkAgain(): Promise<void>;
+  submitReason(reason: string): Promise<void>;
+  cancel(): void;
+}
+
+export function useClocking(
+  shift: Shift,
+  client: Client | undefined,
+  onRecorded?: (kind: ClockEventKind) => void,
+): Clocking {
+  const { t } = useTranslation();
+  const { adapters, serverClock, submit } = useUserServices();
+  const feedback = useFeedback();
+  const getErrorMessage = useErrorMessage();
+  const [attempt, setAttempt] = useState<ClockAttempt | null>(null);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  async function record({ recordId, kind, time, check }: ClockAttempt, reason?: string) {
+    try {
+      const payload = { shiftId: shift.id, kind, ...time, ...check.position, reason };
+      await submit({ entity: 'clock_event', recordId, payload });
+    } catch (error) {
+      setErrorMessage(getErrorMessage(error));
+      return;
+    }
+    setAttempt(null);
+    feedback.showSuccess(t(`shifts.recorded.${kind}`));
+    onRecorded?.(kind);
+  }
+
+  async function locate(event: Omit<ClockAttempt, 'check'>): Promise<void> {
+    setErrorMessage(null);
+    const check = await checkLocation(adapters, getSite(shift, client));
+    const nextAttempt = { ...event, check };
+    if (check.flag === 'ok') {
+      await record(nextAttempt);
+    } else if (check.flag === 'unavailable' && check.cause === 'noSite') {
+      await record(nextAttempt, t('shifts.location.noSiteReason'));
+    } else {
+      setAttempt(nextAttempt);
+    }
+  }
+
+  return {
+    attempt,
+    errorMessage,
+    start: (kind) =>
+      locate({ recordId: adapters.crypto.createUuid(), kind, time: serverClock.getEventTime() }),
+    async checkAgain() {
+      // A new position proves where the worker is now, not where they were at the first tap.
+      if (attempt) await locate({ ...attempt, time: serverClock.getEventTime() });
+    },
+    async submitReason(reason) {
+      if (attempt) await record(attempt, reason);
+    },
+    cancel: () => setAttempt(null),
+  };
+}

@@ -1,0 +1,26 @@
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import {
+  filterByEntity,
+  getSyncState,
+  type OutboxEntity,
+  type OutboxItem,
+  type SyncState,
+} from '@/lib/sync/outboxItem';
+
+import { useUserServices } from './useServices';
+
+/** Returns the items to overlay on cached records, oldest first. */
+export function useOutboxItems<Entity extends OutboxEntity>(entity: Entity): OutboxItem<Entity>[] {
+  return useStore(
+    useUserServices().outbox,
+    useShallow((state) => filterByEntity(state.items, entity)),
+  );
+}
+
+export function useSyncState(recordId: string): SyncState {
+  return useStore(useUserServices().outbox, (state) =>
+    getSyncState(state.items.find((item) => item.recordId === recordId)),
+  );
+}

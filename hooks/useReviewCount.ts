@@ -1,0 +1,3 @@
+export function useReviewCount(): number {
+  return 0;
+}

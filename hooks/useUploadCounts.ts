@@ -1,0 +1,3 @@
+export function useUploadCounts(): { pendingCount: number; failedCount: number } {
+  return { pendingCount: 0, failedCount: 0 };
+}

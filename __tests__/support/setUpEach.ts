@@ -1,0 +1,5 @@
+import '@/lib/time/polyfills';
+
+import { runCleanups } from './cleanups';
+
+afterEach(runCleanups);

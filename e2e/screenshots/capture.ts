@@ -1,0 +1,83 @@
+import path from 'node:path';
+
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
+const PHONE_SIZE = { width: 390, height: 844 };
+const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+const LAYOUT_DELAY_MS = 350;
+
+const VARIANTS = [
+  { name: 'dark', size: PHONE_SIZE, colorScheme: 'dark', textScale: 1 },
+  { name: 'narrow', size: { width: 320, height: 844 }, colorScheme: 'light', textScale: 1 },
+  { name: 'large-text', size: { width: 320, height: 844 }, colorScheme: 'light', textScale: 2 },
+  { name: 'light', size: PHONE_SIZE, colorScheme: 'light', textScale: 1 },
+] as const;
+
+/**
+ * Saves the page in each variant, and all of them side by side as screenshots/<name>.png.
+ * An accessibility violation fails the test, after the pictures are saved.
+ */
+export async function capture(page: Page, name: string): Promise<void> {
+  const images: Record<string, Buffer> = {};
+  await page.addStyleTag({ content: '[data-testid="toast-container"] { display: none }' });
+  for (const variant of VARIANTS) {
+    await page.setViewportSize(variant.size);
+    await page.emulateMedia({ colorScheme: variant.colorScheme });
+    await page.evaluate(scaleText, variant.textScale);
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
+    images[variant.name] = await page.screenshot({
+      path: path.join(OUTPUT_DIRECTORY, variant.name, `${name}.png`),
+    });
+  }
+  await saveContactSheet(page, name, images);
+
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(WCAG_TAGS)
+    // Only in a browser can the Tab key reach a covered screen, or is it needed to scroll.
+    .disableRules(['aria-hidden-focus', 'scrollable-region-focusable'])
+    .exclude('[aria-hidden="true"]')
+    .analyze();
+  const descriptions = violations.flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 200)}`),
+  );
+  expect.soft(descriptions, `axe violations in ${name}`).toEqual([]);
+}
+
+/** Runs in the page. Like a phone's text size setting, it leaves icons and tab labels alone. */
+function scaleText(scale: number): void {
+  document.getElementById('text-scale')?.remove();
+  if (scale === 1) return;
+  const fixedText = '[role="tablist"] *, [role="tablist"] ~ * *, [style*="feather"]';
+  const rules = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')]
+    .filter((element) => !element.matches(fixedText) && !element.closest('[data-testid="avatar"]'))
+    .map((element, index) => {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      element.dataset.textIndex = String(index);
+      return `[data-text-index="${index}"] {
+        font-size: calc(${fontSize} * ${scale}) !important;
+        line-height: calc(${lineHeight} * ${scale}) !important;
+      }`;
+    });
+  const style = Object.assign(document.createElement('style'), { id: 'text-scale' });
+  style.textContent = rules.join('\n');
+  document.head.append(style);
+}
+
+async function saveContactSheet(
+  page: Page,
+  name: string,
+  images: Record<string, Buffer>,
+): Promise<void> {
+  const sheet = await page.context().newPage();
+  await sheet.setViewportSize({ width: 1450, height: PHONE_SIZE.height });
+  const tags = ['light', 'dark', 'narrow', 'large-text'].map(
+    (variant) => `<img src="data:image/png;base64,${images[variant]?.toString('base64')}">`,
+  );
+  await sheet.setContent(
+    `<body style="margin:0;display:flex;gap:10px;background:#888">${tags.join('')}</body>`,
+  );
+  await sheet.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`) });
+  await sheet.close();
+}

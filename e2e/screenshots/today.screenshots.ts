@@ -1,0 +1,46 @@
+import { expect, getButton, getText, setConnected, setLocation, test } from '../support';
+import { signIn } from '../support/signIn';
+import { capture } from './capture';
+
+test('Today, clocking and the Sync screen', async ({ openApp, organisation }) => {
+  const page = await openApp();
+  await capture(page, 'today');
+  await getButton(page, /^Synced/).click();
+  await capture(page, 'sync-empty');
+  await getButton(page, 'Back').click();
+
+  await getButton(page, 'Open shift').click();
+  await capture(page, 'shift-scheduled');
+  await setConnected(page, false);
+  await setLocation(page, '800 m away');
+  await getButton(page, 'Clock in').click();
+  await page.getByRole('radio', { name: 'We are meeting somewhere else' }).click();
+  await capture(page, 'clock-in-outside');
+  await getButton(page, 'Clock in').click();
+  await expect(getButton(page, 'Clock out')).toBeVisible();
+  await capture(page, 'shift-in-progress-offline');
+  await getButton(page, 'Back').click();
+  await capture(page, 'today-offline');
+  await getButton(page, 'Offline').click();
+  await capture(page, 'sync-pending');
+
+  await organisation.executeSql("UPDATE users SET role = 'nominee' WHERE username = 'priya.nair'");
+  await setConnected(page, true);
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await capture(page, 'sync-failed');
+});
+
+test('Today without shifts', async ({ openApp, organisation }) => {
+  await organisation.executeSql('UPDATE shifts SET worker_id = NULL');
+  const page = await openApp();
+  await expect(getText(page, 'No shifts today')).toBeVisible();
+  await capture(page, 'today-empty');
+});
+
+test('Today before the first download', async ({ installApp, organisation }) => {
+  const page = await installApp();
+  await page.route('**/sync/pull*', (route) => route.abort());
+  await signIn(page, organisation.getCredentials('priya.nair'));
+  await expect(getText(page, 'Not downloaded yet')).toBeVisible();
+  await capture(page, 'today-not-downloaded');
+});

@@ -158,6 +158,114 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/team/shifts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the shifts that overlap one day, by start time. Cancelled shifts are omitted. */
+        get: operations["getTeamDay"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/team/shifts/{shift_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                shift_id: string;
+            };
+            cookie?: never;
+        };
+        /** Read a shift with its review and every worker's evidence. */
+        get: operations["getTeamShift"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/team/shifts/{shift_id}/corrections": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                shift_id: string;
+            };
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Correct a worker's times. The original clock events are kept. */
+        post: operations["correctShiftTimes"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/team/shifts/{shift_id}/site": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                shift_id: string;
+            };
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Set a client's missing site coordinates from one of the shift's clock-ins. */
+        post: operations["setClientSite"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/team/shift-reviews": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the open reviews, one per shift, newest first. */
+        get: operations["listShiftReviews"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/team/shift-reviews/accept": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Accept reviews. If any has changed since it was read, none is accepted. */
+        post: operations["acceptShiftReviews"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/notes": {
         parameters: {
             query?: never;
@@ -1338,6 +1446,233 @@ export interface components {
             phone: string;
             priority: number;
         };
+        ProgressCounts: {
+            notStarted: number;
+            late: number;
+            inProgress: number;
+            done: number;
+        };
+        Shift: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            clientId: string;
+            /** Format: uuid */
+            workerId: string | null;
+            /** Format: date-time */
+            startAt: string;
+            /** Format: date-time */
+            endAt: string;
+            tasks: string[];
+            supportItem: string | null;
+            formTemplateIds: string[];
+            address: string | null;
+            siteLat: number | null;
+            siteLng: number | null;
+            /** @enum {string} */
+            status: "scheduled" | "in_progress" | "completed" | "missed" | "cancelled";
+            /** Format: date-time */
+            clockInAt: string | null;
+            /** Format: date-time */
+            clockOutAt: string | null;
+            clockInLat: number | null;
+            clockInLng: number | null;
+            clockInDistanceM: number | null;
+            clockOutDistanceM: number | null;
+            /** @enum {string|null} */
+            locationFlag: "ok" | "outside" | "unavailable" | null;
+        };
+        StaffContact: {
+            /** Format: uuid */
+            id: string;
+            displayName: string;
+            phone: string | null;
+            /** Format: date-time */
+            lastSyncAt: string | null;
+        };
+        ShiftSummary: {
+            shift: components["schemas"]["Shift"];
+            clientName: string;
+            worker: components["schemas"]["StaffContact"] | null;
+        };
+        TeamDay: {
+            nextCursor: string | null;
+            counts: components["schemas"]["ProgressCounts"];
+            /**
+             * Format: date-time
+             * @description A scheduled shift that starts before this time is late.
+             */
+            lateBefore: string;
+            items: components["schemas"]["ShiftSummary"][];
+        };
+        ShiftReview: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            shiftId: string;
+            /** @enum {string} */
+            status: "open" | "accepted" | "corrected" | "cleared";
+            pendingReasons: ("missed" | "outside_site" | "location_unavailable" | "outside_window" | "implausible_time" | "no_clock_out" | "time_correction" | "shift_changed" | "client_absent")[];
+            /** Format: date-time */
+            openedAt: string;
+            /** @description A decision names it, so that it covers only what was read. */
+            version: number;
+        };
+        ProposedTimes: {
+            /** Format: uuid */
+            workerId: string;
+            /** Format: date-time */
+            clockInAt: string;
+            /** Format: date-time */
+            clockOutAt: string | null;
+            reason: string;
+        };
+        ClockEvent: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            authorId: string;
+            /** @enum {string} */
+            kind: "clock_in" | "clock_out";
+            /** Format: date-time */
+            occurredAt: string;
+            /** Format: date-time */
+            receivedAt: string;
+            accuracyM: number | null;
+            distanceM: number | null;
+            /** @enum {string} */
+            locationFlag: "ok" | "outside" | "unavailable";
+            reason: string | null;
+        };
+        ShiftCorrection: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            shiftId: string;
+            /** Format: uuid */
+            workerId: string;
+            /** Format: uuid */
+            coordinatorId: string;
+            /** Format: date-time */
+            clockInAt: string;
+            /** Format: date-time */
+            clockOutAt: string | null;
+            reason: string;
+            /** Format: date-time */
+            createdAt: string;
+        };
+        TimeCorrectionRequest: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            shiftId: string;
+            /** Format: uuid */
+            authorId: string;
+            /** Format: date-time */
+            recordedAt: string;
+            /** Format: date-time */
+            clockInAt: string;
+            /** Format: date-time */
+            clockOutAt: string | null;
+            reason: string;
+        };
+        TaskOutcome: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            shiftId: string;
+            /** Format: uuid */
+            authorId: string;
+            /** Format: date-time */
+            recordedAt: string;
+            task: string;
+            occurrence: number;
+            isDone: boolean;
+            reason: string | null;
+        };
+        SignedConfirmation: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            shiftId: string;
+            /** Format: uuid */
+            authorId: string;
+            /** Format: date-time */
+            recordedAt: string;
+            /** @enum {string} */
+            outcome: "delivered" | "client_absent";
+            travelToClientKm: number;
+            travelWithClientKm: number;
+            /** @enum {string} */
+            method: "signature" | "typed_name" | "not_confirmed";
+            /** @enum {string|null} */
+            confirmerRole: "client" | "representative" | null;
+            confirmerName: string | null;
+            reason: string | null;
+            signature: string | null;
+        };
+        TeamShiftDetail: {
+            shift: components["schemas"]["Shift"];
+            clientName: string;
+            worker: components["schemas"]["StaffContact"] | null;
+            address: string;
+            review: components["schemas"]["ShiftReview"] | null;
+            proposedTimes: components["schemas"]["ProposedTimes"] | null;
+            /**
+             * Format: uuid
+             * @description A clock-in that can supply the client's missing coordinates.
+             */
+            siteEventId: string | null;
+            staff: components["schemas"]["StaffContact"][];
+            clockEvents: components["schemas"]["ClockEvent"][];
+            corrections: components["schemas"]["ShiftCorrection"][];
+            timeCorrectionRequests: components["schemas"]["TimeCorrectionRequest"][];
+            taskOutcomes: components["schemas"]["TaskOutcome"][];
+            confirmations: components["schemas"]["SignedConfirmation"][];
+        };
+        CorrectTimes: {
+            /** Format: date-time */
+            clockInAt: string;
+            /**
+             * Format: date-time
+             * @default null
+             */
+            clockOutAt?: string | null;
+            reason: string;
+            /** Format: uuid */
+            workerId: string;
+            /**
+             * @description The open review that this correction closes.
+             * @default null
+             */
+            reviewVersion?: number | null;
+        };
+        SetSite: {
+            /** Format: uuid */
+            clockEventId: string;
+        };
+        ShiftReviewSummary: {
+            shift: components["schemas"]["Shift"];
+            clientName: string;
+            worker: components["schemas"]["StaffContact"] | null;
+            review: components["schemas"]["ShiftReview"];
+            evidenceAuthor: components["schemas"]["StaffContact"] | null;
+            flaggedEvent: components["schemas"]["ClockEvent"] | null;
+            proposedTimes: components["schemas"]["ProposedTimes"] | null;
+        };
+        ShiftReviewPage: {
+            nextCursor: string | null;
+            totalCount: number;
+            items: components["schemas"]["ShiftReviewSummary"][];
+        };
+        ReviewVersion: {
+            /** Format: uuid */
+            shiftId: string;
+            version: number;
+        };
+        AcceptReviews: {
+            reviews: components["schemas"]["ReviewVersion"][];
+        };
         IncidentDetail: {
             category: string;
             /** @enum {string} */
@@ -2091,35 +2426,25 @@ export interface components {
             /** @enum {string} */
             role: "worker" | "coordinator" | "client" | "nominee";
         };
-        Shift: {
+        ShiftConfirmation: {
             /** Format: uuid */
             id: string;
             /** Format: uuid */
-            clientId: string;
+            shiftId: string;
             /** Format: uuid */
-            workerId: string | null;
+            authorId: string;
             /** Format: date-time */
-            startAt: string;
-            /** Format: date-time */
-            endAt: string;
-            tasks: string[];
-            supportItem: string | null;
-            formTemplateIds: string[];
-            address: string | null;
-            siteLat: number | null;
-            siteLng: number | null;
+            recordedAt: string;
             /** @enum {string} */
-            status: "scheduled" | "in_progress" | "completed" | "missed" | "cancelled";
-            /** Format: date-time */
-            clockInAt: string | null;
-            /** Format: date-time */
-            clockOutAt: string | null;
-            clockInLat: number | null;
-            clockInLng: number | null;
-            clockInDistanceM: number | null;
-            clockOutDistanceM: number | null;
+            outcome: "delivered" | "client_absent";
+            travelToClientKm: number;
+            travelWithClientKm: number;
+            /** @enum {string} */
+            method: "signature" | "typed_name" | "not_confirmed";
             /** @enum {string|null} */
-            locationFlag: "ok" | "outside" | "unavailable" | null;
+            confirmerRole: "client" | "representative" | null;
+            confirmerName: string | null;
+            reason: string | null;
         };
         IncidentHandover: {
             /** Format: uuid */
@@ -2218,6 +2543,11 @@ export interface components {
             clients?: components["schemas"]["Client"][];
             emergencyContacts?: components["schemas"]["EmergencyContact"][];
             shifts?: components["schemas"]["Shift"][];
+            taskOutcomes?: components["schemas"]["TaskOutcome"][];
+            shiftConfirmations?: components["schemas"]["ShiftConfirmation"][];
+            timeCorrectionRequests?: components["schemas"]["TimeCorrectionRequest"][];
+            shiftCorrections?: components["schemas"]["ShiftCorrection"][];
+            shiftReviews?: components["schemas"]["ShiftReview"][];
             notes?: components["schemas"]["Note"][];
             incidentHandovers?: components["schemas"]["IncidentHandover"][];
             incidentReceipts?: components["schemas"]["IncidentReceipt"][];
@@ -2661,6 +2991,60 @@ export interface components {
             /** @default null */
             reason?: string | null;
         };
+        TaskOutcomePayload: {
+            /** Format: uuid */
+            shiftId: string;
+            /** Format: date-time */
+            recordedAt: string;
+            task: string;
+            /**
+             * @description The count of earlier tasks in the shift with the same text.
+             * @default 0
+             */
+            occurrence?: number;
+            isDone: boolean;
+            /** @default null */
+            reason?: string | null;
+        };
+        ShiftConfirmationPayload: {
+            /** Format: uuid */
+            shiftId: string;
+            /** Format: date-time */
+            recordedAt: string;
+            /** @enum {string} */
+            outcome: "delivered" | "client_absent";
+            /** @default 0 */
+            travelToClientKm?: number;
+            /** @default 0 */
+            travelWithClientKm?: number;
+            /** @enum {string} */
+            method: "signature" | "typed_name" | "not_confirmed";
+            /**
+             * @default null
+             * @enum {string|null}
+             */
+            confirmerRole?: "client" | "representative" | null;
+            /** @default null */
+            confirmerName?: string | null;
+            /** @default null */
+            signature?: string | null;
+            /** @default null */
+            reason?: string | null;
+        };
+        TimeCorrectionRequestPayload: {
+            /** Format: date-time */
+            clockInAt: string;
+            /**
+             * Format: date-time
+             * @default null
+             */
+            clockOutAt?: string | null;
+            reason: string;
+            /** Format: uuid */
+            shiftId: string;
+            /** Format: date-time */
+            recordedAt: string;
+        };
         IncidentPayload: {
             category: string;
             /** @enum {string} */
@@ -2762,6 +3146,9 @@ export interface components {
         };
         PushPayloads: {
             clock_event: components["schemas"]["ClockEventPayload"];
+            task_outcome: components["schemas"]["TaskOutcomePayload"];
+            shift_confirmation: components["schemas"]["ShiftConfirmationPayload"];
+            time_correction_request: components["schemas"]["TimeCorrectionRequestPayload"];
             note: components["schemas"]["NotePayload"];
             form_response: components["schemas"]["FormResponsePayload"];
             form_addendum: components["schemas"]["FormAddendumPayload"];
@@ -3004,6 +3391,158 @@ export interface operations {
                     "application/json": components["schemas"]["EmergencyContact"][];
                 };
             };
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    getTeamDay: {
+        parameters: {
+            query: {
+                cursor?: string | null;
+                limit?: number;
+                /** @description In the organisation's time zone. */
+                day: string;
+                progress?: "not_started" | "late" | "in_progress" | "done" | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TeamDay"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    getTeamShift: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                shift_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TeamShiftDetail"];
+                };
+            };
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    correctShiftTimes: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                shift_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CorrectTimes"];
+            };
+        };
+        responses: {
+            /** @description No Content */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    setClientSite: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                shift_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SetSite"];
+            };
+        };
+        responses: {
+            /** @description No Content */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    listShiftReviews: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ShiftReviewPage"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    acceptShiftReviews: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AcceptReviews"];
+            };
+        };
+        responses: {
+            /** @description No Content */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
             default: components["responses"]["DEFAULT_ERROR"];
         };
     };

@@ -1492,6 +1492,12 @@ def upgrade() -> None:
         sa.Column("clock_out_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("reason", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "row_version",
+            sa.BigInteger(),
+            server_default=sa.text("generate_row_version()"),
+            nullable=False,
+        ),
         sa.ForeignKeyConstraint(
             ["org_id", "coordinator_id"],
             ["users.org_id", "users.id"],

@@ -118,7 +118,7 @@ class ClockEvent(SubmittedRecord):
     is_counted: Mapped[bool]
 
 
-class ShiftCorrection(TenantModel):
+class ShiftCorrection(Versioned, TenantModel):
     """A coordinator's times for one worker's shift. The latest one applies."""
 
     __tablename__ = "shift_corrections"

@@ -17,7 +17,7 @@ from verandah.models.shifts import ClockEvent, ClockEventKind, LocationFlag, Rev
 from verandah.push import PushContext, PushItem, Rejections
 from verandah.shifts.evidence import has_shift_changed, lock_assigned_shifts
 from verandah.shifts.location import Coordinates, build_coordinates, check_location
-from verandah.shifts.reviews import clear_review_reasons, open_shift_reviews
+from verandah.shifts.reviews import open_shift_reviews
 from verandah.shifts.status import (
     CLOCK_OUT_GRACE_PERIOD,
     is_in_clock_in_window,
@@ -66,11 +66,8 @@ def store_clock_events(context: PushContext, items: Sequence[PushItem]) -> Rejec
         if not is_clock_out:
             clock_ins[shift_id].append(event)
 
+    open_shift_reviews(org_id, review_reasons, caller.now, caller.user.id)
     update_shift_states(org_id, shifts.values(), caller.now)
-    open_shift_reviews(org_id, review_reasons, caller.now)
-    clear_review_reasons(
-        org_id, {shift.id: _get_answered_reasons(shift) for shift in shifts.values()}, caller.now
-    )
     return rejections
 
 
@@ -162,15 +159,5 @@ def _get_review_reasons(context: PushContext, shift: Shift, event: ClockEvent) -
     if has_shift_changed(context.caller, shift, event.occurred_at):
         reasons.add(ReviewReason.SHIFT_CHANGED)
     if event.occurred_at >= shift.end_at + CLOCK_OUT_GRACE_PERIOD:
-        reasons.add(ReviewReason.NO_CLOCK_OUT)
-    return reasons
-
-
-def _get_answered_reasons(shift: Shift) -> set[ReviewReason]:
-    """Return the reasons that only arose because the worker's phone was offline."""
-    reasons = set()
-    if shift.clock_in_at is not None:
-        reasons.add(ReviewReason.MISSED)
-    if shift.clock_out_at and shift.clock_out_at < shift.end_at + CLOCK_OUT_GRACE_PERIOD:
         reasons.add(ReviewReason.NO_CLOCK_OUT)
     return reasons

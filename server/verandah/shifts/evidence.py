@@ -70,4 +70,4 @@ def review_changed_shifts(caller: Caller, evidence: Collection[tuple[UUID, datet
         for shift_id, occurred_at in evidence
         if has_shift_changed(caller, shifts[shift_id], occurred_at)
     }
-    open_shift_reviews(caller.user.org_id, reasons, caller.now)
+    open_shift_reviews(caller.user.org_id, reasons, caller.now, caller.user.id)

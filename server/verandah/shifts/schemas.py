@@ -1,6 +1,12 @@
 from marshmallow import fields, validate
 
-from verandah.models.shifts import ClockEventKind, LocationFlag, ShiftStatus
+from verandah.models.shifts import (
+    ClockEventKind,
+    LocationFlag,
+    ReviewReason,
+    ReviewStatus,
+    ShiftStatus,
+)
 from verandah.schemas import Choice, RequestSchema, ResponseSchema, Text, Timestamp
 
 MAX_REASON_LENGTH = 2000
@@ -41,3 +47,17 @@ class ClockEventPayloadSchema(RequestSchema):
     lng = fields.Float(load_default=None, validate=validate.Range(-180, 180))
     accuracy_m = fields.Float(load_default=None, validate=validate.Range(min=0))
     reason = Text(MAX_REASON_LENGTH, load_default=None)
+
+
+class ShiftReviewSchema(ResponseSchema):
+    id = fields.UUID()
+    shift_id = fields.UUID()
+    status = Choice(ReviewStatus)
+    pending_reasons = fields.List(
+        fields.String(validate=validate.OneOf([reason.value for reason in ReviewReason]))
+    )
+    opened_at = Timestamp()
+    version = fields.Integer(
+        attribute="row_version",
+        metadata={"description": "A decision names it, so that it covers only what was read."},
+    )

@@ -10,7 +10,15 @@ from sqlalchemy import select
 
 from verandah.audit import update_record
 from verandah.extensions import db
-from verandah.models.shifts import ClockEvent, ClockEventKind, Shift, ShiftCorrection, ShiftStatus
+from verandah.models.shifts import (
+    ClockEvent,
+    ClockEventKind,
+    ReviewReason,
+    Shift,
+    ShiftCorrection,
+    ShiftStatus,
+)
+from verandah.shifts.reviews import clear_review_reasons
 
 CLOCK_IN_LEAD_TIME = timedelta(minutes=15)
 MISSED_DELAY = timedelta(minutes=60)
@@ -65,6 +73,7 @@ def derive_shift_state(
 def update_shift_states(org_id: UUID, shifts: Collection[Shift], now: datetime) -> None:
     """Store the derived columns of `shifts`, which the caller has locked.
 
+    It also clears each review reason that the new state answers.
     Call it after any change to a shift's times, worker, cancellation or evidence.
     """
     shift_ids = [shift.id for shift in shifts]
@@ -78,9 +87,12 @@ def update_shift_states(org_id: UUID, shifts: Collection[Shift], now: datetime) 
         )
     ):
         corrections[correction.shift_id].append(correction)
+    answered_reasons = {}
     for shift in shifts:
         state = derive_shift_state(shift, events[shift.id], corrections[shift.id], now)
-        update_record(shift, **state)
+        if update_record(shift, **state):
+            answered_reasons[shift.id] = _get_answered_reasons(shift)
+    clear_review_reasons(org_id, answered_reasons, now)
 
 
 def list_clock_events(org_id: UUID, shift_ids: Collection[UUID]) -> Sequence[ClockEvent]:
@@ -89,6 +101,16 @@ def list_clock_events(org_id: UUID, shift_ids: Collection[UUID]) -> Sequence[Clo
         .where(ClockEvent.org_id == org_id, ClockEvent.shift_id.in_(shift_ids))
         .order_by(ClockEvent.occurred_at)
     ).all()
+
+
+def _get_answered_reasons(shift: Shift) -> set[ReviewReason]:
+    """Return the reasons that a late sync or a roster change has shown to be no problem."""
+    reasons = set()
+    if shift.status is not ShiftStatus.MISSED:
+        reasons.add(ReviewReason.MISSED)
+    if shift.clock_out_at and shift.clock_out_at < shift.end_at + CLOCK_OUT_GRACE_PERIOD:
+        reasons.add(ReviewReason.NO_CLOCK_OUT)
+    return reasons
 
 
 def _find_first_event(

@@ -1,13 +1,20 @@
 """A week of shifts either side of today, and today's shifts around the current time."""
 
 from datetime import datetime, time, timedelta
+from decimal import Decimal
 from typing import Any
-from uuid import UUID
 
 from sqlalchemy import exists, select
 
 from verandah.extensions import db
 from verandah.models.notes import Note, NoteType
+from verandah.models.shift_evidence import (
+    ConfirmationMethod,
+    ConfirmerRole,
+    ShiftConfirmation,
+    ShiftOutcome,
+    TaskOutcome,
+)
 from verandah.models.shifts import ClockEvent, ClockEventKind, LocationFlag, Shift
 from verandah.shifts.status import update_shift_states
 from verandah_dev.demo.context import Demo
@@ -74,6 +81,54 @@ def add_roster(demo: Demo) -> None:
     derive_states(demo)
 
 
+def add_unclocked_shift(
+    demo: Demo, key: str, username: str, client_key: str, start_at: datetime, hours: float
+) -> Shift:
+    return demo.add(
+        Shift,
+        key,
+        external_id=key,
+        client_id=demo.clients[client_key].id,
+        worker_id=demo.users[username].id,
+        start_at=start_at,
+        end_at=start_at + timedelta(hours=hours),
+        tasks=TASKS[client_key],
+        support_item="01_011_0107_1_1",
+    )
+
+
+def add_clock_event(
+    demo: Demo, shift: Shift, kind: ClockEventKind, occurred_at: datetime, **overrides: Any
+) -> None:
+    client = next(client for client in demo.clients.values() if client.id == shift.client_id)
+    values = {
+        "lat": client.site_lat,
+        "lng": client.site_lng,
+        "accuracy_m": 10,
+        "distance_m": 14,
+        "location_flag": LocationFlag.OK,
+    }
+    demo.add(
+        ClockEvent,
+        f"{shift.external_id}/{kind}",
+        **build_evidence_values(shift),
+        **values | overrides,
+        kind=kind,
+        occurred_at=occurred_at,
+        device_time=occurred_at,
+        is_counted=True,
+    )
+
+
+def build_evidence_values(shift: Shift) -> dict[str, Any]:
+    return {
+        "author_id": shift.worker_id,
+        "payload_hash": "demo",
+        "received_at": shift.end_at,
+        "shift_id": shift.id,
+    }
+
+
 def add_current_shift(
     demo: Demo, key: str, username: str, client_key: str, start_minutes: int, hours: float
 ) -> None:
@@ -114,57 +169,45 @@ def _find_reusable_shift(demo: Demo, key: str, start_at: datetime) -> Shift | No
 def _add_shift(
     demo: Demo, key: str, username: str, client_key: str, start_at: datetime, hours: float
 ) -> Shift:
-    shift = demo.add(
-        Shift,
-        key,
-        external_id=key,
-        client_id=demo.clients[client_key].id,
-        worker_id=demo.users[username].id,
-        start_at=start_at,
-        end_at=start_at + timedelta(hours=hours),
-        tasks=TASKS[client_key],
-        support_item="01_011_0107_1_1",
-    )
+    shift = add_unclocked_shift(demo, key, username, client_key, start_at, hours)
     if shift.end_at < demo.now and shift.clock_in_at is None and shift.worker_id is not None:
-        _add_evidence(demo, key, shift, shift.worker_id, client_key)
+        _add_evidence(demo, key, shift, client_key)
     return shift
 
 
-def _add_evidence(demo: Demo, key: str, shift: Shift, worker_id: UUID, client_key: str) -> None:
-    client = demo.clients[client_key]
-    submitted_values: dict[str, Any] = {
-        "author_id": worker_id,
-        "payload_hash": "demo",
-        "received_at": shift.end_at,
-        "shift_id": shift.id,
-    }
-    for kind, occurred_at in (
-        (ClockEventKind.CLOCK_IN, shift.start_at - timedelta(minutes=3)),
-        (ClockEventKind.CLOCK_OUT, shift.end_at + timedelta(minutes=2)),
-    ):
+def _add_evidence(demo: Demo, key: str, shift: Shift, client_key: str) -> None:
+    add_clock_event(demo, shift, ClockEventKind.CLOCK_IN, shift.start_at - timedelta(minutes=3))
+    add_clock_event(demo, shift, ClockEventKind.CLOCK_OUT, shift.end_at + timedelta(minutes=2))
+    values = build_evidence_values(shift)
+    for task in shift.tasks:
         demo.add(
-            ClockEvent,
-            f"{key}/{kind}",
-            **submitted_values,
-            kind=kind,
-            occurred_at=occurred_at,
-            device_time=occurred_at,
-            lat=client.site_lat,
-            lng=client.site_lng,
-            accuracy_m=10,
-            distance_m=14,
-            location_flag=LocationFlag.OK,
-            is_counted=True,
+            TaskOutcome,
+            f"{key}/{task}",
+            **values,
+            recorded_at=shift.end_at,
+            task=task,
+            is_done=True,
         )
+    demo.add(
+        ShiftConfirmation,
+        key,
+        **values,
+        recorded_at=shift.end_at + timedelta(minutes=3),
+        outcome=ShiftOutcome.DELIVERED,
+        travel_to_client_km=Decimal("6.5"),
+        method=ConfirmationMethod.TYPED_NAME,
+        confirmer_role=ConfirmerRole.CLIENT,
+        confirmer_name=demo.clients[client_key].full_name,
+    )
     bodies = NOTE_BODIES[client_key]
     demo.add(
         Note,
         key,
-        **submitted_values,
-        client_id=client.id,
+        **values,
+        client_id=shift.client_id,
         type=NoteType.PROGRESS,
         body=bodies[shift.start_at.toordinal() % len(bodies)],
-        thread_author_id=worker_id,
+        thread_author_id=shift.worker_id,
         created_at=shift.end_at - timedelta(minutes=9),
         submitted_at=shift.end_at - timedelta(minutes=4),
     )

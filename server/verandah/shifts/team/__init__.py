@@ -1,0 +1,1 @@
+"""What a coordinator sees and decides about the shifts of their teams."""

@@ -1,0 +1,76 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useOutboxItems } from './useOutbox';
+import { useRecordList, useRecordsById } from './useRecords';
+import { useUserServices } from './useServices';
+import { FORM_DRAFT_KIND, listFormDrafts, type FormDraft } from '@/lib/forms/draft';
+import {
+  findTemplateVersion,
+  listShiftForms,
+  type NamedResponse,
+  type ShiftForm,
+} from '@/lib/forms/shiftForms';
+
+/**
+ * Returns the unfinished forms, newest first. It updates only when one is added or removed, so
+ * that typing does not re-render the screens below the runner; `inputs` can therefore be stale.
+ */
+export function useFormDrafts(): FormDraft[] {
+  const store = useUserServices().drafts;
+  const draftIds = useStore(
+    store,
+    useShallow(({ drafts }) =>
+      Object.values(drafts)
+        .filter((draft) => draft.kind === FORM_DRAFT_KIND)
+        .map((draft) => draft.id),
+    ),
+  );
+  return useMemo(
+    () => listFormDrafts(draftIds.flatMap((id) => store.getState().drafts[id] ?? [])),
+    [draftIds, store],
+  );
+}
+
+/** Returns the user's cached and queued responses, newest first. */
+export function useFormResponses(): NamedResponse[] {
+  const { user } = useUserServices();
+  const cachedResponses = useRecordsById('formResponses');
+  const templates = useRecordsById('formTemplates');
+  const versions = useRecordList('formTemplateVersions');
+  const items = useOutboxItems('form_response');
+  return useMemo(() => {
+    const queuedResponses = items
+      .filter((item) => !cachedResponses[item.recordId])
+      .map(({ recordId, payload }) => ({
+        ...payload,
+        id: recordId,
+        shiftId: payload.shiftId ?? null,
+        authorId: user.id,
+      }));
+    return [...Object.values(cachedResponses), ...queuedResponses]
+      .map((response) => {
+        const version = findTemplateVersion(
+          versions,
+          response.templateId,
+          response.templateVersion,
+        );
+        return { ...response, name: (version ?? templates[response.templateId])?.name };
+      })
+      .sort((first, second) => Date.parse(second.submittedAt) - Date.parse(first.submittedAt));
+  }, [cachedResponses, items, templates, user.id, versions]);
+}
+
+export function useShiftForms(shift: { id: string; formTemplateIds: string[] }): ShiftForm[] {
+  return listShiftForms(shift, {
+    templates: useRecordsById('formTemplates'),
+    drafts: useFormDrafts(),
+    responses: useFormResponses(),
+  });
+}
+
+/** Counts a shift's forms that are attached but not started, or started but not submitted. */
+export function useUnfinishedFormCount(shift: { id: string; formTemplateIds: string[] }): number {
+  return useShiftForms(shift).filter((form) => form.status !== 'submitted').length;
+}

@@ -1,3 +1,16 @@
-export function useUploadCounts(): { pendingCount: number; failedCount: number } {
-  return { pendingCount: 0, failedCount: 0 };
+import { useUploads } from './useUploads';
+
+interface UploadCounts {
+  pendingCount: number;
+  failedCount: number;
+  /** Files in drafts that have not been submitted. */
+  stagedCount: number;
+}
+
+export function useUploadCounts(): UploadCounts {
+  return {
+    pendingCount: useUploads(({ state }) => state === 'queued').length,
+    failedCount: useUploads(({ state }) => state === 'failed').length,
+    stagedCount: useUploads(({ state }) => state === 'staged').length,
+  };
 }

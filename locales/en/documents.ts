@@ -1,1 +1,14 @@
-export const documents = {} as const;
+export const documents = {
+  title: 'Document',
+  kinds: {
+    care_plan: 'Care plan',
+    service_agreement: 'Service agreement',
+    statement: 'Statement',
+    other: 'Document',
+  },
+  isNew: 'New',
+  isSaved: 'Saved on this phone',
+  needsInternet: 'Needs internet, {{size}}',
+  published: 'Added {{date}}',
+  views: { label: 'What to show', full: 'Full document', summary: 'In short' },
+} as const;

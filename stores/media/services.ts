@@ -1,5 +1,128 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { Unsubscribe } from '@/lib/adapters/clock';
+import { createEncryptedFiles } from '@/lib/media/encryptedFiles';
 import type { CoreServices, FeatureServices } from '@/stores/coreServices';
 
-export async function createMediaServices(_core: CoreServices): Promise<FeatureServices> {
-  return { start: () => undefined, dispose: async () => undefined };
+import { downloadAhead, pruneFileCache } from './cacheMaintenance';
+import { createCapture, type Capture } from './capture';
+import {
+  createFileCacheStore,
+  getCacheName,
+  type FileCacheStore,
+  type RemoteFile,
+} from './fileCache';
+import { createUploader, type UploadProgress } from './uploader';
+import { createUploadsStore, type UploadsStore } from './uploads';
+
+export interface MediaServices extends FeatureServices {
+  uploads: UploadsStore;
+  uploadProgress: StoreApi<UploadProgress>;
+  fileCache: FileCacheStore;
+  pick: Capture['pick'];
+  /** Returns a file's content from the upload queue, the cache or the server. */
+  readFile(file: RemoteFile): Promise<Uint8Array>;
+}
+
+/** For housekeeping that the next sync or launch repeats. */
+const ignoreError = (): void => undefined;
+
+export async function createMediaServices(core: CoreServices): Promise<MediaServices> {
+  const { adapters, cipher, user, outbox, records, syncEngine, syncStatus } = core;
+  const uploadFiles = createEncryptedFiles(adapters.files, cipher, user.id, 'uploads');
+  const cachedFiles = createEncryptedFiles(adapters.files, cipher, user.id, 'cache');
+  const uploads = await createUploadsStore(core, uploadFiles);
+  const fileCache = await createFileCacheStore(core, cachedFiles);
+  const capture = createCapture(core, uploads);
+  const uploader = createUploader(core, uploads, uploadFiles, () => void syncEngine.sync());
+  let subscriptions: Unsubscribe[] = [];
+
+  /** The record's own entry decides, so a kill during Submit cannot strand its files. */
+  function queueSubmittedDrafts(): Promise<void> {
+    const collections = Object.values(records.getState().records);
+    const isSubmitted = (id: string): boolean =>
+      outbox.getState().items.some((item) => item.recordId === id) ||
+      collections.some((collection) => id in collection);
+    const stagedUploads = uploads.getState().uploads.filter(({ state }) => state === 'staged');
+    return uploads
+      .getState()
+      .queueDrafts(stagedUploads.map(({ draftId }) => draftId).filter(isSubmitted));
+  }
+
+  /** Keeps the content of each upload that the server now lists, as a cached download. */
+  async function releaseUploads(ids: readonly string[]): Promise<void> {
+    for (const id of ids) {
+      const bytes = await uploadFiles.read(id).catch(() => null);
+      if (bytes) await fileCache.getState().save({ type: 'media', id }, bytes);
+    }
+    await uploads.getState().discard(ids);
+  }
+
+  function subscribeToSyncs(): Unsubscribe {
+    let uploadedIds: string[] = [];
+    return syncStatus.subscribe((status, previousStatus) => {
+      if (previousStatus.problem && !status.problem) uploader.resume();
+      if (status.isSyncing === previousStatus.isSyncing) return;
+      if (status.isSyncing) {
+        // Only a pull that starts after an upload is certain to list it.
+        const doneUploads = uploads.getState().uploads.filter(({ state }) => state === 'done');
+        uploadedIds = doneUploads.map(({ id }) => id);
+      } else if (!status.problem) {
+        maintainCache(uploadedIds).catch(ignoreError);
+      }
+    });
+  }
+
+  async function maintainCache(uploadedIds: readonly string[]): Promise<void> {
+    await releaseUploads(uploadedIds);
+    await pruneFileCache(fileCache, records.getState().records);
+    await downloadAhead(fileCache, records.getState().records);
+  }
+
+  // The interrupted photo is among the temporary files.
+  await capture.recoverInterruptedPhotos().catch(ignoreError);
+  await adapters.files.deleteAllTemporaryFiles().catch(ignoreError);
+  await queueSubmittedDrafts().catch(ignoreError);
+
+  return {
+    uploads,
+    uploadProgress: uploader.progress,
+    fileCache,
+    pick: capture.pick,
+    async readFile(file) {
+      const isUpload = uploads.getState().uploads.some(({ id }) => id === file.id);
+      const uploadBytes = isUpload ? await uploadFiles.read(file.id).catch(() => null) : null;
+      if (uploadBytes) return uploadBytes;
+      // A photo that is on the phone in full can serve as its own thumbnail.
+      const original = { type: 'media', id: file.id } as const;
+      const { names, read } = fileCache.getState();
+      return read(
+        !names.has(getCacheName(file)) && names.has(getCacheName(original)) ? original : file,
+      );
+    },
+    start() {
+      subscriptions = [
+        uploads.subscribe(uploader.run),
+        outbox.subscribe((state, previousState) => {
+          if (state.items === previousState.items) return;
+          queueSubmittedDrafts().catch(ignoreError);
+          uploader.run();
+        }),
+        adapters.network.subscribe((isConnected) => {
+          if (isConnected) uploader.resume();
+        }),
+        adapters.appState.subscribe((state) => {
+          if (state === 'active') uploader.resume();
+        }),
+        subscribeToSyncs(),
+      ];
+      uploader.run();
+    },
+    async dispose() {
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      uploader.dispose();
+      await Promise.all([uploadFiles.close(), cachedFiles.close()]);
+      await adapters.files.deleteAllTemporaryFiles();
+    },
+  };
 }

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '@/app/navigation/types';
+import { DocumentContent } from '@/components/documents/DocumentContent';
+import { ViewerScreen } from '@/components/media/ViewerScreen';
+import { ErrorState } from '@/components/ui/EmptyState';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { useDocument } from '@/hooks/useDocuments';
+
+export function DocumentViewerScreen({ route }: ScreenProps<'DocumentViewer'>): ReactElement {
+  const { t } = useTranslation();
+  const { document, error, refetch } = useDocument(route.params.documentId);
+  return (
+    <ViewerScreen title={t('documents.title')}>
+      {document && <DocumentContent key={document.id} document={document} />}
+      {!document &&
+        (error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton heights={[52, 420]} />)}
+    </ViewerScreen>
+  );
+}

@@ -1,0 +1,92 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { ScreenProps } from '@/app/navigation/types';
+import { ClientDocuments } from '@/components/clients/ClientDocuments';
+import { ClientMedia } from '@/components/clients/ClientMedia';
+import { ClientOverview } from '@/components/clients/ClientOverview';
+import { ClientSummaryCard } from '@/components/clients/ClientSummaryCard';
+import { UnfinishedCaptureNotice } from '@/components/media/UnfinishedCaptureNotice';
+import { ClientAlerts } from '@/components/shifts/ClientAlerts';
+import { SyncNotice } from '@/components/sync/SyncNotice';
+import { Button } from '@/components/ui/Button';
+import { ErrorState } from '@/components/ui/EmptyState';
+import { Row } from '@/components/ui/Layout';
+import { StackScreen } from '@/components/ui/Screen';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { useClientRecord } from '@/hooks/useClientRecord';
+import { useUserServices } from '@/hooks/useServices';
+
+const SECTIONS = ['about', 'notes', 'documents', 'media'] as const;
+
+export function ClientRecordScreen({
+  route,
+  navigation,
+}: ScreenProps<'ClientRecord'>): ReactElement {
+  const { t } = useTranslation();
+  const { syncEngine } = useUserServices();
+  const { clientId } = route.params;
+  const { record, error, refetch } = useClientRecord(clientId);
+  const [section, setSection] = useState<(typeof SECTIONS)[number]>('about');
+
+  if (!record) {
+    return (
+      <StackScreen title={t('clients.title')}>
+        {error ? (
+          <ErrorState error={error} onRetry={refetch} />
+        ) : (
+          <Skeleton heights={[140, 52, 180, 120]} />
+        )}
+      </StackScreen>
+    );
+  }
+
+  // Each button opens its section first, so that the new item is in view on return.
+  const footer = (
+    <Row wrap>
+      <Button
+        variant="secondary"
+        icon="camera"
+        label={t('clients.addPhoto')}
+        onPress={() => {
+          setSection('media');
+          navigation.navigate('MediaCapture', { clientId });
+        }}
+        style={styles.action}
+      />
+      <Button
+        icon="edit-3"
+        label={t('clients.addNote')}
+        onPress={() => {
+          setSection('notes');
+          navigation.navigate('NoteEditor', { clientId });
+        }}
+        style={styles.action}
+      />
+    </Row>
+  );
+
+  return (
+    <StackScreen title={t('clients.title')} onRefresh={syncEngine.resume} footer={footer}>
+      <SyncNotice />
+      <UnfinishedCaptureNotice clientId={clientId} />
+      <ClientSummaryCard client={record.client} />
+      <ClientAlerts alerts={record.client.alerts} />
+      <SegmentedControl
+        label={t('clients.sections.label')}
+        options={SECTIONS.map((value) => ({ value, label: t(`clients.sections.${value}`) }))}
+        value={section}
+        onChange={(value) => setSection(value)}
+      />
+      {section === 'about' && <ClientOverview {...record} />}
+      {section === 'documents' && <ClientDocuments documents={record.documents} />}
+      {section === 'media' && <ClientMedia clientId={clientId} />}
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1 },
+});

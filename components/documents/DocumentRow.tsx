@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/ui/Badge';
+import type { IconName } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/List';
+import { useIsDocumentSaved, useIsDocumentUnread } from '@/hooks/useDocuments';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useTimeFormatter } from '@/hooks/useTime';
+import type { ClientDocument } from '@/lib/documents/documents';
+import { formatFileSize } from '@/lib/media/fileTypes';
+import { formatDateWithYear } from '@/lib/time/plainDate';
+
+const ICONS: Record<ClientDocument['kind'], IconName> = {
+  care_plan: 'heart',
+  service_agreement: 'edit-3',
+  statement: 'dollar-sign',
+  other: 'file-text',
+};
+
+export function DocumentRow({ document }: { document: ClientDocument }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const date = formatDateWithYear(useTimeFormatter().getDate(document.publishedAt));
+  const availability = useIsDocumentSaved(document.id)
+    ? t('documents.isSaved')
+    : t('documents.needsInternet', { size: formatFileSize(document.sizeBytes) });
+  return (
+    <ListRow
+      icon={ICONS[document.kind]}
+      title={document.title}
+      subtitle={`${date}\n${availability}`}
+      value={useIsDocumentUnread(document.id) && <Badge tone="info" label={t('documents.isNew')} />}
+      onPress={() => navigation.navigate('DocumentViewer', { documentId: document.id })}
+    />
+  );
+}

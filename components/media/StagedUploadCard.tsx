@@ -1,0 +1,60 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { useUserServices } from '@/hooks/useServices';
+import { formatFileSize } from '@/lib/media/fileTypes';
+import { MAX_CAPTION_LENGTH } from '@/lib/media/limits';
+import type { Upload } from '@/lib/media/upload';
+
+import { MediaThumbnail } from './MediaThumbnail';
+import { RemoveUploadButton } from './RemoveUploadButton';
+
+/** A picked file with its caption, which is saved as it is typed. */
+export function StagedUploadCard({
+  upload,
+  position,
+}: {
+  upload: Upload;
+  position: number;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { media } = useUserServices();
+  const [caption, setCaption] = useState(upload.caption);
+  const [error, setError] = useState<string | null>(null);
+
+  function changeCaption(text: string): void {
+    setCaption(text);
+    media.uploads
+      .getState()
+      .setCaption(upload.id, text)
+      .then(
+        () => setError(null),
+        () => setError(t('common.errors.storage')),
+      );
+  }
+
+  return (
+    <Card>
+      <MediaThumbnail media={upload} aspectRatio={upload.kind === 'photo' ? 4 / 3 : 3} />
+      <TextField
+        label={t('media.capture.caption')}
+        placeholder={t('media.capture.captionPlaceholder')}
+        value={caption}
+        onChangeText={changeCaption}
+        maxLength={MAX_CAPTION_LENGTH}
+        returnKeyType="done"
+        error={error}
+      />
+      <Row spread>
+        <Text variant="supporting">
+          {t(`media.kinds.${upload.kind}`)} · {formatFileSize(upload.sizeBytes)}
+        </Text>
+        <RemoveUploadButton upload={upload} position={position} />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,113 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SyncStateBadge } from '@/components/sync/SyncStateBadge';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Layout';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useFeedback } from '@/hooks/useFeedback';
+import { useSyncState } from '@/hooks/useOutbox';
+import { useRecord } from '@/hooks/useRecords';
+import { useUserServices } from '@/hooks/useServices';
+import { useUploadProgress } from '@/hooks/useUploads';
+import { formatFileSize } from '@/lib/media/fileTypes';
+import { getParentRecordId, getUploadSyncState, type Upload } from '@/lib/media/upload';
+import { getClientName } from '@/lib/people/names';
+
+import { MediaThumbnail } from './MediaThumbnail';
+
+const THUMBNAIL_SIZE = 72;
+const EXPLAINED_ERROR_CODES = [
+  'not_found',
+  'payload_too_large',
+  'unsupported_file_type',
+  'damaged_file',
+  'unreadable_file',
+] as const;
+
+/** A queued or failed file, with what will happen to it next. */
+export function UploadCard({ upload }: { upload: Upload }): ReactElement {
+  const { t } = useTranslation();
+  const client = useRecord('clients', upload.target.clientId);
+  const details = [client && getClientName(client), formatFileSize(upload.sizeBytes)];
+  return (
+    <Card>
+      <Row gap="md">
+        <MediaThumbnail media={upload} size={THUMBNAIL_SIZE} hasStatus={false} />
+        <Column gap="none" fill>
+          <Row spread>
+            <Text variant="rowTitle">{t(`media.kinds.${upload.kind}`)}</Text>
+            <SyncStateBadge state={getUploadSyncState(upload)} />
+          </Row>
+          {upload.caption ? <Text numberOfLines={2}>{upload.caption}</Text> : null}
+          <Text variant="supporting">{details.filter(Boolean).join(' · ')}</Text>
+        </Column>
+      </Row>
+      {upload.state === 'failed' ? (
+        <FailureActions upload={upload} />
+      ) : (
+        <QueueStatus upload={upload} />
+      )}
+    </Card>
+  );
+}
+
+function QueueStatus({ upload }: { upload: Upload }): ReactElement {
+  const { t } = useTranslation();
+  const fraction = useUploadProgress(upload.id);
+  const isParentSent = useSyncState(getParentRecordId(upload) ?? '') === 'synced';
+  if (fraction === null) {
+    return (
+      <Text variant="supporting">
+        {t(isParentSent ? 'media.uploads.waitingForRetry' : 'media.uploads.waitingForParent')}
+      </Text>
+    );
+  }
+  return (
+    <>
+      <ProgressBar label={t('media.uploads.sending')} fraction={fraction} />
+      <Text variant="supporting">
+        {t('media.uploads.sendingPercent', { percent: Math.round(fraction * 100) })}
+      </Text>
+    </>
+  );
+}
+
+function FailureActions({ upload }: { upload: Upload }): ReactElement {
+  const { t } = useTranslation();
+  const feedback = useFeedback();
+  const getErrorMessage = useErrorMessage();
+  const { retry, discard } = useUserServices().media.uploads.getState();
+  const showError = (error: unknown): void => feedback.showError(getErrorMessage(error));
+  const failure = EXPLAINED_ERROR_CODES.find((code) => code === upload.lastError) ?? 'other';
+
+  async function confirmDiscard(): Promise<void> {
+    const isConfirmed = await feedback.confirm({
+      title: t('sync.discardTitle'),
+      body: t('sync.discardBody'),
+      confirmLabel: t('sync.discardConfirm'),
+      cancelLabel: t('sync.keep'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await discard([upload.id]).catch(showError);
+  }
+
+  return (
+    <>
+      <Text variant="label" color="danger">
+        {t(`media.uploads.failures.${failure}`)}
+      </Text>
+      <Row wrap>
+        <Button
+          isCompact
+          label={t('common.tryAgain')}
+          onPress={() => retry(upload.id).catch(showError)}
+        />
+        <Button isCompact variant="secondary" label={t('common.delete')} onPress={confirmDiscard} />
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import { useQuery } from '@tanstack/react-query';
+
+import type { ApiClient } from '@/lib/api/apiClient';
+import { getErrorKind } from '@/lib/api/errors';
+import type { Schemas } from '@/lib/api/types';
+import { sortDocuments, type ClientDocument } from '@/lib/documents/documents';
+
+import { useCachedDocuments } from './useDocuments';
+import { useRecord, useRecordList } from './useRecords';
+import { useUserServices } from './useServices';
+
+export interface ClientRecord {
+  client: Schemas['Client'];
+  /** In the order in which to call them. */
+  contacts: Schemas['EmergencyContact'][];
+  documents: ClientDocument[];
+}
+
+interface ClientRecordResult {
+  record: ClientRecord | undefined;
+  error: unknown;
+  refetch(): Promise<unknown>;
+}
+
+async function fetchDocuments(apiClient: ApiClient, clientId: string): Promise<ClientDocument[]> {
+  const documents: ClientDocument[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await apiClient.request('get', '/clients/{client_id}/documents', {
+      path: { client_id: clientId },
+      query: { cursor },
+    });
+    documents.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return sortDocuments(documents);
+}
+
+async function fetchClientRecord(apiClient: ApiClient, clientId: string): Promise<ClientRecord> {
+  const path = { client_id: clientId };
+  const [client, contacts, documents] = await Promise.all([
+    apiClient.request('get', '/clients/{client_id}', { path }),
+    apiClient.request('get', '/clients/{client_id}/emergency-contacts', { path }),
+    fetchDocuments(apiClient, clientId),
+  ]);
+  // Staff always receive the full record.
+  return { client: client as Schemas['Client'], contacts, documents };
+}
+
+/** Reads the cache, or the server for a coordinator's client who is not on their own roster. */
+export function useClientRecord(clientId: string): ClientRecordResult {
+  const { apiClient } = useUserServices();
+  const client = useRecord('clients', clientId);
+  const documents = useCachedDocuments(clientId);
+  const contacts = useRecordList('emergencyContacts')
+    .filter((contact) => contact.clientId === clientId)
+    .sort((first, second) => first.priority - second.priority);
+  const { data, error, refetch } = useQuery({
+    queryKey: ['clientRecord', clientId],
+    enabled: !client,
+    queryFn: () => fetchClientRecord(apiClient, clientId),
+  });
+  if (client) return { record: { client, contacts, documents }, error: null, refetch };
+  // An earlier answer must not stay on screen once access has ended.
+  return { record: getErrorKind(error) === 'refused' ? undefined : data, error, refetch };
+}

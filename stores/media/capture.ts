@@ -1,0 +1,87 @@
+import type { PickedFile } from '@/lib/adapters/mediaPicker';
+import { PDF } from '@/lib/media/fileTypes';
+import { prepareFile, type FileProblem } from '@/lib/media/prepareFile';
+import { uploadDraftSchema, type UploadDraft } from '@/lib/media/upload';
+import { StorageError } from '@/lib/storage/encryptedStorage';
+import type { CoreServices } from '@/stores/coreServices';
+
+import type { UploadsStore } from './uploads';
+
+/** Holds the draft while a picker is open, because Android can kill the app behind it. */
+const OPEN_PICKER_KEY = 'uploads/openPicker';
+
+export type MediaSource = 'camera' | 'library' | 'file';
+export type CaptureProblem = FileProblem | 'cameraDenied' | 'pickerFailed' | 'storageFull';
+
+export interface CaptureOptions {
+  maxCount: number;
+  photosOnly: boolean;
+}
+
+export interface CaptureResult {
+  stagedCount: number;
+  /** Why a file, or all of them, could not be added. */
+  problem: CaptureProblem | null;
+}
+
+export interface Capture {
+  /** Opens a picker, and stages what the user chooses in `draft`. It never rejects. */
+  pick(source: MediaSource, draft: UploadDraft, options: CaptureOptions): Promise<CaptureResult>;
+  /** Stages the photos of a picker that was open when the app was killed. */
+  recoverInterruptedPhotos(): Promise<void>;
+}
+
+export function createCapture({ adapters, storage }: CoreServices, store: UploadsStore): Capture {
+  const { mediaPicker, files } = adapters;
+
+  function openPicker(source: MediaSource, options: CaptureOptions): Promise<PickedFile[]> {
+    if (source === 'camera') return mediaPicker.takePhoto();
+    if (source === 'library') return mediaPicker.pickPhotos(options.maxCount);
+    return mediaPicker.pickFile(options.photosOnly ? ['image/*'] : ['image/*', PDF.mime]);
+  }
+
+  async function stageFiles(
+    draft: UploadDraft,
+    pickedFiles: PickedFile[],
+    photosOnly: boolean,
+  ): Promise<CaptureResult> {
+    const result: CaptureResult = { stagedCount: 0, problem: null };
+    for (const pickedFile of pickedFiles) {
+      const file = await prepareFile(adapters, pickedFile);
+      if (typeof file === 'string') {
+        result.problem = file;
+      } else if (photosOnly && file.kind !== 'photo') {
+        result.problem = 'unsupportedType';
+      } else {
+        await store.getState().stage(draft, file);
+        result.stagedCount += 1;
+      }
+      await files.deleteTemporaryFile(pickedFile.uri);
+    }
+    return result;
+  }
+
+  return {
+    async pick(source, draft, options) {
+      try {
+        if (source === 'camera' && !(await mediaPicker.requestCameraPermission())) {
+          return { stagedCount: 0, problem: 'cameraDenied' };
+        }
+        await storage.write({ [OPEN_PICKER_KEY]: draft });
+        const pickedFiles = await openPicker(source, options);
+        await storage.remove([OPEN_PICKER_KEY]);
+        // Older Android pickers ignore the selection limit.
+        return await stageFiles(draft, pickedFiles.slice(0, options.maxCount), options.photosOnly);
+      } catch (error) {
+        const problem = error instanceof StorageError ? 'storageFull' : 'pickerFailed';
+        return { stagedCount: 0, problem };
+      }
+    },
+    async recoverInterruptedPhotos() {
+      const draft = await storage.read(OPEN_PICKER_KEY, uploadDraftSchema);
+      if (!draft) return;
+      await stageFiles(draft, await mediaPicker.getInterruptedPhotos(), true);
+      await storage.remove([OPEN_PICKER_KEY]);
+    },
+  };
+}

@@ -155,6 +155,29 @@ def test_new_shift_is_audited_with_its_key_and_client(factory, office, people):
     assert (event.api_key_id, event.client_id) == (api_key.id, people["C1"].id)
 
 
+@pytest.mark.usefixtures("people")
+def test_shift_update_is_audited_with_previous_and_new_values(factory, office):
+    record = build_shift_record(tasks=["Lunch"])
+    office.upsert("shifts", record)
+
+    office.upsert("shifts", record | {"tasks": ["Walk"]})
+
+    [event] = factory.list_records(AuditEvent, entity="shifts", action="update")
+    assert (event.previous_values, event.new_values) == ({"tasks": ["Lunch"]}, {"tasks": ["Walk"]})
+
+
+@pytest.mark.usefixtures("people")
+def test_shifts_of_one_batch_keep_the_fields_that_only_others_change(factory, office):
+    first = build_shift_record(tasks=["Lunch"], supportItem="01")
+    second = first | {"externalId": "S2"}
+    office.upsert("shifts", first, second)
+
+    office.upsert("shifts", first | {"tasks": []}, second | {"supportItem": None})
+
+    values = {s.external_id: (s.tasks, s.support_item) for s in factory.list_records(Shift)}
+    assert values == {"S1": ([], "01"), "S2": (["Lunch"], None)}
+
+
 def test_reassignment_notifies_both_workers(factory, office, people):
     record = build_shift_record()
     office.upsert("shifts", record)

@@ -47,7 +47,7 @@ def test_date_is_3_april(text):
         ("29/02/2027", "no such day"),
         ("Thu 03/04/2027", "is a Saturday"),
         ("3 April", "day, month and year"),
-        ("46480", "day, month and year"),
+        ("46480", "day number"),
         ("2027-04-02T13:00:00Z", "another local date"),
     ],
 )
@@ -97,6 +97,12 @@ def test_amount_in_cents(text, cents):
 def test_doubtful_amount_is_refused(text):
     with pytest.raises(ValueError, match="Not an amount"):
         parse_cents(text)
+
+
+@pytest.mark.parametrize("parse", [parse_cents, parse_digits])
+def test_scientific_notation_is_refused_as_rounded(parse):
+    with pytest.raises(ValueError, match="may be rounded"):
+        parse("1.03E+04")
 
 
 @pytest.mark.parametrize("text", ["-33.9111", "\u221233.9111", "-33,9111", "(33.9111)"])

@@ -16,7 +16,8 @@ _PADDING = " \t\r\n\0\u200b\u200e\u200f\u202a\u202c\u202d\ufeff"
 _LIST_SEPARATOR = re.compile(r"[;|\r\n]")
 # The two ways to make a spreadsheet keep a leading zero: '0491 and ="0491".
 _TEXT_GUARD = re.compile(r"""'(?P<prefixed>[\d+].*)|="(?P<formula>.*)\"""")
-_EXPONENT = re.compile(r"\d\.\d+E\+\d+", re.IGNORECASE)
+_EXPONENT = re.compile(r"\d(\.\d+)?E\+\d+", re.IGNORECASE)
+_WHOLE_DECIMAL = re.compile(r"(\d+)\.0")
 _CURRENCY = re.compile(r"(AU?)?\$|AUD|\s", re.IGNORECASE)
 _POINT_AMOUNT = re.compile(r"([1-9]\d{0,2}(,\d{3})+|\d+)(\.\d{0,2}|\.\d\d00+)?|\.\d\d?", re.ASCII)
 _COMMA_AMOUNT = re.compile(r"([1-9]\d{0,2}(\.\d{3})+|\d+),\d\d?", re.ASCII)
@@ -62,19 +63,18 @@ def parse_identifier(text: str) -> str:
     """Return an id or other digit string that a spreadsheet may have treated as a number."""
     if guard := _TEXT_GUARD.fullmatch(text):
         text = guard["prefixed"] or guard["formula"]
-    if _EXPONENT.fullmatch(text):
-        raise ValueError(
-            "A spreadsheet has rounded this number; format the column as text and enter it again."
-        )
-    return parse_line(text)
+    _check_not_rounded(text)
+    whole_number = _WHOLE_DECIMAL.fullmatch(text)
+    return whole_number[1] if whole_number else parse_line(text)
 
 
 def parse_digits(text: str) -> str:
     """Return a phone or NDIS number without the separators of a number format."""
-    return re.sub(r"[.,]0$|[\s.,-]", "", normalise_symbols(parse_identifier(text)))
+    return re.sub(r"[\s.,-]", "", normalise_symbols(parse_identifier(text)))
 
 
 def parse_integer(text: str) -> int:
+    _check_not_rounded(text)
     match = _INTEGER.fullmatch(normalise_symbols(text))
     if match is None:
         raise ValueError("Not a whole number.")
@@ -90,6 +90,7 @@ def parse_coordinate(text: str) -> float:
 
 def parse_cents(text: str) -> int:
     """Return the cents in an amount of dollars, such as `$10,250.00`."""
+    _check_not_rounded(text)
     signed_amount = _CURRENCY.sub("", normalise_symbols(text))
     # The accounting format shows zero as a dash.
     if signed_amount == "-":
@@ -121,6 +122,15 @@ def build_keyword_parser(
         return values[keyword]
 
     return parse_keyword
+
+
+def _check_not_rounded(text: str) -> None:
+    # A CSV file holds what the spreadsheet displayed, so 10,250 can arrive as 1.03E+04.
+    if _EXPONENT.fullmatch(text):
+        raise ValueError(
+            "A number in scientific notation may be rounded; change the column's format and "
+            "check the value."
+        )
 
 
 def _move_minus_sign(number: str) -> str:

@@ -38,6 +38,7 @@ _TIME_PATTERN = re.compile(
     r" *(?P<offset>z|[+-](?:0\d|1[0-4]):[0-5]\d)?",
     re.ASCII,
 )
+_SERIAL_DATE = re.compile(r"\d{5}(\.\d+)?")
 _TIME_WORDS = {"noon": "12:00", "midday": "12:00", "midnight": "00:00"}
 
 
@@ -117,6 +118,8 @@ def _match_date(text: str) -> re.Match[str] | None:
 
 def _match_whole_date(text: str) -> re.Match[str]:
     match = _match_date(_normalise_text(text))
+    if _SERIAL_DATE.fullmatch(text):
+        raise ValueError("This is a spreadsheet's day number; format the column as dates.")
     if match is None:
         raise ValueError("Not a date with a day, month and year, such as 31/01/2027.")
     if match["time"]:

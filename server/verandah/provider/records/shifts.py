@@ -3,21 +3,17 @@ from datetime import datetime, time, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, or_, select
+from sqlalchemy import ColumnElement, and_, or_, select
 
 from verandah.extensions import db
 from verandah.models.change_requests import ChangeRequest
 from verandah.models.shifts import Shift
 from verandah.notifications.hints import send_sync_hint
+from verandah.provider.records.bulk import add_records, update_records
 from verandah.provider.records.changes import Change, Values, WriteContext, WriteProgress
 from verandah.provider.records.client_details import ClientDetailWriter
 from verandah.provider.records.matching import match_by_key
-from verandah.provider.records.queries import (
-    check_deferred_constraints,
-    insert_creation_events,
-    insert_rows,
-    match_any,
-)
+from verandah.provider.records.queries import check_deferred_constraints, match_any
 from verandah.provider.records.references import load_form_template_index, load_staff_index
 from verandah.provider.records.schemas import RosterStatus, ShiftRecordSchema
 from verandah.provider.records.shift_protection import (
@@ -30,16 +26,11 @@ from verandah.shifts.evidence import lock_shifts
 from verandah.shifts.roster import RosterChange, build_roster_entry, notify_roster_changes
 from verandah.shifts.status import derive_shift_state, update_shift_states
 
-_NEW_SHIFT_DEFAULTS: Values = {
-    "external_id": None,
-    "worker_id": None,
-    "tasks": [],
-    "support_item": None,
-    "form_template_ids": [],
-    "address": None,
-    "site_lat": None,
-    "site_lng": None,
-}
+_NEW_SHIFT_DEFAULTS: Values = {"tasks": [], "form_template_ids": []}
+_INSERTED_COLUMN_NAMES = (
+    *("external_id", "client_id", "worker_id", "start_at", "end_at", "status", "cancelled_at"),
+    *("tasks", "support_item", "form_template_ids", "address", "site_lat", "site_lng"),
+)
 
 
 class ShiftWriter(ClientDetailWriter[Shift]):
@@ -80,9 +71,15 @@ class ShiftWriter(ClientDetailWriter[Shift]):
             .where(match_any(ChangeRequest.original_start, starts))
             .with_only_columns(ChangeRequest.shift_id)
         )
+        key_conditions = [
+            match_any(Shift.start_at, starts),
+            match_any(Shift.client_id, (change.sent_values["client_id"] for change in changes)),
+        ]
+        if all(change.external_id for change in changes):
+            key_conditions.append(Shift.external_id.is_(None))
         conditions = [
             match_any(Shift.external_id, (change.external_id for change in changes)),
-            match_any(Shift.start_at, starts),
+            and_(*key_conditions),
             match_any(Shift.id, moved_shift_ids),
             *self._build_replace_range_conditions(),
         ]
@@ -166,34 +163,44 @@ class ShiftWriter(ClientDetailWriter[Shift]):
         check_deferred_constraints()
 
     def _create_shifts(self, changes: Sequence[Change[Shift]]) -> None:
-        rows, shifts = [], []
+        shifts = []
         for change in changes:
-            row = _NEW_SHIFT_DEFAULTS | self._build_column_values(change)
-            row |= {"org_id": self.org_id, "id": change.record_id}
-            shift = Shift(**row)
-            row["status"] = derive_shift_state(shift, [], [], self.context.now)["status"]
-            rows.append(row)
+            values = _NEW_SHIFT_DEFAULTS | self._build_column_values(change)
+            shift = Shift(org_id=self.org_id, id=change.record_id, **values)
+            shift.status = derive_shift_state(shift, [], [], self.context.now)["status"]
             shifts.append(shift)
             self._roster_changes.append(RosterChange(None, build_roster_entry(shift)))
-        insert_rows(Shift, rows)
-        insert_creation_events(shifts)
-        send_sync_hint(
-            self.org_id,
-            user_ids={row["worker_id"] for row in rows} - {None},
-            client_ids={row["client_id"] for row in rows},
-        )
+        add_records(shifts, _INSERTED_COLUMN_NAMES)
+        self._send_sync_hint(shifts)
 
     def _update_shifts(self, changes: Sequence[Change[Shift]]) -> None:
-        shifts = lock_shifts(self.org_id, [change.record_id for change in changes])
-        self._approved_requests = load_approved_requests(self.org_id, shifts)
+        locked_shifts = lock_shifts(self.org_id, [change.record_id for change in changes])
+        self._approved_requests = load_approved_requests(self.org_id, locked_shifts)
+        # A worker may have clocked in, or a request been approved, since the plan was made.
         for change in changes:
-            shift = shifts[change.record_id]
-            previous_entry = build_roster_entry(shift)
-            # A worker may have clocked in, or a request been approved, since the plan was made.
             self.compare_values(change)
-            self.write_record(change, self._build_column_values(change))
-            self._roster_changes.append(RosterChange(previous_entry, build_roster_entry(shift)))
-        update_shift_states(self.org_id, shifts.values(), self.context.now)
+        updates = [
+            (locked_shifts[change.record_id], self._build_column_values(change))
+            for change in changes
+            if change.new_values
+        ]
+        if not updates:
+            return
+        shifts = [shift for shift, _ in updates]
+        previous_entries = [build_roster_entry(shift) for shift in shifts]
+        # A reassigned shift concerns its previous worker and client as well as the new ones.
+        self._send_sync_hint(shifts)
+        update_records(updates)
+        self._send_sync_hint(shifts)
+        update_shift_states(self.org_id, shifts, self.context.now)
+        self._roster_changes += map(RosterChange, previous_entries, map(build_roster_entry, shifts))
+
+    def _send_sync_hint(self, shifts: Sequence[Shift]) -> None:
+        send_sync_hint(
+            self.org_id,
+            user_ids=[shift.worker_id for shift in shifts if shift.worker_id],
+            client_ids=[shift.client_id for shift in shifts],
+        )
 
     def _build_column_values(self, change: Change[Shift]) -> Values:
         values = dict(change.new_values)

@@ -7,6 +7,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+// Testing Library would count an icon's hidden glyph as part of a control's name.
+jest.mock('@expo/vector-icons/Feather', () => () => null);
 // Jest lays nothing out, so a list is given a phone-sized window and rows of a typical height.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
@@ -16,7 +18,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 setUpTests();
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: 15_000 });
 
 // Responses from the real server update the screens outside any act() scope.
 beforeEach(() => {

@@ -90,6 +90,14 @@ function FailureActions({ item }: { item: OutboxItem }): ReactElement {
             onPress={() => navigation.navigate('NoteDetail', { noteId: item.recordId })}
           />
         )}
+        {item.entity === 'form_response' && (
+          <Button
+            isCompact
+            variant="secondary"
+            label={t('sync.open')}
+            onPress={() => navigation.navigate('FormResponse', { responseId: item.recordId })}
+          />
+        )}
         <Button isCompact variant="secondary" label={t('common.delete')} onPress={discard} />
       </Row>
     </>

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { ShiftStatusBadge } from '@/components/shifts/ShiftStatusBadge';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
+import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { useRecord } from '@/hooks/useRecords';
@@ -21,28 +22,28 @@ export const ShiftRow = memo(function ShiftRow({ shift }: { shift: Shift }): Rea
   const name = client ? getClientName(client) : '';
   const address = shortenAddress(getAddress(shift, client));
   const { digits, period } = formatter.splitTime(shift.startAt);
-  const span = formatter.formatSpan(shift.startAt, shift.endAt);
 
   return (
-    <Row align="flex-start" wrap>
-      <Column gap="none" style={styles.time} aria-hidden>
-        <Text variant="amount">{digits}</Text>
-        <Text variant="supporting">{period}</Text>
-      </Column>
-      <Card
-        style={styles.card}
-        accessibilityLabel={[name, t(`shifts.status.${shift.status}`), span, address].join(', ')}
-        onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })}
-      >
-        <Row spread>
-          <Text variant="rowTitle">{name}</Text>
-          <ShiftStatusBadge status={shift.status} />
-        </Row>
-        <Text variant="supporting">
-          {t('today.untilAt', { end: formatter.formatTime(shift.endAt), address })}
-        </Text>
-      </Card>
-    </Row>
+    <Pressable
+      role="button"
+      onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })}
+    >
+      <Row align="flex-start" wrap>
+        <Column gap="none" style={styles.time}>
+          <Text variant="amount">{digits}</Text>
+          <Text variant="supporting">{period}</Text>
+        </Column>
+        <Card style={styles.card}>
+          <Row spread>
+            <Text variant="rowTitle">{name}</Text>
+            <ShiftStatusBadge status={shift.status} />
+          </Row>
+          <Text variant="supporting">
+            {t('today.untilAt', { end: formatter.formatTime(shift.endAt), address })}
+          </Text>
+        </Card>
+      </Row>
+    </Pressable>
   );
 });
 

@@ -92,7 +92,7 @@ test('a clock-in that cannot be saved says so', async () => {
 });
 
 test('Clock in is disabled for a shift that starts in 2 hours', async () => {
-  await press(/^Luca Bianchi, Scheduled/);
+  await press(/Luca Bianchi/);
 
   expect(await screen.findByRole('button', { name: 'Clock in' })).toBeDisabled();
   expect(screen.getByText(/^You can clock in from/)).toBeOnTheScreen();

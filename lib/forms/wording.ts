@@ -47,10 +47,11 @@ export function describeAnswer(field: FormField, answer: unknown, t: TFunction):
         .map((option) => option.label)
         .join('\n');
     case 'scale': {
-      const { min, max, minLabel, maxLabel } = field;
+      const { min = 0, max = 0, minLabel, maxLabel } = field;
+      const scale = { value: Number(answer), min, max };
       return minLabel && maxLabel
-        ? t('forms.response.scaleAnswerWithLabels', { value: answer, min, max, minLabel, maxLabel })
-        : t('forms.response.scaleAnswer', { value: answer, min, max });
+        ? t('forms.response.scaleAnswerWithLabels', { ...scale, minLabel, maxLabel })
+        : t('forms.response.scaleAnswer', scale);
     }
     default:
       return formatValue(field, answer);

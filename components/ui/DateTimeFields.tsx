@@ -4,8 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTimeFormatter, useToday } from '@/hooks/useTime';
 import { formatPlainDate, listDays, type PlainDate } from '@/lib/time/plainDate';
-import { splitTimeOfDay } from '@/lib/time/timeFormatter';
-import { parseTypedDate, parseTypedTime, type Period } from '@/lib/time/typedValues';
+import {
+  convertDateToParts,
+  convertTimeToParts,
+  parseTypedDate,
+  parseTypedTime,
+  type DateParts,
+  type TimeParts,
+} from '@/lib/time/typedValues';
 
 import { DaySelector } from './DaySelector';
 import { Field, type FieldProps } from './Field';
@@ -47,13 +53,18 @@ function Digits({ fieldLabel, label, onChange, ...props }: DigitsProps): ReactEl
   );
 }
 
-/** A typed day, month and year. Its value is yyyy-MM-dd. */
-export function DateField({ initialValue, onChange, ...field }: TypedFieldProps): ReactElement {
+interface PartsFieldProps<Parts> extends FieldProps {
+  value: Parts;
+  onChange(parts: Parts): void;
+}
+
+/** The inputs of `DateField`, for a caller that keeps an unfinished date. */
+export function DatePartsField({
+  value: parts,
+  onChange,
+  ...field
+}: PartsFieldProps<DateParts>): ReactElement {
   const { t } = useTranslation();
-  const [parts, setParts] = useState(() => {
-    const [year = '', month = '', day = ''] = initialValue?.split('-') ?? [];
-    return { day, month, year };
-  });
   const isImpossible =
     parts.day && parts.month && parts.year.length === 4 && !parseTypedDate(parts);
   const error = isImpossible ? t('common.invalidDate') : field.error;
@@ -69,10 +80,7 @@ export function DateField({ initialValue, onChange, ...field }: TypedFieldProps)
             value={parts[name]}
             maxLength={name === 'year' ? 4 : 2}
             isInvalid={Boolean(error)}
-            onChange={(value) => {
-              setParts({ ...parts, [name]: value });
-              onChange(parseTypedDate({ ...parts, [name]: value }));
-            }}
+            onChange={(value) => onChange({ ...parts, [name]: value })}
           />
         ))}
       </Row>
@@ -80,22 +88,28 @@ export function DateField({ initialValue, onChange, ...field }: TypedFieldProps)
   );
 }
 
-function TimeInputs({ label, error, initialValue, onChange }: TypedFieldProps): ReactElement {
-  const { t } = useTranslation();
-  const [parts, setParts] = useState<{ hour: string; minute: string; period: Period | null }>(
-    () => {
-      if (!initialValue) return { hour: '', minute: '', period: null };
-      const { digits, period } = splitTimeOfDay(initialValue);
-      const [hour = '', minute = ''] = digits.split(':');
-      return { hour, minute, period };
-    },
+/** A typed day, month and year. Its value is yyyy-MM-dd. */
+export function DateField({ initialValue, onChange, ...field }: TypedFieldProps): ReactElement {
+  const [parts, setParts] = useState(() => convertDateToParts(initialValue));
+  return (
+    <DatePartsField
+      {...field}
+      value={parts}
+      onChange={(newParts) => {
+        setParts(newParts);
+        onChange(parseTypedDate(newParts));
+      }}
+    />
   );
+}
 
-  function update(changes: Partial<typeof parts>): void {
-    setParts({ ...parts, ...changes });
-    onChange(parseTypedTime({ ...parts, ...changes }));
-  }
-
+function TimePartsInputs({
+  label,
+  error,
+  value: parts,
+  onChange,
+}: PartsFieldProps<TimeParts>): ReactElement {
+  const { t } = useTranslation();
   return (
     <Row wrap align="flex-end">
       {(['hour', 'minute'] as const).map((name) => (
@@ -106,7 +120,7 @@ function TimeInputs({ label, error, initialValue, onChange }: TypedFieldProps): 
           value={parts[name]}
           maxLength={2}
           isInvalid={Boolean(error)}
-          onChange={(value) => update({ [name]: value })}
+          onChange={(value) => onChange({ ...parts, [name]: value })}
         />
       ))}
       <View style={styles.wideDigits}>
@@ -117,10 +131,33 @@ function TimeInputs({ label, error, initialValue, onChange }: TypedFieldProps): 
             { value: 'pm', label: 'pm' },
           ]}
           value={parts.period}
-          onChange={(period) => update({ period })}
+          onChange={(period) => onChange({ ...parts, period })}
         />
       </View>
     </Row>
+  );
+}
+
+/** The inputs of `TimeField`, for a caller that keeps an unfinished time. */
+export function TimePartsField(props: PartsFieldProps<TimeParts>): ReactElement {
+  return (
+    <Field {...props}>
+      <TimePartsInputs {...props} />
+    </Field>
+  );
+}
+
+function TimeInputs({ initialValue, onChange, ...field }: TypedFieldProps): ReactElement {
+  const [parts, setParts] = useState(() => convertTimeToParts(initialValue));
+  return (
+    <TimePartsInputs
+      {...field}
+      value={parts}
+      onChange={(newParts) => {
+        setParts(newParts);
+        onChange(parseTypedTime(newParts));
+      }}
+    />
   );
 }
 

@@ -3,8 +3,12 @@
 
 import { z } from 'zod';
 
-import { splitTimeOfDay } from '@/lib/time/timeFormatter';
-import { parseTypedDate, parseTypedTime } from '@/lib/time/typedValues';
+import {
+  convertDateToParts,
+  convertTimeToParts,
+  parseTypedDate,
+  parseTypedTime,
+} from '@/lib/time/typedValues';
 
 import { isEmpty } from './answerFormats';
 import type { Answers, FormDefinition, FormField } from './types';
@@ -16,11 +20,11 @@ const NUMBER_PATTERN = /^-?(\d+\.?\d*|\.\d+|[1-9]\d{0,2}(,\d{3})+(\.\d*)?)$/;
 
 export const datePartsSchema = z
   .object({ day: z.string(), month: z.string(), year: z.string() })
-  .catch({ day: '', month: '', year: '' });
+  .catch(convertDateToParts(null));
 
 export const timePartsSchema = z
   .object({ hour: z.string(), minute: z.string(), period: z.enum(['am', 'pm']).nullable() })
-  .catch({ hour: '', minute: '', period: null });
+  .catch(convertTimeToParts(null));
 
 /** The prefix keeps a field id such as `root` or `type` from colliding with react-hook-form's. */
 export function getInputName(fieldId: string): string {
@@ -72,19 +76,14 @@ function convertInputToAnswer(field: FormField, input: unknown): unknown {
   }
 }
 
-export function convertAnswerToInput(field: FormField, answer: unknown): unknown {
+function convertAnswerToInput(field: FormField, answer: unknown): unknown {
   switch (field.type) {
     case 'number':
       return String(answer);
-    case 'date': {
-      const [year, month, day] = String(answer).split('-');
-      return { day, month, year };
-    }
-    case 'time': {
-      const { digits, period } = splitTimeOfDay(String(answer));
-      const [hour, minute] = digits.split(':');
-      return { hour, minute, period };
-    }
+    case 'date':
+      return convertDateToParts(String(answer));
+    case 'time':
+      return convertTimeToParts(String(answer));
     default:
       return answer;
   }

@@ -1,9 +1,10 @@
 import type { FieldType, FormField } from './types';
 
-// server/verandah/forms/field_types.py holds the server's copy of these limits.
+// server/verandah/forms enforces the same limits.
 export const MAX_NUMBER_MAGNITUDE = 1_000_000_000_000;
 export const MAX_SIGNATURE_PATH_LENGTH = 20_000;
 export const MAX_SIGNATURE_NAME_LENGTH = 200;
+export const MAX_ADDENDUM_LENGTH = 20_000;
 
 const MAX_SIZE_BY_TYPE: Partial<Record<FieldType, number>> = {
   text: 500,

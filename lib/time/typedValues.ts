@@ -1,18 +1,35 @@
 import { isPlainDate, type PlainDate } from './plainDate';
+import { splitTimeOfDay } from './timeFormatter';
 
 export type Period = 'am' | 'pm';
+export type DateParts = Record<'day' | 'month' | 'year', string>;
 
-export function parseTypedDate(parts: Record<'day' | 'month' | 'year', string>): PlainDate | null {
+export interface TimeParts {
+  hour: string;
+  minute: string;
+  period: Period | null;
+}
+
+export function convertDateToParts(date: PlainDate | null): DateParts {
+  const [year = '', month = '', day = ''] = date?.split('-') ?? [];
+  return { day, month, year };
+}
+
+/** Splits "HH:mm" into the parts of a 12-hour time. */
+export function convertTimeToParts(timeOfDay: string | null): TimeParts {
+  if (!timeOfDay) return { hour: '', minute: '', period: null };
+  const { digits, period } = splitTimeOfDay(timeOfDay);
+  const [hour = '', minute = ''] = digits.split(':');
+  return { hour, minute, period };
+}
+
+export function parseTypedDate(parts: DateParts): PlainDate | null {
   const date = `${parts.year}-${parts.month.padStart(2, '0')}-${parts.day.padStart(2, '0')}`;
   return isPlainDate(date) ? date : null;
 }
 
 /** Returns "HH:mm". An hour that only a 24-hour clock has needs no period. */
-export function parseTypedTime(parts: {
-  hour: string;
-  minute: string;
-  period: Period | null;
-}): string | null {
+export function parseTypedTime(parts: TimeParts): string | null {
   const typedHour = Number(parts.hour);
   const minute = Number(parts.minute);
   const is24Hour = typedHour === 0 || typedHour > 12;

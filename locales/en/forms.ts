@@ -24,7 +24,6 @@ export const forms = {
 
   runner: {
     step: 'Step {{step}} of {{total}}',
-    lastStep: 'Last step',
     progress: 'Form progress',
     next: 'Next',
     previous: 'Previous',
@@ -35,8 +34,6 @@ export const forms = {
     submit: 'Submit form',
     submitted: 'Form submitted',
     optional: '{{label}} (optional)',
-    errorCount_one: '1 answer needs a look.',
-    errorCount_other: '{{count}} answers need a look.',
     deleteDraft: 'Delete this draft',
     deleteTitle: 'Delete this draft?',
     deleteBody: 'Your answers and photos will be deleted from this phone.',
@@ -52,7 +49,7 @@ export const forms = {
 
   inputs: {
     chooseAny: 'Choose all that apply.',
-    withUnit: '{{label}}, in {{unit}}',
+    unit: 'In {{unit}}.',
     scaleEnd: '{{point}}: {{label}}',
     useToday: 'Use today’s date',
     useNow: 'Use the time now',
@@ -116,6 +113,8 @@ export const forms = {
     title: 'Addendum',
     heading: 'Addenda',
     add: 'Add addendum',
+    count_one: 'This form has an addendum, below the answers.',
+    count_other: 'This form has {{count}} addenda, below the answers.',
     label: 'What do you want to correct or add?',
     hint: 'It appears under the original answers, with your name and the time. It cannot be changed later.',
     required: 'Write your correction or addition.',

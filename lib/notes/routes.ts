@@ -1,12 +1,15 @@
+import type { NoteType } from './thread';
+
 export type NoteRoutes = {
   NoteEditor: {
     /** The draft to reopen; omitted for a new note. */
     noteId?: string;
     clientId: string;
     shiftId?: string;
-    type?: 'progress' | 'case' | 'incident';
+    type?: NoteType;
     parentNoteId?: string;
   };
   NoteDetail: { noteId: string };
+  ClientNotes: { clientId: string };
   IncidentReview: { noteId: string };
 };

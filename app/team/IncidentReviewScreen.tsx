@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '@/app/navigation/types';
+import { IncidentHeroCard } from '@/components/incidents/IncidentHeroCard';
+import { ReportingSection } from '@/components/incidents/ReportingSection';
+import { ReviewFooter } from '@/components/incidents/ReviewFooter';
+import { MediaGallery } from '@/components/media/MediaGallery';
+import { NoteTimeline } from '@/components/notes/NoteTimeline';
+import { SyncNotice } from '@/components/sync/SyncNotice';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ErrorState } from '@/components/ui/EmptyState';
+import { Notice } from '@/components/ui/Notice';
+import { StackScreen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { useDeviceLinks } from '@/hooks/useDeviceLinks';
+import { useIncidentReview } from '@/hooks/useIncidents';
+import { useTimeFormatter } from '@/hooks/useTime';
+import { getErrorCode } from '@/lib/api/errors';
+import type { Schemas } from '@/lib/api/types';
+import { convertFetchedThread } from '@/lib/notes/thread';
+import { getFirstName } from '@/lib/people/names';
+
+export function IncidentReviewScreen({ route }: ScreenProps<'IncidentReview'>): ReactElement {
+  const { t } = useTranslation();
+  const { callPhone } = useDeviceLinks();
+  const { data: review, error, refetch } = useIncidentReview(route.params.noteId);
+  const title = t('incidents.review.title');
+
+  if (!review || getErrorCode(error) === 'not_found') {
+    return (
+      <StackScreen title={title}>
+        {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton heights={[220, 260]} />}
+      </StackScreen>
+    );
+  }
+
+  const { authorPhone, thread } = review;
+  return (
+    <StackScreen title={title} onRefresh={refetch} footer={<ReviewFooter review={review} />}>
+      <SyncNotice />
+      <IncidentHeroCard incident={review}>
+        {authorPhone && (
+          <Button
+            isCompact
+            variant="secondary"
+            icon="phone"
+            label={t('incidents.review.callAuthor', { name: getFirstName(review.authorName) })}
+            onPress={() => callPhone(authorPhone)}
+          />
+        )}
+      </IncidentHeroCard>
+      <ReviewStatus review={review} />
+      <Section title={t('incidents.review.report')}>
+        <NoteTimeline thread={convertFetchedThread(thread)} authors={thread.authors} />
+      </Section>
+      <MediaGallery clientId={review.clientId} noteId={review.id} />
+      <ReportingSection review={review} />
+    </StackScreen>
+  );
+}
+
+function ReviewStatus({ review }: { review: Schemas['IncidentReview'] }): ReactElement | null {
+  const { t } = useTranslation();
+  const formatter = useTimeFormatter();
+  if (review.closedAt && review.closedByName) {
+    return (
+      <Section title={t('incidents.review.outcome')}>
+        <Card>
+          <Text selectable>{review.outcome}</Text>
+          <Text variant="supporting">
+            {t('incidents.review.closedBy', {
+              name: review.closedByName,
+              time: formatter.formatDayAndTime(review.closedAt),
+            })}
+          </Text>
+        </Card>
+      </Section>
+    );
+  }
+  if (!review.acknowledgedAt || !review.acknowledgedByName) return null;
+  return (
+    <Notice
+      tone="success"
+      title={t('incidents.status.acknowledged', { name: review.acknowledgedByName })}
+      message={t('incidents.status.open', {
+        time: formatter.formatDayAndTime(review.acknowledgedAt),
+      })}
+    />
+  );
+}

@@ -1,0 +1,111 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
+import { useListPadding } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import type { NotePagesQuery } from '@/hooks/useNotes';
+import { useTimeFormatter } from '@/hooks/useTime';
+
+import { NoteCard, type NoteCardProps } from './NoteCard';
+
+interface NoteListProps {
+  rows: readonly NoteCardProps[];
+  /** The source of further rows. */
+  query: NotePagesQuery;
+  header?: ReactElement;
+  /** Shown once the server has confirmed that there are no rows. */
+  emptyState: ReactElement;
+  onRefresh(): Promise<unknown>;
+}
+
+/** A scrolling list of notes that loads older ones at its end. */
+export function NoteList({
+  rows,
+  query,
+  header,
+  emptyState,
+  onRefresh,
+}: NoteListProps): ReactElement {
+  const padding = useListPadding();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const isComplete = query.isSuccess && !query.hasNextPage;
+  const isSearchPaused = Boolean(query.data?.pages.at(-1)?.searchedUntil);
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={(row) => row.thread.note.id}
+      renderItem={({ item }) => (
+        <View style={styles.row}>
+          <NoteCard {...item} />
+        </View>
+      )}
+      ListHeaderComponent={header}
+      ListFooterComponent={
+        isComplete && rows.length === 0 ? emptyState : <NoteListFooter query={query} />
+      }
+      // A new note belongs at the top, in view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={padding}
+      refreshing={isRefreshing}
+      onRefresh={() => {
+        setIsRefreshing(true);
+        void onRefresh().finally(() => setIsRefreshing(false));
+      }}
+      onEndReached={() => {
+        if (query.hasNextPage && !query.isFetching && !query.isError && !isSearchPaused) {
+          void query.fetchNextPage();
+        }
+      }}
+    />
+  );
+}
+
+function NoteListFooter({ query }: { query: NotePagesQuery }): ReactElement | null {
+  const { t } = useTranslation();
+  const formatter = useTimeFormatter();
+  const getErrorMessage = useErrorMessage();
+  const searchedUntil = query.data?.pages.at(-1)?.searchedUntil;
+
+  if (query.isPending || query.isFetchingNextPage) return <Skeleton heights={[132, 132]} />;
+  if (query.isError) {
+    return (
+      <Notice
+        icon="cloud-off"
+        title={t('notes.list.notLoaded')}
+        message={getErrorMessage(query.error)}
+        action={{
+          label: t('common.tryAgain'),
+          onPress: () => (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch()),
+        }}
+      />
+    );
+  }
+  if (!query.hasNextPage) return null;
+  return (
+    <Column>
+      {searchedUntil && (
+        <Text variant="supporting" isCentered>
+          {t('notes.team.searchedUntil', { day: formatter.formatDay(searchedUntil) })}
+        </Text>
+      )}
+      <Button
+        variant="secondary"
+        label={t(searchedUntil ? 'notes.team.searchOlder' : 'notes.list.showOlder')}
+        onPress={() => query.fetchNextPage()}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingBottom: SPACING.sm } });

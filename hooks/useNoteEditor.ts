@@ -1,0 +1,120 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { UploadDraft } from '@/lib/media/upload';
+import {
+  buildNotePayload,
+  NOTE_DRAFT_KIND,
+  noteDraftSchema,
+  type NoteDraft,
+} from '@/lib/notes/draft';
+import {
+  createNoteValues,
+  createSubmissionSchema,
+  getIncidentValues,
+  isBlank,
+  type NoteValues,
+} from '@/lib/notes/noteForm';
+import type { NoteRoutes } from '@/lib/notes/routes';
+import { getCurrentIncident } from '@/lib/notes/thread';
+import { getClientName } from '@/lib/people/names';
+
+import { useDraftSaver, type DraftSaveState } from './useDrafts';
+import { useNoteThread } from './useNotes';
+import { useRecord } from './useRecords';
+import { useUserServices } from './useServices';
+
+export interface NoteEditor {
+  /** The id that the note will have on the server. */
+  noteId: string;
+  /** The draft as it was when the editor opened. */
+  draft: NoteDraft;
+  /** Where the note's photos and files wait until it is submitted. */
+  uploadDraft: UploadDraft;
+  form: UseFormReturn<NoteValues>;
+  saveState: DraftSaveState;
+  /** Saves the draft even if it is blank. */
+  saveDraft(): void;
+  /** Resolves once the note is in the outbox. */
+  submit(): Promise<void>;
+  discard(): Promise<void>;
+}
+
+export function useNoteEditor(params: NoteRoutes['NoteEditor']): NoteEditor {
+  const { t } = useTranslation();
+  const services = useUserServices();
+  const { adapters, drafts, serverClock } = services;
+  const [noteId] = useState(() => params.noteId ?? adapters.crypto.createUuid());
+  const draft = useInitialDraft(noteId, params);
+  const isAddendum = draft.parentNoteId !== null;
+  const resolver = useMemo(
+    () => zodResolver(createSubmissionSchema(t, isAddendum, serverClock.getNow)),
+    [isAddendum, serverClock, t],
+  );
+  const form = useForm({ defaultValues: draft.values, resolver, shouldFocusError: false });
+  const { saveState, saveDraft: saveData, deleteDraft } = useDraftSaver(NOTE_DRAFT_KIND, noteId);
+  const saveDraft = useCallback(
+    () => saveData({ ...draft, values: form.getValues() }),
+    [draft, form, saveData],
+  );
+
+  useEffect(() => {
+    // Once there is a draft, emptying the fields must empty it too.
+    let hasDraft = false;
+    return form.subscribe({
+      formState: { values: true },
+      callback({ values }) {
+        hasDraft ||= noteId in drafts.getState().drafts || !isBlank(values, isAddendum);
+        if (hasDraft) saveDraft();
+      },
+    });
+  }, [drafts, form, isAddendum, noteId, saveDraft]);
+
+  return {
+    noteId,
+    draft,
+    uploadDraft: { draftId: noteId, target: { clientId: draft.clientId, noteId } },
+    form,
+    saveState,
+    saveDraft,
+    submit: () =>
+      services.submit({
+        entity: 'note',
+        recordId: noteId,
+        payload: buildNotePayload({ ...draft, values: form.getValues() }, serverClock.getIsoNow()),
+        dependsOn: draft.parentNoteId ?? undefined,
+      }),
+    async discard() {
+      await deleteDraft();
+      await services.media.uploads.getState().discardDraft(noteId);
+    },
+  };
+}
+
+function useInitialDraft(noteId: string, params: NoteRoutes['NoteEditor']): NoteDraft {
+  const { t } = useTranslation();
+  const { drafts, serverClock } = useUserServices();
+  const client = useRecord('clients', params.clientId);
+  const parent = useNoteThread(params.parentNoteId);
+
+  const [draft] = useState((): NoteDraft => {
+    const storedDraft = noteDraftSchema.safeParse(drafts.getState().drafts[noteId]?.data).data;
+    if (storedDraft) return storedDraft;
+    const now = serverClock.getIsoNow();
+    const type = parent.thread?.note.type ?? params.type ?? 'progress';
+    const incident = parent.thread && getCurrentIncident(parent.thread);
+    return {
+      clientId: params.clientId,
+      clientName: client ? getClientName(client) : (parent.clientName ?? t('notes.unknownClient')),
+      parentNoteId: params.parentNoteId ?? null,
+      createdAt: now,
+      values: {
+        ...createNoteValues(type, params.shiftId ?? null, now),
+        ...(incident && getIncidentValues(incident)),
+      },
+    };
+  });
+  return draft;
+}

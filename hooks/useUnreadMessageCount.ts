@@ -1,3 +1,5 @@
+import { useConversationSummaries } from './useConversations';
+
 export function useUnreadMessageCount(): number {
-  return 0;
+  return useConversationSummaries().reduce((total, { unreadCount }) => total + unreadCount, 0);
 }

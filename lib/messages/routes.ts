@@ -1,4 +1,5 @@
 export type MessageRoutes = {
   Thread: { conversationId: string };
+  NewConversation: undefined;
   Notifications: undefined;
 };

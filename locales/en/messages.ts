@@ -1,1 +1,93 @@
-export const messages = {} as const;
+export const messages = {
+  title: 'Messages',
+  unread: '{{count}} unread',
+  allRead: 'All read',
+  emergency: 'If someone is in danger, call Triple Zero (000).',
+  notMonitored: 'Messages are not checked all the time.',
+  you: 'You',
+  someone: 'Someone',
+  titles: {
+    team: '{{name}} team',
+    ownSupportTeam: 'Your support team',
+    supportTeam: 'Support team for {{name}}',
+  },
+  roles: {
+    worker: 'Support worker',
+    coordinator: 'Coordinator',
+    client: 'Client',
+    nominee: 'Nominee',
+  },
+  attachmentKinds: { photo: 'Photo', document: 'Document', unknown: 'Attachment' },
+
+  list: {
+    staffSection: 'Staff only',
+    clientSection: 'Clients and families',
+    clientBadge: 'Client can read',
+    preview: '{{sender}}: {{text}}',
+    noMessages: 'No messages yet',
+    notSent: 'A message was not sent',
+    emptyTitle: 'No conversations yet',
+    emptyStaff: 'Your team’s conversation appears here once you are added to a team.',
+    emptyPortal: 'Ask your provider if you would like to message the support team.',
+  },
+
+  audience: {
+    staff: 'Staff only',
+    client: 'Client and family can read this',
+    portal: 'Who can read this',
+    hint: 'Shows everyone in this conversation',
+    sheetTitle: 'Who can read this',
+    staffDescription: 'Clients and their families cannot see this conversation.',
+    clientDescription:
+      'Everyone here sees every message. Support workers are not in this conversation.',
+    upToDate: 'Up to date',
+  },
+
+  thread: {
+    fallbackTitle: 'Conversation',
+    unavailableTitle: 'Not available',
+    unavailableMessage: 'You are not in this conversation. Ask your coordinator if you should be.',
+    emptyTitle: 'No messages yet',
+    emptyMessage: 'Write the first message below.',
+    sender: '{{name}}, {{role}}',
+    newMessages: 'New messages',
+    showEarlier: 'Show earlier messages',
+    earlierOffline: 'Earlier messages need the internet.',
+    gap_one: '1 message here has not downloaded yet.',
+    gap_other: '{{count}} messages here have not downloaded yet.',
+  },
+
+  status: {
+    sending: 'Pending',
+    waiting: 'Pending. Sends when you’re back online',
+    sent: 'Sent',
+    readAt: 'Read {{time}}',
+    readByOne: 'Read by {{first}}',
+    readByTwo: 'Read by {{first}} and {{second}}',
+    readByMany: 'Read by {{first}} and others',
+    failed: 'Not sent. It is still on this phone.',
+    discardTitle: 'Delete this message?',
+    discardBody: 'It was never sent, so nobody else has a copy.',
+    discardConfirm: 'Delete message',
+  },
+
+  composer: {
+    label: 'Write a message',
+    clientLabel: 'Write to the client',
+    send: 'Send',
+    attach: 'Attach a photo or file',
+    removeAttachment: 'Remove',
+    empty: 'Write a message first.',
+    tooLong_one: 'This is 1 character too long. Send it in two parts.',
+    tooLong_other: 'This is {{count}} characters too long. Send it in two parts.',
+  },
+
+  newConversation: {
+    action: 'New message',
+    search: 'Search by name',
+    truncated: 'Type a name to find someone who is not shown.',
+    emptyTitle: 'Nobody found',
+    emptyMessage: 'You can message your teammates and coordinators. Check the spelling.',
+    clientSubtitle: 'The client and their nominees can read it',
+  },
+} as const;

@@ -1,0 +1,45 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  getConversationTitle,
+  summariseConversations,
+  type ConversationSummary,
+} from '@/lib/messages/conversations';
+import { convertOutboxItem } from '@/lib/messages/outgoing';
+import type { Conversation } from '@/lib/messages/types';
+import { getReadSequences } from '@/lib/messages/unread';
+
+import { useOutboxItems } from './useOutbox';
+import { useCurrentPerson, useRecord, useRecordList, useRecordsById } from './useRecords';
+import { useUserServices } from './useServices';
+
+export function useConversationSummaries(): ConversationSummary[] {
+  const userId = useUserServices().user.id;
+  const conversations = useRecordList('conversations');
+  const messages = useRecordList('messages');
+  const cursors = useRecordList('readCursors');
+  const queuedMessages = useOutboxItems('message');
+  const queuedCursors = useOutboxItems('read_cursor');
+  return useMemo(
+    () =>
+      summariseConversations({
+        userId,
+        conversations,
+        messages,
+        outgoingMessages: queuedMessages.map(convertOutboxItem),
+        readSequences: getReadSequences(userId, cursors, queuedCursors),
+      }),
+    [userId, conversations, messages, cursors, queuedMessages, queuedCursors],
+  );
+}
+
+export function useConversationTitle(conversation: Conversation): string {
+  const { t } = useTranslation();
+  return getConversationTitle(conversation, useCurrentPerson(), useRecordsById('people'), t);
+}
+
+/** Returns the id of a client's support conversation, if this phone holds it. */
+export function useClientConversationId(clientId: string | null | undefined): string | undefined {
+  return useRecord('conversations', clientId)?.id;
+}

@@ -28,7 +28,10 @@ export async function renderApp(
 }
 
 /** Ends the rendered app, and launches it again. */
-export async function restartApp(organisation: TestOrganisation, device: FakeDevice): Promise<void> {
+export async function restartApp(
+  organisation: TestOrganisation,
+  device: FakeDevice,
+): Promise<void> {
   await screen.unmount();
   await launchApp(organisation, device);
   await openTabs();

@@ -1,5 +1,5 @@
 import { configure } from '@testing-library/react-native';
-import { setUpTests } from 'react-native-reanimated';
+import { configureReanimatedLogger, ReanimatedLogLevel, setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-gesture-handler/src/handlers/gestures/installUIRuntimeBindings');
 jest.mock('react-native-gesture-handler/lib/module/handlers/gestures/installUIRuntimeBindings');
@@ -18,6 +18,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 setUpTests();
+// The bottom sheet passes dependency lists, which Reanimated warns of on every mount.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 configure({ asyncUtilTimeout: 15_000 });
 
 // Responses from the real server update the screens outside any act() scope.

@@ -10,7 +10,11 @@ import { Text } from './Text';
 export function Avatar({ name, size = 44 }: { name: string; size?: number }): ReactElement {
   const backgroundColor = useColors().inset;
   return (
-    <View aria-hidden testID="avatar" style={[styles.avatar, { width: size, height: size, backgroundColor }]}>
+    <View
+      aria-hidden
+      testID="avatar"
+      style={[styles.avatar, { width: size, height: size, backgroundColor }]}
+    >
       <Text
         allowFontScaling={false}
         style={{ fontFamily: FONTS.bold, fontSize: size * 0.36, lineHeight: size * 0.5 }}

@@ -100,15 +100,15 @@ function SheetContent({
         aria-hidden={!isTopSheet}
         style={[styles.content, { paddingBottom: insets.bottom + SPACING.gutter }]}
       >
-        <Row align="flex-start">
-          <Column gap="xs" fill style={styles.heading}>
-            <Text variant="heading" role="heading">
+        <Column gap="xs">
+          <Row align="flex-start">
+            <Text variant="heading" role="heading" style={styles.heading}>
               {title}
             </Text>
-            {description ? <Text variant="supporting">{description}</Text> : null}
-          </Column>
-          <IconButton icon="x" label={t('common.close')} onPress={onClose} />
-        </Row>
+            <IconButton icon="x" label={t('common.close')} onPress={onClose} />
+          </Row>
+          {description ? <Text variant="supporting">{description}</Text> : null}
+        </Column>
         <IsInSheetContext value>{children}</IsInSheetContext>
       </Column>
     </BottomSheetScrollView>
@@ -149,7 +149,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   handle: { alignSelf: 'center', width: 36, height: 4, borderRadius: 2, marginVertical: 10 },
-  heading: { paddingTop: 10 },
+  heading: { flex: 1, paddingTop: 10 },
   content: {
     width: '100%',
     maxWidth: SIZES.content,

@@ -11,7 +11,13 @@ export function getServerProgram(name: string): string {
 
 export function buildServerEnvironment(overrides: Record<string, string> = {}): NodeJS.ProcessEnv {
   const pythonPath = [SERVER_DIRECTORY, path.join(REPOSITORY_ROOT, 'dev/server')];
-  return { ...process.env, PYTHONPATH: pythonPath.join(path.delimiter), ...overrides };
+  return {
+    ...process.env,
+    PYTHONPATH: pythonPath.join(path.delimiter),
+    // Celery warns at length when it runs as root, as it does in a container.
+    PYTHONWARNINGS: "ignore:You're running the worker with superuser",
+    ...overrides,
+  };
 }
 
 /** Runs a server program to its end, and returns its standard output. */

@@ -12,7 +12,8 @@ export function findChromium(): string {
   const candidates = PROGRAM_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   );
-  const chromiumPath = process.env.CHROMIUM_PATH ?? [...candidates, ...MACOS_PATHS].find(existsSync);
+  const chromiumPath =
+    process.env.CHROMIUM_PATH ?? [...candidates, ...MACOS_PATHS].find(existsSync);
   if (!chromiumPath) throw new Error('Chromium was not found; install it or set CHROMIUM_PATH.');
   return chromiumPath;
 }

@@ -40,7 +40,9 @@ export const test = baseTest.extend<Fixtures>({
     provide(async (username = 'priya.nair') => {
       const page = await installApp();
       await signIn(page, organisation.getCredentials(username));
-      await page.waitForFunction(() => Object.keys(localStorage).some((key) => /cursor$/.test(key)));
+      await page.waitForFunction(() =>
+        Object.keys(localStorage).some((key) => /cursor$/.test(key)),
+      );
       return page;
     }),
 });

@@ -1,0 +1,174 @@
+import { createFakeDevice } from '@/dev/standIns';
+import { applyClockEvents } from '@/lib/shifts/shift';
+import { filterByEntity, type NewOutboxItem } from '@/lib/sync/outboxItem';
+
+import { buildNoteItem } from '../../support/outboxItems';
+import {
+  createTestOrganisation,
+  startPhone,
+  type Phone,
+  type TestOrganisation,
+} from '../../support/phone';
+import { buildResponse, holdResponse, interceptUrl } from '../../support/responses';
+
+const HOUR_MS = 3_600_000;
+
+let organisation: TestOrganisation;
+
+beforeEach(async () => {
+  organisation = await createTestOrganisation();
+});
+
+const getCache = (phone: Phone) => phone.services.records.getState();
+
+function buildClockIn(phone: Phone): NewOutboxItem {
+  return {
+    entity: 'clock_event',
+    recordId: crypto.randomUUID(),
+    payload: {
+      shiftId: organisation.shiftIds.next,
+      kind: 'clock_in',
+      lat: -33.9111,
+      lng: 151.1549,
+      ...phone.services.serverClock.getEventTime(),
+    },
+  };
+}
+
+async function restartOffline(phone: Phone): Promise<void> {
+  phone.device.network.setConnected(false);
+  await phone.restart();
+}
+
+function failWritesAfter(phone: Pick<Phone, 'device'>, writeCount: number): void {
+  let remainingCount = writeCount;
+  phone.device.storage.onWrite = (key) => {
+    if (key.includes('/cache/records/') && remainingCount-- <= 0) throw new Error('Killed');
+  };
+}
+
+test('the cache opens whole after a restart without a connection', async () => {
+  const phone = await startPhone(organisation);
+  const { records } = getCache(phone);
+
+  await restartOffline(phone);
+
+  expect(getCache(phone).records).toEqual(records);
+});
+
+test('a pull with no change keeps every record object', async () => {
+  const phone = await startPhone(organisation);
+  const { records } = getCache(phone);
+
+  await phone.services.syncEngine.sync();
+
+  expect(getCache(phone).records).toBe(records);
+});
+
+test('an unassigned client leaves the phone, and the unsent note about them stays', async () => {
+  const phone = await startPhone(organisation);
+  interceptUrl(phone.device, '/sync/push', async (config) => buildResponse(config, 500, ''));
+  await phone.services.submit(buildNoteItem(organisation));
+
+  await organisation.executeSql('UPDATE shifts SET worker_id = NULL WHERE client_id = :id', {
+    id: organisation.clientIds.maggie,
+  });
+  await phone.services.syncEngine.sync();
+  await restartOffline(phone);
+
+  expect(getCache(phone).records.clients).not.toHaveProperty(organisation.clientIds.maggie);
+  expect(phone.services.outbox.getState().items).toHaveLength(1);
+});
+
+test('a queued clock-in keeps the shift in progress when a pull says scheduled', async () => {
+  const phone = await startPhone(organisation);
+  interceptUrl(phone.device, '/sync/push', async (config) => buildResponse(config, 500, ''));
+  await phone.services.submit(buildClockIn(phone));
+
+  await phone.services.syncEngine.sync();
+
+  const pulledShift = getCache(phone).records.shifts![organisation.shiftIds.next]!;
+  const items = filterByEntity(phone.services.outbox.getState().items, 'clock_event');
+  expect([pulledShift.status, applyClockEvents(pulledShift, undefined, items).status]).toEqual([
+    'scheduled',
+    'in_progress',
+  ]);
+});
+
+test('a first pull that was cut off does not count as downloaded', async () => {
+  const device = createFakeDevice();
+  failWritesAfter({ device }, 3);
+  const phone = await startPhone(organisation, 'priya.nair', device);
+
+  await restartOffline(phone);
+
+  expect(getCache(phone)).toMatchObject({ syncTime: null, cursor: null });
+});
+
+test('a later pull that was cut off leaves the roster readable, without a cursor', async () => {
+  const phone = await startPhone(organisation);
+  const shiftIds = Object.keys(getCache(phone).records.shifts!).sort();
+  failWritesAfter(phone, 1);
+  await organisation.executeSql("UPDATE shifts SET tasks = '{Changed}'");
+  await phone.services.syncEngine.sync();
+
+  await restartOffline(phone);
+
+  expect(Object.keys(getCache(phone).records.shifts!).sort()).toEqual(shiftIds);
+  expect(getCache(phone).cursor).toBeNull();
+});
+
+test('an unreadable cache is downloaded again', async () => {
+  const phone = await startPhone(organisation);
+  const { records } = getCache(phone);
+  const keys = await phone.device.storage.listKeys();
+  await phone.device.storage.setItems([[keys.find((key) => key.includes('/shifts/'))!, 'damaged']]);
+
+  await phone.restart();
+  await phone.services.syncEngine.sync();
+
+  expect(getCache(phone).records).toEqual(records);
+});
+
+test('a pull that answers after sign-out is discarded', async () => {
+  const phone = await startPhone(organisation);
+  const { syncEngine, user } = phone.services;
+  const pull = holdResponse(phone.device, '/sync/pull');
+  const sync = syncEngine.sync();
+  await pull.answered;
+
+  await phone.app.session.getState().signOut();
+  pull.release();
+  await sync;
+
+  const keys = await phone.device.storage.listKeys();
+  expect(keys.filter((key) => key.includes(user.id))).toEqual([]);
+});
+
+test('a phone that runs 2 hours fast stores the true clock-in time', async () => {
+  const device = createFakeDevice();
+  device.clock.changeDeviceTime(2 * HOUR_MS);
+  const phone = await startPhone(organisation, 'priya.nair', device);
+
+  await phone.services.submit(buildClockIn(phone));
+  await phone.services.syncEngine.sync();
+
+  const { clockInAt } = getCache(phone).records.shifts![organisation.shiftIds.next]!;
+  expect(Math.abs(Date.parse(clockInAt!) - Date.now())).toBeLessThan(60_000);
+});
+
+test('a clock set back for the clock-in and then restored opens a review', async () => {
+  const phone = await startPhone(organisation);
+  phone.device.clock.changeDeviceTime(-3 * 60_000);
+  const clockIn = buildClockIn(phone);
+  phone.device.clock.changeDeviceTime(3 * 60_000);
+
+  await phone.services.submit(clockIn);
+  await phone.services.syncEngine.sync();
+
+  expect(
+    await organisation.executeSql('SELECT reasons FROM shift_reviews WHERE shift_id = :id', {
+      id: organisation.shiftIds.next,
+    }),
+  ).toEqual([{ reasons: ['implausible_time'] }]);
+});

@@ -40,13 +40,16 @@ export function convertItemToNote(item: OutboxItem<'note'>, authorId: string): L
   };
 }
 
-/** Groups stored and queued notes into threads, newest first. The server's copy of a note wins. */
+/** Groups stored and queued notes into threads, newest first. */
 export function buildThreads(
   storedNotes: readonly Note[],
   queuedNotes: readonly LocalNote[] = [],
 ): NoteThread[] {
-  const notesById = new Map(queuedNotes.map((note) => [note.id, note]));
-  for (const note of storedNotes) notesById.set(note.id, markSynced(note));
+  const notesById = new Map(storedNotes.map((note) => [note.id, markSynced(note)]));
+  for (const note of queuedNotes) {
+    // A conflicting note has a stored one's id, and its text exists only on this phone.
+    if (note.syncState === 'failed' || !notesById.has(note.id)) notesById.set(note.id, note);
+  }
   const notes = [...notesById.values()].sort(
     (first, second) => Date.parse(first.submittedAt) - Date.parse(second.submittedAt),
   );

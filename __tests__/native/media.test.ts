@@ -26,26 +26,34 @@ describe('media picker', () => {
   const picker = createNativeMediaPickerAdapter();
 
   test('returns the photo that the camera took', async () => {
-    jest.mocked(ImagePicker.launchCameraAsync).mockResolvedValue({ canceled: false, assets: [HEIC_ASSET] });
+    jest
+      .mocked(ImagePicker.launchCameraAsync)
+      .mockResolvedValue({ canceled: false, assets: [HEIC_ASSET] });
 
     expect(await picker.takePhoto()).toEqual([HEIC_FILE]);
   });
 
   test('reports a denied camera', async () => {
-    jest.mocked(ImagePicker.requestCameraPermissionsAsync).mockResolvedValue({ granted: false } as never);
+    jest
+      .mocked(ImagePicker.requestCameraPermissionsAsync)
+      .mockResolvedValue({ granted: false } as never);
 
     expect(await picker.requestCameraPermission()).toBe(false);
   });
 
   test('returns no files when the library is cancelled', async () => {
-    jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValue({ canceled: true, assets: null });
+    jest
+      .mocked(ImagePicker.launchImageLibraryAsync)
+      .mockResolvedValue({ canceled: true, assets: null });
 
     expect(await picker.pickPhotos(3)).toEqual([]);
   });
 
   test('returns a file whose provider reports no type or size', async () => {
     const asset = { uri: 'file:///cache/DocumentPicker/1', name: 'scan', lastModified: 0 };
-    jest.mocked(DocumentPicker.getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
+    jest
+      .mocked(DocumentPicker.getDocumentAsync)
+      .mockResolvedValue({ canceled: false, assets: [asset] });
 
     expect(await picker.pickFile(['application/pdf'])).toEqual([
       { uri: asset.uri, name: 'scan', mime: 'application/octet-stream' },
@@ -75,7 +83,9 @@ describe('image converter', () => {
   }
 
   test('saves a HEIC photo as JPEG', async () => {
-    mockContext(jest.fn(async ({ format }) => ({ uri: `file:///cache/ImageManipulator/1.${format}` })));
+    mockContext(
+      jest.fn(async ({ format }) => ({ uri: `file:///cache/ImageManipulator/1.${format}` })),
+    );
 
     expect(await convert()).toBe('file:///cache/ImageManipulator/1.jpeg');
   });

@@ -35,7 +35,8 @@ async function takePhoto(caption: string): Promise<void> {
   await enterText('Caption (optional)', caption);
 }
 
-const listCaptions = () => organisation.executeSql('SELECT caption FROM media_items WHERE caption IS NOT NULL');
+const listCaptions = () =>
+  organisation.executeSql('SELECT caption FROM media_items WHERE caption IS NOT NULL');
 
 beforeEach(async () => {
   organisation = await createTestOrganisation();
@@ -76,7 +77,9 @@ test('an opened document is no longer marked as new', async () => {
 
   await press('Back');
 
-  expect(await screen.findByRole('button', { name: /^Mealtime plan/ })).not.toHaveTextContent(/New/);
+  expect(await screen.findByRole('button', { name: /^Mealtime plan/ })).not.toHaveTextContent(
+    /New/,
+  );
 });
 
 test('a photo and its caption come back after a restart, and reach the server', async () => {
@@ -99,7 +102,9 @@ test('a denied camera leads to the file picker', async () => {
 
   await press(/Choose a file/);
 
-  expect(await screen.findByRole('button', { name: 'File: Discharge summary.pdf' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'File: Discharge summary.pdf' }),
+  ).toBeOnTheScreen();
 });
 
 test('a refused upload stays visible and can be retried', async () => {

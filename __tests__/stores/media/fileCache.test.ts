@@ -3,7 +3,12 @@ import type { ClientDocument } from '@/lib/documents/documents';
 import { getCaptureDraft } from '@/lib/media/upload';
 import { getCollection } from '@/lib/sync/records';
 
-import { createTestOrganisation, startPhone, type Phone, type TestOrganisation } from '../../support/phone';
+import {
+  createTestOrganisation,
+  startPhone,
+  type Phone,
+  type TestOrganisation,
+} from '../../support/phone';
 import { waitUntil } from '../../support/waitUntil';
 
 let organisation: TestOrganisation;
@@ -40,7 +45,9 @@ test('a care plan that was never opened opens offline after a restart', async ()
 
   await phone.restart();
 
-  expect(decodeText(await phone.services.media.readFile({ type: 'document', id }))).toMatch(/^%PDF/);
+  expect(decodeText(await phone.services.media.readFile({ type: 'document', id }))).toMatch(
+    /^%PDF/,
+  );
 });
 
 test('a downloaded care plan is encrypted on disk', async () => {
@@ -54,7 +61,9 @@ test('a damaged copy is downloaded again', async () => {
 
   await phone.device.files.writeFile(path, new Uint8Array(64));
 
-  expect(decodeText(await phone.services.media.readFile({ type: 'document', id }))).toMatch(/^%PDF/);
+  expect(decodeText(await phone.services.media.readFile({ type: 'document', id }))).toMatch(
+    /^%PDF/,
+  );
 });
 
 test('a client’s files are deleted when the worker is taken off their roster', async () => {

@@ -4,7 +4,12 @@ import { getCaptureDraft, type Upload, type UploadDraft } from '@/lib/media/uplo
 
 import { answerUploadsWith, buildPdfFile } from '../../support/media';
 import { buildNoteItem } from '../../support/outboxItems';
-import { createTestOrganisation, startPhone, type Phone, type TestOrganisation } from '../../support/phone';
+import {
+  createTestOrganisation,
+  startPhone,
+  type Phone,
+  type TestOrganisation,
+} from '../../support/phone';
 import { waitUntil } from '../../support/waitUntil';
 
 const MEGABYTE = 1024 * 1024;
@@ -209,10 +214,16 @@ describe('sending', () => {
       await phone.services.submit(incident);
       await phone.services.syncEngine.sync();
       const sql = 'SELECT id FROM notes WHERE id = :id';
-      incidentCountDuringUpload = (await organisation.executeSql(sql, { id: incident.recordId })).length;
+      incidentCountDuringUpload = (await organisation.executeSql(sql, { id: incident.recordId }))
+        .length;
       for (let loaded = 0; loaded < MEGABYTE; loaded += 32_000) {
         clock.advance(1_000);
-        config.onUploadProgress?.({ loaded, bytes: 32_000, progress: loaded / MEGABYTE, lengthComputable: true });
+        config.onUploadProgress?.({
+          loaded,
+          bytes: 32_000,
+          progress: loaded / MEGABYTE,
+          lengthComputable: true,
+        });
       }
       return send(config);
     };
@@ -268,6 +279,8 @@ describe('sending', () => {
 
     phone.device.network.setConnected(false);
 
-    expect(await phone.services.media.readFile({ type: 'thumbnail', id })).toEqual(SAMPLE_PHOTO.bytes);
+    expect(await phone.services.media.readFile({ type: 'thumbnail', id })).toEqual(
+      SAMPLE_PHOTO.bytes,
+    );
   });
 });

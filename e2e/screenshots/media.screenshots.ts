@@ -1,0 +1,73 @@
+import type { Page } from '@playwright/test';
+
+import { expect, getButton, getText, setConnected, test } from '../support';
+import { capture } from './capture';
+
+async function openClientRecord(page: Page): Promise<void> {
+  await getButton(page, 'Open shift').click();
+  await getButton(page, /Margaret Chen/).click();
+}
+
+const selectSection = (page: Page, name: string): Promise<void> =>
+  page.getByRole('radio', { name }).click();
+
+test('Client Record and documents', async ({ openApp }) => {
+  const page = await openApp();
+  await openClientRecord(page);
+  await capture(page, 'client-about');
+  await getButton(page, /Directions/).scrollIntoViewIfNeeded();
+  await capture(page, 'client-about-end');
+  await selectSection(page, 'Notes');
+  await capture(page, 'client-notes');
+  await selectSection(page, 'Plans');
+  await capture(page, 'client-documents');
+  await getButton(page, /Care plan/).click();
+  await expect(getText(page, 'Page 1 of 2')).toBeVisible();
+  await capture(page, 'document');
+  await selectSection(page, 'In short');
+  await capture(page, 'document-summary');
+});
+
+test('Media Capture and uploads', async ({ openApp }) => {
+  const page = await openApp();
+  await openClientRecord(page);
+  await selectSection(page, 'Photos');
+  await capture(page, 'client-media-empty');
+  await getButton(page, 'Add photo').click();
+  await page.evaluate(() => window.fakeDevice.mediaPicker.setCameraAllowed(false));
+  await getButton(page, /Take a photo/).click();
+  await capture(page, 'capture-camera-denied');
+
+  await page.evaluate(() => window.fakeDevice.mediaPicker.setCameraAllowed(true));
+  await getButton(page, /Take a photo/).click();
+  await page.getByLabel('Caption (optional)').fill('The front garden after we planted it together');
+  await capture(page, 'capture-caption');
+  await getButton(page, /Take a photo/).click();
+  await expect(page.getByLabel('Caption (optional)')).toHaveCount(2);
+
+  let uploadCount = 0;
+  // The first upload is refused, and the second never answers.
+  await page.route('**/media', async (route) => {
+    if (++uploadCount > 1) return;
+    const headers = { 'access-control-allow-origin': '*' };
+    await route.fulfill({ status: 404, headers, json: { code: 'not_found', message: '' } });
+  });
+  await getButton(page, 'Save to record').click();
+  await getButton(page, /Not sent$/).scrollIntoViewIfNeeded();
+  await capture(page, 'client-media');
+  await getButton(page, 'See what to do').click();
+  await capture(page, 'sync-uploads');
+  await getButton(page, 'Photo').click();
+  await capture(page, 'photo');
+});
+
+test('A document that is not on the phone', async ({ openApp, organisation }) => {
+  await organisation.executeSql('UPDATE documents SET size_bytes = 9000000');
+  const page = await openApp();
+  await setConnected(page, false);
+  await openClientRecord(page);
+  await selectSection(page, 'Plans');
+  await getButton(page, /Mealtime plan/).click();
+  await expect(getText(page, 'Not on this phone yet')).toBeVisible();
+  await capture(page, 'document-not-downloaded');
+});

@@ -1,4 +1,4 @@
-import { useUploads } from './useUploads';
+import { useUnreadableUploadCount, useUploads } from './useUploads';
 
 interface UploadCounts {
   pendingCount: number;
@@ -10,7 +10,7 @@ interface UploadCounts {
 export function useUploadCounts(): UploadCounts {
   return {
     pendingCount: useUploads(({ state }) => state === 'queued').length,
-    failedCount: useUploads(({ state }) => state === 'failed').length,
+    failedCount: useUploads(({ state }) => state === 'failed').length + useUnreadableUploadCount(),
     stagedCount: useUploads(({ state }) => state === 'staged').length,
   };
 }

@@ -13,6 +13,10 @@ export function useUploads(isMatch: (upload: Upload) => boolean): Upload[] {
   );
 }
 
+export function useUnreadableUploadCount(): number {
+  return useStore(useUserServices().media.uploads, (state) => state.unreadableCount);
+}
+
 export function useStagedUploads(draft: UploadDraft): Upload[] {
   return useUploads((upload) => isStagedIn(upload, draft));
 }

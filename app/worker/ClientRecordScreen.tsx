@@ -7,7 +7,9 @@ import { ClientDocuments } from '@/components/clients/ClientDocuments';
 import { ClientMedia } from '@/components/clients/ClientMedia';
 import { ClientOverview } from '@/components/clients/ClientOverview';
 import { ClientSummaryCard } from '@/components/clients/ClientSummaryCard';
+import { ClientForms } from '@/components/forms/ClientForms';
 import { UnfinishedCaptureNotice } from '@/components/media/UnfinishedCaptureNotice';
+import { ClientNotes } from '@/components/notes/ClientNotes';
 import { ClientAlerts } from '@/components/shifts/ClientAlerts';
 import { SyncNotice } from '@/components/sync/SyncNotice';
 import { Button } from '@/components/ui/Button';
@@ -49,12 +51,12 @@ export function ClientRecordScreen({
       <Button
         variant="secondary"
         icon="camera"
-        label={t('clients.addPhoto')}
+        label={t('media.kinds.photo')}
+        accessibilityLabel={t('clients.addPhoto')}
         onPress={() => {
           setSection('media');
           navigation.navigate('MediaCapture', { clientId });
         }}
-        style={styles.action}
       />
       <Button
         icon="edit-3"
@@ -81,6 +83,8 @@ export function ClientRecordScreen({
         onChange={(value) => setSection(value)}
       />
       {section === 'about' && <ClientOverview {...record} />}
+      {section === 'notes' && <ClientNotes clientId={clientId} />}
+      {section === 'notes' && <ClientForms clientId={clientId} />}
       {section === 'documents' && <ClientDocuments documents={record.documents} />}
       {section === 'media' && <ClientMedia clientId={clientId} />}
     </StackScreen>

@@ -22,7 +22,7 @@ export function ClientOverview({ client, contacts, documents }: ClientRecord): R
   const carePlan = documents.find(({ kind }) => kind === 'care_plan');
   return (
     <>
-      <TextList title={t('clients.keyNeeds')} icon="check-circle" texts={client.keyNeeds} />
+      <TextList title={t('clients.keyNeeds')} icon="star" texts={client.keyNeeds} />
       <Section title={t('clients.emergencyContacts')}>
         {contacts.length === 0 ? (
           <Notice message={t('clients.noEmergencyContacts')} />
@@ -108,7 +108,6 @@ function CallRow({ name, description, phone }: CallRowProps): ReactElement {
     <ListRow
       title={name}
       subtitle={details}
-      accessibility={{ 'aria-label': t('clients.callLabel', { name, details }) }}
       onPress={() => void callPhone(phone)}
       trailing={
         <Row gap="xs">

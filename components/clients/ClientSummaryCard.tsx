@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
@@ -16,9 +17,9 @@ export function ClientSummaryCard({ client }: { client: Client }): ReactElement 
   const alertCount = client.alerts.length;
   return (
     <HeroCard>
-      <Row gap="lg">
+      <Row gap="lg" wrap>
         <Avatar name={client.fullName} size={60} />
-        <Column gap="none" fill>
+        <Column gap="none" style={styles.names}>
           <Text variant="heading" role="heading">
             {client.fullName}
           </Text>
@@ -44,3 +45,8 @@ export function ClientSummaryCard({ client }: { client: Client }): ReactElement 
     </HeroCard>
   );
 }
+
+const styles = StyleSheet.create({
+  // A long name, or large text, moves below the avatar and takes the card's width.
+  names: { flexShrink: 1 },
+});

@@ -108,23 +108,32 @@ function PdfPages({ uri }: { uri: string }): ReactElement {
 function Photo({ uri, label }: { uri: string; label: string }): ReactElement {
   const backgroundColor = useColors().inset;
   const [frame, setFrame] = useState({ width: 0, height: 0 });
+  const [aspectRatio, setAspectRatio] = useState(1);
   const [scale, setScale] = useState(1);
+  const width = Math.min(frame.width, frame.height * aspectRatio) * scale;
   return (
     <Column style={styles.fill}>
       <View
         style={[styles.frame, { backgroundColor }]}
         onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
       >
-        <ScrollView maximumZoomScale={MAX_VIEWER_SCALE}>
-          <ScrollView horizontal nestedScrollEnabled>
+        <ScrollView maximumZoomScale={MAX_VIEWER_SCALE} contentContainerStyle={styles.centered}>
+          <ScrollView
+            horizontal
+            nestedScrollEnabled
+            style={styles.photoRow}
+            contentContainerStyle={styles.centered}
+          >
             <Image
               source={uri}
-              alt={label}
+              accessible
+              accessibilityLabel={label}
+              onLoad={({ source }) => setAspectRatio(source.width / source.height)}
               // expo-image's disk cache would keep an unencrypted copy.
               cachePolicy="none"
               allowDownscaling={false}
               contentFit="contain"
-              style={{ width: frame.width * scale, height: frame.height * scale }}
+              style={{ width, height: width / aspectRatio }}
             />
           </ScrollView>
         </ScrollView>
@@ -156,5 +165,7 @@ function ZoomButton({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  centered: { flexGrow: 1, justifyContent: 'center' },
+  photoRow: { flexGrow: 0 },
   frame: { flex: 1, borderRadius: RADII.card, overflow: 'hidden', marginTop: SPACING.xs },
 });

@@ -36,7 +36,7 @@ export function MediaThumbnail({
   const navigation = useRootNavigation();
   const colors = useColors();
   const syncState = getUploadSyncState(useUpload(media.id));
-  const fraction = useUploadProgress(media.id);
+  const fraction = useUploadProgress(media.id) ?? 0;
   const kind = t(`media.kinds.${media.kind}`);
   const name = media.caption || (media.kind === 'document' && media.fileName);
   const label = name ? t('media.itemLabel', { kind, name }) : kind;
@@ -60,13 +60,9 @@ export function MediaThumbnail({
       </Pressable>
       {isStatusShown && (
         <View
-          style={[
-            styles.status,
-            fraction !== null && styles.progress,
-            { backgroundColor: colors.card },
-          ]}
+          style={[styles.status, fraction > 0 && styles.progress, { backgroundColor: colors.card }]}
         >
-          {fraction === null ? (
+          {fraction === 0 ? (
             <SyncStateBadge state={syncState} />
           ) : (
             <ProgressBar label={t('media.uploads.sending')} fraction={fraction} />
@@ -84,7 +80,13 @@ function PhotoPreview({ mediaId }: { mediaId: string }): ReactElement | null {
   if (file.status === 'error') return <Placeholder icon="image" label={t('media.notDownloaded')} />;
   return (
     // expo-image's disk cache would keep an unencrypted copy.
-    <Image source={file.uri} cachePolicy="none" contentFit="cover" alt="" style={styles.image} />
+    <Image
+      source={file.uri}
+      cachePolicy="none"
+      contentFit="cover"
+      accessibilityLabel=""
+      style={styles.image}
+    />
   );
 }
 

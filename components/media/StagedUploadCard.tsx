@@ -46,7 +46,10 @@ export function StagedUploadCard({
         value={caption}
         onChangeText={changeCaption}
         maxLength={MAX_CAPTION_LENGTH}
+        multiline
+        minLines={2}
         returnKeyType="done"
+        submitBehavior="blurAndSubmit"
         error={error}
       />
       <Row spread>

@@ -1,5 +1,5 @@
 export const clients = {
-  title: 'Client record',
+  title: 'Client',
   preferredName: 'Likes to be called {{name}}',
   age: '{{age}} years old',
   alertCount_one: '1 alert',
@@ -23,7 +23,6 @@ export const clients = {
   emergencyContacts: 'Emergency contacts',
   noEmergencyContacts: 'None are recorded. In an emergency, call Triple Zero (000).',
   call: 'Call',
-  callLabel: 'Call {{name}}, {{details}}',
   details: 'Details',
   dateOfBirth: 'Date of birth',
   ndisNumber: 'NDIS number',

@@ -13,7 +13,7 @@ export const media = {
   notDownloaded: 'Not on phone',
   sources: {
     camera: 'Take a photo',
-    cameraHint: 'It is not saved to your photo library',
+    cameraHint: 'Kept out of your own photos',
     library: 'Choose from your photos',
     libraryHint: 'Location details are removed',
     file: 'Choose a file',
@@ -29,7 +29,7 @@ export const media = {
     storageFull: 'Not added. Your phone may be full. Free some space, then try again.',
   },
   capture: {
-    title: 'Add photo or file',
+    title: 'Add photo',
     forRecord: 'Goes in their record',
     forNote: 'Goes with the note',
     consent: 'Ask {{name}} before you take a photo of them or their home.',
@@ -49,7 +49,7 @@ export const media = {
     unfinished_other: '{{count}} photos or files are not in the record yet.',
     finish: 'Finish adding',
     failures: {
-      not_found: 'What this belongs to is no longer available to you. Ask your coordinator.',
+      not_found: 'You no longer have access to what this belongs to. Ask your coordinator.',
       payload_too_large: 'It is too big to send. The limit is 25 MB.',
       unsupported_file_type: 'This kind of file is not accepted.',
       damaged_file: 'The file is damaged. Add it again.',
@@ -58,7 +58,6 @@ export const media = {
     },
   },
   viewer: {
-    title: 'Attachment',
     pageOf: 'Page {{pageNumber}} of {{pageCount}}',
     previous: 'Previous',
     next: 'Next',

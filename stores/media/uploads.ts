@@ -10,6 +10,8 @@ import type { CoreServices } from '@/stores/coreServices';
 export interface UploadsState {
   /** Oldest first. */
   uploads: readonly Upload[];
+  /** Stored entries that could not be read. They and their files are never deleted. */
+  unreadableCount: number;
   stage(draft: UploadDraft, file: PreparedFile): Promise<void>;
   setCaption(id: string, caption: string): Promise<void>;
   /** Queues the files that are staged under any of `draftIds`. */
@@ -78,6 +80,7 @@ export async function createUploadsStore(
 
     return {
       uploads: storedUploads,
+      unreadableCount: stored.unreadableKeys.length,
       stage: (draft, { bytes, ...file }) =>
         runInOrder(async () => {
           const upload: Upload = {

@@ -47,7 +47,7 @@ beforeEach(async () => {
 test('tapping an emergency contact calls them', async () => {
   const callPhone = jest.spyOn(device.device, 'callPhone');
 
-  await press(/^Call Grace Chen/);
+  await press(/^Grace Chen/);
 
   expect(callPhone).toHaveBeenCalledWith('+61491570159');
 });

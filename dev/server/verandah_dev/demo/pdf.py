@@ -11,6 +11,7 @@ _TEXT_COLOUR = (26, 26, 24)
 _RULE_COLOUR = (220, 219, 214)
 _MARGIN_MM = 18
 _HEADER_HEIGHT_MM = 52
+_MIN_SECTION_HEIGHT_MM = 50
 # A fixed date gives the same bytes, and so the same hash, on every run.
 _CREATION_DATE = datetime(2027, 1, 1, tzinfo=UTC)
 
@@ -42,6 +43,8 @@ def render_pdf(provider: str, title: str, subtitle: str, sections: tuple[PdfSect
     pdf.set_text_color(*_TEXT_COLOUR)
     pdf.set_draw_color(*_RULE_COLOUR)
     for section in sections:
+        if pdf.will_page_break(_MIN_SECTION_HEIGHT_MM):
+            pdf.add_page()
         _write_paragraph(pdf, section.heading, size_pt=21, style="B")
         pdf.line(_MARGIN_MM, pdf.y, pdf.w - _MARGIN_MM, pdf.y)
         pdf.ln(3)

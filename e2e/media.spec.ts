@@ -22,6 +22,41 @@ async function inspectImage(image: HTMLImageElement) {
   return { width, height, type: blob.type, hasExif: (await blob.text()).includes('Exif\0\0') };
 }
 
+test('a note and photo submitted offline are pending, then sync on reconnection', async ({
+  openApp,
+  organisation,
+}) => {
+  const page = await openApp();
+  await getButton(page, 'Open shift').click();
+  await getButton(page, 'Clock in').click();
+  await expect(getButton(page, 'Clock out')).toBeVisible();
+  await setConnected(page, false);
+
+  await getButton(page, 'Note').click();
+  await page.getByLabel('How did it go with Maggie?').fill('We planted the front garden.');
+  await getButton(page, 'Add a photo or file').click();
+  await getButton(page, /Take a photo/).click();
+  await expect(getButton(page, 'Remove photo 1')).toBeVisible();
+  await getButton(page, 'Review and submit').click();
+  await getButton(page, 'Submit').click();
+  await restartApp(page);
+  await getButton(page, 'Open shift').click();
+  await getButton(page, /Pending.*We planted the front garden/).click();
+  await expect(getButton(page, 'Photo, Pending')).toBeVisible();
+
+  await setConnected(page, true);
+
+  await expect(getButton(page, 'Photo')).toBeVisible({ timeout: 60_000 });
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, /^Synced/)).toBeVisible();
+  expect(
+    await organisation.executeSql(
+      "SELECT mime FROM media_items JOIN notes ON notes.id = note_id WHERE body LIKE 'We planted%'",
+    ),
+  ).toEqual([{ mime: 'image/jpeg' }]);
+});
+
 for (const { fixtureName, width, height } of [
   { fixtureName: 'rotated-with-gps.jpg', width: 1536, height: 2048 },
   { fixtureName: 'small.png', width: 800, height: 600 },

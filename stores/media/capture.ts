@@ -1,7 +1,12 @@
 import type { PickedFile } from '@/lib/adapters/mediaPicker';
 import { PDF } from '@/lib/media/fileTypes';
 import { prepareFile, type FileProblem } from '@/lib/media/prepareFile';
-import { uploadDraftSchema, type UploadDraft } from '@/lib/media/upload';
+import {
+  getCaptureDraft,
+  isCaptureDraft,
+  uploadDraftSchema,
+  type UploadDraft,
+} from '@/lib/media/upload';
 import { StorageError } from '@/lib/storage/encryptedStorage';
 import type { CoreServices } from '@/stores/coreServices';
 
@@ -31,7 +36,10 @@ export interface Capture {
   recoverInterruptedPhotos(): Promise<void>;
 }
 
-export function createCapture({ adapters, storage }: CoreServices, store: UploadsStore): Capture {
+export function createCapture(
+  { adapters, storage, drafts }: CoreServices,
+  store: UploadsStore,
+): Capture {
   const { mediaPicker, files } = adapters;
 
   function openPicker(source: MediaSource, options: CaptureOptions): Promise<PickedFile[]> {
@@ -61,6 +69,13 @@ export function createCapture({ adapters, storage }: CoreServices, store: Upload
     return result;
   }
 
+  /** A blank note or form was never saved, so its photo is offered in Media Capture instead. */
+  function findReachableDraft(draft: UploadDraft): UploadDraft {
+    const { clientId } = draft.target;
+    const isReachable = isCaptureDraft(draft) || draft.draftId in drafts.getState().drafts;
+    return isReachable || !clientId ? draft : getCaptureDraft(clientId);
+  }
+
   return {
     async pick(source, draft, options) {
       try {
@@ -80,7 +95,7 @@ export function createCapture({ adapters, storage }: CoreServices, store: Upload
     async recoverInterruptedPhotos() {
       const draft = await storage.read(OPEN_PICKER_KEY, uploadDraftSchema);
       if (!draft) return;
-      await stageFiles(draft, await mediaPicker.getInterruptedPhotos(), true);
+      await stageFiles(findReachableDraft(draft), await mediaPicker.getInterruptedPhotos(), true);
       await storage.remove([OPEN_PICKER_KEY]);
     },
   };

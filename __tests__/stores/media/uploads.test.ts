@@ -55,6 +55,16 @@ async function stageNotePhoto() {
   return note;
 }
 
+async function killAppBehindCamera(draft: UploadDraft): Promise<void> {
+  const { mediaPicker, files } = phone.device;
+  mediaPicker.isKilledBehindCamera = true;
+  void phone.services.media.pick('camera', draft, OPTIONS);
+  await waitUntil(() => files.listTemporaryUris().length === 1);
+  // A killed app runs no cleanup.
+  jest.spyOn(files, 'deleteAllTemporaryFiles').mockResolvedValueOnce();
+  await phone.restart();
+}
+
 describe('staging', () => {
   test('a photo in a draft survives a restart and is not sent', async () => {
     await stageNotePhoto();
@@ -78,16 +88,31 @@ describe('staging', () => {
   });
 
   test('a photo taken while the app was killed returns to its draft', async () => {
-    const { mediaPicker, files } = phone.device;
-    mediaPicker.isKilledBehindCamera = true;
-    void phone.services.media.pick('camera', getNoteDraft('note-1'), OPTIONS);
-    await waitUntil(() => files.listTemporaryUris().length === 1);
-    // A killed app runs no cleanup.
-    jest.spyOn(files, 'deleteAllTemporaryFiles').mockResolvedValueOnce();
+    await phone.services.drafts
+      .getState()
+      .save({ id: 'note-1', kind: 'note', updatedAt: '', data: {} });
+
+    await killAppBehindCamera(getNoteDraft('note-1'));
+
+    expect(getStore().uploads).toMatchObject([{ draftId: 'note-1', state: 'staged' }]);
+  });
+
+  test('a photo for a blank note, taken while the app was killed, is offered for the record', async () => {
+    await killAppBehindCamera(getNoteDraft('note-1'));
+
+    expect(getStore().uploads).toMatchObject([{ draftId: captureDraft.draftId, state: 'staged' }]);
+  });
+
+  test('an unreadable entry is counted, and its file is kept', async () => {
+    const { storage, files } = phone.device;
+    await stageNotePhoto();
+    const key = (await storage.listKeys()).find((name) => name.includes('/uploads/items/')) ?? '';
+    await storage.setItems([[key, 'damaged']]);
 
     await phone.restart();
 
-    expect(getStore().uploads).toMatchObject([{ draftId: 'note-1', state: 'staged' }]);
+    expect(getStore().unreadableCount).toBe(1);
+    expect(files.listPaths()).toContainEqual(expect.stringContaining('/uploads/'));
   });
 
   test.each([

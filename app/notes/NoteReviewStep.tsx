@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { OfflineIncidentNotice } from '@/components/incidents/IncidentNotices';
 import { MediaGrid } from '@/components/media/MediaGrid';
@@ -8,7 +9,7 @@ import { NoteContent } from '@/components/notes/NoteContent';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { StackScreen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -38,11 +39,19 @@ export function NoteReviewStep({ editor, onEdit, onSubmit }: NoteReviewStepProps
       footer={
         <>
           {error ? <Notice tone="danger" message={getErrorMessage(error)} /> : null}
-          <Row>
-            <Button variant="secondary" icon="edit-3" label={t('common.edit')} onPress={onEdit} />
-            <Column fill>
-              <Button label={t('notes.review.submit')} onPress={() => onSubmit().catch(setError)} />
-            </Column>
+          <Row wrap>
+            <Button
+              style={styles.edit}
+              variant="secondary"
+              icon="edit-3"
+              label={t('common.edit')}
+              onPress={onEdit}
+            />
+            <Button
+              style={styles.submit}
+              label={t('notes.review.submit')}
+              onPress={() => onSubmit().catch(setError)}
+            />
           </Row>
         </>
       }
@@ -70,3 +79,5 @@ export function NoteReviewStep({ editor, onEdit, onSubmit }: NoteReviewStepProps
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({ edit: { flexGrow: 1 }, submit: { flexGrow: 8 } });

@@ -25,7 +25,14 @@ export function FailedNoteActions({ noteId }: { noteId: string }): ReactElement 
   const [error, setError] = useState<unknown>(null);
   if (!item) return null;
 
-  async function editAsDraft({ id, recordId, payload }: OutboxItem<'note'>): Promise<void> {
+  async function editAsDraft({
+    id,
+    recordId,
+    payload,
+    lastError,
+  }: OutboxItem<'note'>): Promise<void> {
+    // An addendum whose note is gone can only be sent as a note of its own.
+    const parentNoteId = lastError === 'not_found' ? null : payload.parentNoteId;
     // The old id can belong to a conflicting record on the server.
     const draftId = adapters.crypto.createUuid();
     const clientName = client ? getClientName(client) : t('notes.unknownClient');
@@ -33,7 +40,7 @@ export function FailedNoteActions({ noteId }: { noteId: string }): ReactElement 
       id: draftId,
       kind: NOTE_DRAFT_KIND,
       updatedAt: serverClock.getIsoNow(),
-      data: convertPayloadToDraft(payload, clientName),
+      data: convertPayloadToDraft({ ...payload, parentNoteId }, clientName),
     });
     await media.uploads.getState().moveDraft(recordId, draftId);
     await outbox.getState().remove([id]);

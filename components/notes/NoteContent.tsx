@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Column, Divider, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
 import { useCategoryName } from '@/hooks/useIncidents';
 import { useTimeFormatter } from '@/hooks/useTime';
 import type { Schemas } from '@/lib/api/types';
@@ -36,40 +38,56 @@ export function NoteContent({ note, previousIncident }: NoteContentProps): React
         </Row>
       ))}
       {facts.length > 0 && <Divider />}
-      {facts.map(({ label, value }) => (
-        <Column key={label} gap="none">
-          <Text variant="supporting">{label}</Text>
-          <Text selectable>{value || t('incidents.removedDetail')}</Text>
-        </Column>
-      ))}
+      {facts.length > 0 && (
+        <View style={styles.facts}>
+          {facts.map(({ label, value, isShort }) => (
+            <Column key={label} gap="none" style={isShort ? styles.shortFact : styles.longFact}>
+              <Text variant="supporting">{label}</Text>
+              <Text selectable>{value || t('incidents.removedDetail')}</Text>
+            </Column>
+          ))}
+        </View>
+      )}
     </>
   );
 }
 
-function useIncidentFacts(): (incident?: Incident | null) => { label: string; value: string }[] {
+interface Fact {
+  label: string;
+  value: string;
+  /** Short facts share a line. */
+  isShort: boolean;
+}
+
+function useIncidentFacts(): (incident?: Incident | null) => Fact[] {
   const { t } = useTranslation();
   const formatter = useTimeFormatter();
   const getCategoryName = useCategoryName();
   return (incident) => {
     if (!incident) return [];
+    const shortValues = {
+      severity: t(`incidents.severities.${incident.severity}`),
+      category: getCategoryName(incident.category),
+      occurredAt: formatter.formatDayAndTime(incident.occurredAt),
+      reportable: t(incident.reportable ? 'incidents.reportableYes' : 'common.no'),
+    };
     return [
-      {
-        label: t('incidents.labels.severity'),
-        value: t(`incidents.severities.${incident.severity}`),
-      },
-      { label: t('incidents.labels.category'), value: getCategoryName(incident.category) },
-      {
-        label: t('incidents.labels.occurredAt'),
-        value: formatter.formatDayAndTime(incident.occurredAt),
-      },
-      {
-        label: t('incidents.labels.reportable'),
-        value: t(incident.reportable ? 'incidents.reportableYes' : 'common.no'),
-      },
+      ...(['severity', 'category', 'occurredAt', 'reportable'] as const).map((name) => ({
+        label: t(`incidents.labels.${name}`),
+        value: shortValues[name],
+        isShort: true,
+      })),
       ...INCIDENT_TEXT_FIELDS.map((name) => ({
         label: t(`incidents.labels.${name}`),
         value: incident[name] ?? '',
+        isShort: false,
       })),
     ];
   };
 }
+
+const styles = StyleSheet.create({
+  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  shortFact: { flexGrow: 1, flexBasis: 140 },
+  longFact: { width: '100%' },
+});

@@ -112,7 +112,7 @@ export const notes = {
     photo: 'Photo or file',
     photoHint: 'For the client’s record',
     form: 'Form',
-    formHint: 'A checklist, assessment or workflow',
+    formHint: 'A checklist or assessment',
     noClientsTitle: 'No clients on this phone',
     noClientsMessage: 'You can add records for clients on your roster for the last or next 7 days.',
   },

@@ -16,11 +16,6 @@ export function NoteEditorScreen({ route, navigation }: ScreenProps<'NoteEditor'
   const [isReviewing, setIsReviewing] = useState(false);
   const isFinished = useRef(false);
 
-  usePreventRemove(isReviewing || editor.saveState === 'failed', async ({ data }) => {
-    if (isReviewing && !isFinished.current) return setIsReviewing(false);
-    if (isFinished.current || (await confirmLeaving())) navigation.dispatch(data.action);
-  });
-
   function confirmLeaving(): Promise<boolean> {
     return feedback.confirm({
       title: t('notes.editor.leaveTitle'),
@@ -29,6 +24,11 @@ export function NoteEditorScreen({ route, navigation }: ScreenProps<'NoteEditor'
       isDestructive: true,
     });
   }
+
+  usePreventRemove(isReviewing || editor.saveState === 'failed', async ({ data }) => {
+    if (isReviewing && !isFinished.current) return setIsReviewing(false);
+    if (isFinished.current || (await confirmLeaving())) navigation.dispatch(data.action);
+  });
 
   async function submit(): Promise<void> {
     await editor.submit();

@@ -1,5 +1,8 @@
 export type PortalRoutes = {
   VisitDetail: { shiftId: string };
+  EmergencyContacts: { clientId: string };
+  AccessList: { clientId: string };
+  Feedback: undefined;
   ChangeRequestReview: { changeRequestId: string };
   FeedbackReview: { feedbackId: string };
 };

@@ -1,0 +1,102 @@
+import type { ReactElement } from 'react';
+import { Controller, useController, useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormSheet } from '@/components/portal/FormSheet';
+import { DateTimeField } from '@/components/ui/DateTimeFields';
+import { RadioList } from '@/components/ui/Choices';
+import { Field } from '@/components/ui/Field';
+import { Notice } from '@/components/ui/Notice';
+import { FormTextField } from '@/components/ui/TextField';
+import { MAX_REASON_LENGTH } from '@/constants/limits';
+import { useChangeRequestForm } from '@/hooks/portal/useChangeRequestForm';
+import { useOrganisation } from '@/hooks/useRecords';
+import { useClockValue, useTimeFormatter, useToday } from '@/hooks/useTime';
+import { isShortNotice } from '@/lib/portal/changeRequests';
+import { CHANGE_REQUEST_KINDS, type ChangeRequestValues } from '@/lib/portal/formSchemas';
+import type { Visit } from '@/lib/portal/visits';
+import { countDaysBetween } from '@/lib/time/plainDate';
+
+/** A visit can move this many days in either direction. */
+const MAX_DAY_SHIFT = 21;
+
+export function RequestChangeSheet(props: { visit: Visit; onClose(): void }): ReactElement {
+  const { visit, onClose } = props;
+  const { t } = useTranslation();
+  const { formatDay, formatSpan } = useTimeFormatter();
+  const onlineForm = useChangeRequestForm(visit, onClose);
+  const { control } = onlineForm.form;
+  const kind = useWatch({ control, name: 'kind' });
+  const options = CHANGE_REQUEST_KINDS.map((value) => ({
+    value,
+    label: t(`portal.request.kinds.${value}`),
+  }));
+
+  return (
+    <FormSheet
+      title={t('portal.request.title')}
+      description={`${formatDay(visit.startAt)}, ${formatSpan(visit.startAt, visit.endAt)}`}
+      onlineForm={onlineForm}
+      submitLabel={t('portal.request.send')}
+      onClose={onClose}
+    >
+      <Controller
+        control={control}
+        name="kind"
+        render={({ field: { value, onChange }, fieldState: { error } }) => (
+          <Field label={t('portal.request.kindLabel')} error={error?.message}>
+            <RadioList
+              label={t('portal.request.kindLabel')}
+              options={options}
+              value={value}
+              onChange={onChange}
+            />
+          </Field>
+        )}
+      />
+      {kind === 'reschedule' && <ProposedTimeField control={control} visit={visit} />}
+      {kind === 'cancel' && <FeeWarning visit={visit} />}
+      <FormTextField
+        control={control}
+        name="reason"
+        label={t('portal.request.reason')}
+        multiline
+        minLines={2}
+        maxLength={MAX_REASON_LENGTH}
+      />
+    </FormSheet>
+  );
+}
+
+function ProposedTimeField(props: {
+  control: Control<ChangeRequestValues>;
+  visit: Visit;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { getDate } = useTimeFormatter();
+  const { field, fieldState } = useController({ control: props.control, name: 'proposedStart' });
+  const dayOffset = countDaysBetween(useToday(), getDate(props.visit.startAt));
+  return (
+    <DateTimeField
+      label={t('portal.request.newTime')}
+      dayRange={[Math.max(0, dayOffset - MAX_DAY_SHIFT), dayOffset + MAX_DAY_SHIFT]}
+      initialValue={field.value}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+    />
+  );
+}
+
+function FeeWarning({ visit }: { visit: Visit }): ReactElement | null {
+  const { t } = useTranslation();
+  const noticeDays = useOrganisation()?.cancellationNoticeDays ?? 0;
+  const mayBeCharged = useClockValue((now) => isShortNotice(visit, noticeDays, now));
+  if (!mayBeCharged) return null;
+  return (
+    <Notice
+      tone="warning"
+      title={t('portal.request.feeTitle')}
+      message={t('portal.request.fee', { count: noticeDays })}
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Column, Divider, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { useTimeFormatter } from '@/hooks/useTime';
+import { getRemainingCents, isOverspent, type FundingCategory } from '@/lib/funding/categories';
+import { formatMoney } from '@/lib/funding/money';
+import { formatDateWithYear, formatPlainDate } from '@/lib/time/plainDate';
+
+import { SpendingBar } from './SpendingBar';
+
+interface FundingCardProps {
+  category: FundingCategory;
+  /** Offered when the category is overspent. */
+  onAskTeam?(): void;
+}
+
+export function FundingCard({ category, onAskTeam }: FundingCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { getDate } = useTimeFormatter();
+  const { name, periodStart, periodEnd, allocatedCents, spentCents, updatedAt } = category;
+  const isNegative = isOverspent(category);
+  const isOneYear = periodStart.slice(0, 4) === periodEnd.slice(0, 4);
+  const start = isOneYear
+    ? formatPlainDate(periodStart, 'd MMMM')
+    : formatDateWithYear(periodStart);
+
+  return (
+    <Card>
+      <Column gap="none">
+        <Row spread>
+          <Text variant="heading" role="heading">
+            {name}
+          </Text>
+          {isNegative && (
+            <Badge tone="danger" icon="alert-circle" label={t('portal.funding.overspent')} />
+          )}
+        </Row>
+        <Text variant="supporting">
+          {t('common.span', { start, end: formatDateWithYear(periodEnd) })}
+        </Text>
+      </Column>
+      <SpendingBar category={category} />
+      <Column gap="xs">
+        <LedgerRow label={t('portal.funding.allocated')} cents={allocatedCents} />
+        <LedgerRow label={t('portal.funding.spent')} cents={spentCents} />
+      </Column>
+      <Divider />
+      <Row spread accessible>
+        <Text variant="rowTitle">{t('portal.funding.remaining')}</Text>
+        <Text variant="heading" color={isNegative ? 'danger' : 'text'}>
+          {formatMoney(getRemainingCents(category))}
+        </Text>
+      </Row>
+      <Text variant="supporting">
+        {t('portal.funding.updated', { date: formatDateWithYear(getDate(updatedAt)) })}
+      </Text>
+      {isNegative && onAskTeam && (
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('portal.funding.askTeam')}
+          onPress={onAskTeam}
+        />
+      )}
+    </Card>
+  );
+}
+
+function LedgerRow({ label, cents }: { label: string; cents: number }): ReactElement {
+  return (
+    <Row spread accessible>
+      <Text variant="supporting">{label}</Text>
+      <Text>{formatMoney(cents)}</Text>
+    </Row>
+  );
+}

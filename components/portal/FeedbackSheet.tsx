@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { RadioList } from '@/components/ui/Choices';
+import { Field } from '@/components/ui/Field';
+import { FormTextField } from '@/components/ui/TextField';
+import { useFeedbackForm } from '@/hooks/portal/useProviderFeedback';
+import { FEEDBACK_KINDS, MAX_FEEDBACK_LENGTH } from '@/lib/portal/formSchemas';
+
+import { FormSheet } from './FormSheet';
+
+export function FeedbackSheet(props: { clientId: string; onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const onlineForm = useFeedbackForm(props.clientId, props.onClose);
+  const { control } = onlineForm.form;
+  const options = FEEDBACK_KINDS.map((value) => ({
+    value,
+    label: t(`portal.feedback.kinds.${value}`),
+  }));
+
+  return (
+    <FormSheet
+      title={t('portal.feedback.open')}
+      onlineForm={onlineForm}
+      submitLabel={t('portal.feedback.send')}
+      onClose={props.onClose}
+    >
+      <Controller
+        control={control}
+        name="kind"
+        render={({ field: { value, onChange }, fieldState: { error } }) => (
+          <Field label={t('portal.feedback.kindLabel')} error={error?.message}>
+            <RadioList
+              label={t('portal.feedback.kindLabel')}
+              options={options}
+              value={value}
+              onChange={onChange}
+            />
+          </Field>
+        )}
+      />
+      <FormTextField
+        control={control}
+        name="body"
+        label={t('portal.feedback.body')}
+        multiline
+        minLines={4}
+        maxLength={MAX_FEEDBACK_LENGTH}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,41 @@
+import type { Schemas } from '@/lib/api/types';
+
+export type Visit = Schemas['Visit'];
+
+/** `notStarted` is a scheduled visit whose start has passed without a clock-in. */
+export type VisitState = Visit['status'] | 'notStarted';
+
+export function getVisitState(visit: Visit, now: number): VisitState {
+  const isOverdue = visit.status === 'scheduled' && Date.parse(visit.startAt) <= now;
+  return isOverdue ? 'notStarted' : visit.status;
+}
+
+/** A worker who forgets to clock out must not hide the next visit for longer than this. */
+const MAX_OVERRUN_MS = 4 * 60 * 60_000;
+
+export function isUpcoming(visit: Visit, now: number): boolean {
+  if (visit.status === 'completed') return false;
+  const overrunMs = visit.status === 'in_progress' ? MAX_OVERRUN_MS : 0;
+  return Date.parse(visit.endAt) + overrunMs > now;
+}
+
+export function compareStartTimes(first: Visit, second: Visit): number {
+  return Date.parse(first.startAt) - Date.parse(second.startAt);
+}
+
+/** Lists the visits that have not finished, earliest first, cancelled ones included. */
+export function listUpcomingVisits(visits: readonly Visit[], now: number): Visit[] {
+  return visits.filter((visit) => isUpcoming(visit, now)).sort(compareStartTimes);
+}
+
+/** Lists finished visits, latest first. A cached visit replaces its copy in `history`. */
+export function listPastVisits(
+  cachedVisits: readonly Visit[],
+  history: readonly Visit[],
+  now: number,
+): Visit[] {
+  const visitsById = new Map([...history, ...cachedVisits].map((visit) => [visit.id, visit]));
+  return [...visitsById.values()]
+    .filter((visit) => !isUpcoming(visit, now))
+    .sort((first, second) => compareStartTimes(second, first));
+}

@@ -1,34 +1,59 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
-import { useAppServices } from '@/hooks/useServices';
+import { ErrorBoundary } from '@/components/auth/ErrorBoundary';
+import { MessageScreen } from '@/components/auth/MessageScreen';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { LockContext } from '@/hooks/useLock';
+import { useAppServices, UserServicesContext } from '@/hooks/useServices';
+import { reportError } from '@/lib/crashes/reportError';
 
-import { SignInScreen } from './auth/SignInScreen';
+import { LockGate } from './auth/LockGate';
+import { SignedOutApp } from './auth/SignedOutApp';
 import { SignedInApp } from './SignedInApp';
 
-export function SessionGate(): ReactElement | null {
+export function SessionGate(): ReactElement {
+  const { crashReporter, screenPrivacy } = useAppServices().adapters;
+  useEffect(() => {
+    screenPrivacy.enable().catch((error: unknown) => reportError(crashReporter, error));
+  }, [crashReporter, screenPrivacy]);
+
+  return (
+    <ErrorBoundary crashReporter={crashReporter}>
+      <SessionContent />
+    </ErrorBoundary>
+  );
+}
+
+function SessionContent(): ReactElement | null {
   const { t } = useTranslation();
-  const { session, restore } = useStore(useAppServices().session);
+  const sessionStore = useAppServices().session;
+  const session = useStore(sessionStore, (state) => state.session);
   switch (session.status) {
     case 'loading':
       return null;
     case 'unreadable':
       return (
-        <Screen>
-          <EmptyState
-            icon="lock"
-            title={t('auth.unreadableTitle')}
-            message={t('auth.unreadableMessage')}
-            action={{ label: t('common.tryAgain'), onPress: restore }}
-          />
-        </Screen>
+        <MessageScreen
+          icon={<Icon name="lock" size={44} />}
+          title={t('auth.unreadableTitle')}
+          message={t('auth.unreadableMessage')}
+          footer={<Button label={t('common.tryAgain')} onPress={sessionStore.getState().restore} />}
+        />
       );
     case 'signedOut':
-      return <SignInScreen reason={session.reason} />;
+      return <SignedOutApp />;
     case 'signedIn':
-      return <SignedInApp services={session.services} />;
+      return (
+        <UserServicesContext value={session.services}>
+          <LockContext value={session.lock}>
+            <LockGate>
+              <SignedInApp services={session.services} />
+            </LockGate>
+          </LockContext>
+        </UserServicesContext>
+      );
   }
 }

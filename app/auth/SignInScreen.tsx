@@ -1,10 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { StackScreenProps } from '@react-navigation/stack';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
+import { useStore } from 'zustand';
 
+import { AccountFields } from '@/components/auth/AccountFields';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { Logo } from '@/components/ui/Logo';
@@ -16,28 +19,31 @@ import { SPACING } from '@/constants/theme';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useAppServices } from '@/hooks/useServices';
 import { getErrorKind } from '@/lib/api/errors';
-import type { SignOutReason } from '@/stores/session';
+import { buildAccountFields } from '@/lib/auth/formSchemas';
+import type { SignedOutRoutes } from '@/lib/auth/routes';
 
-export function SignInScreen({ reason }: { reason?: SignOutReason }): ReactElement {
+export function SignInScreen({
+  navigation,
+}: StackScreenProps<SignedOutRoutes, 'SignIn'>): ReactElement {
   const { t } = useTranslation();
-  const { session } = useAppServices();
+  const { session, signIn } = useStore(useAppServices().session);
+  const reason = session.status === 'signedOut' ? session.reason : undefined;
   const getErrorMessage = useErrorMessage();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const { control, handleSubmit, setFocus } = useForm({
+  const form = useForm({
     defaultValues: { orgCode: '', username: '', password: '' },
     resolver: zodResolver(
       z.object({
-        orgCode: z.string().trim().min(1, t('auth.orgCodeRequired')),
-        username: z.string().trim().min(1, t('auth.usernameRequired')),
+        ...buildAccountFields(t),
         password: z.string().min(1, t('auth.passwordRequired')),
       }),
     ),
   });
 
-  const signIn = handleSubmit(async (values) => {
+  const submit = form.handleSubmit(async (values) => {
     setErrorMessage(null);
     try {
-      await session.getState().signIn(values);
+      await signIn(values);
     } catch (error) {
       setErrorMessage(
         getErrorKind(error) === 'offline'
@@ -45,17 +51,23 @@ export function SignInScreen({ reason }: { reason?: SignOutReason }): ReactEleme
           : getErrorMessage(error, {
               invalid_credentials: t('auth.wrongCredentials'),
               account_disabled: t('auth.reasons.account_disabled'),
+              too_many_requests: t('auth.throttled'),
             }),
       );
     }
   });
+
+  function openPasswordReset(): void {
+    const { orgCode, username } = form.getValues();
+    navigation.navigate('RequestCode', { orgCode, username });
+  }
 
   return (
     <Screen
       footer={
         <>
           {errorMessage && <Notice tone="danger" message={errorMessage} />}
-          <Button label={t('auth.signIn')} trailingIcon="arrow-right" onPress={() => signIn()} />
+          <Button label={t('auth.signIn')} trailingIcon="arrow-right" onPress={() => submit()} />
         </>
       }
     >
@@ -69,37 +81,20 @@ export function SignInScreen({ reason }: { reason?: SignOutReason }): ReactEleme
         </Text>
       </Column>
       {reason && <Notice tone="warning" message={t(`auth.reasons.${reason}`)} />}
+      <FormProvider {...form}>
+        <AccountFields onSubmitEditing={() => form.setFocus('password')} />
+      </FormProvider>
       <FormTextField
-        control={control}
-        name="orgCode"
-        label={t('auth.orgCode')}
-        icon="home"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="next"
-        onSubmitEditing={() => setFocus('username')}
-      />
-      <FormTextField
-        control={control}
-        name="username"
-        label={t('auth.username')}
-        icon="user"
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoComplete="username"
-        enterKeyHint="next"
-        onSubmitEditing={() => setFocus('password')}
-      />
-      <FormTextField
-        control={control}
+        control={form.control}
         name="password"
         label={t('auth.password')}
         icon="lock"
         isPassword
         autoComplete="current-password"
         enterKeyHint="go"
-        onSubmitEditing={() => void signIn()}
+        onSubmitEditing={() => void submit()}
       />
+      <Button variant="link" label={t('auth.reset.open')} onPress={openPasswordReset} />
       <Text variant="supporting" isCentered style={styles.disclaimer}>
         {t('common.disclaimer')}
       </Text>
@@ -108,7 +103,7 @@ export function SignInScreen({ reason }: { reason?: SignOutReason }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  logo: { paddingTop: 40, paddingBottom: 40 },
+  logo: { paddingTop: SPACING.xl, paddingBottom: SPACING.xl },
   title: { fontSize: 48, lineHeight: 48, marginBottom: SPACING.sm },
-  disclaimer: { marginTop: 'auto', paddingTop: SPACING.lg },
+  disclaimer: { marginTop: 'auto' },
 });

@@ -1,34 +1,94 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
+import { AppearanceSection } from '@/components/profile/AppearanceSection';
+import { HelpSection } from '@/components/profile/HelpSection';
+import { SecuritySection } from '@/components/profile/SecuritySection';
+import { SignOutButton } from '@/components/profile/SignOutButton';
+import { Avatar } from '@/components/ui/Avatar';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Layout';
+import { ListGroup, ListRow } from '@/components/ui/List';
 import { TabScreen } from '@/components/ui/Screen';
-import { useFeedback } from '@/hooks/useFeedback';
-import { useCurrentPerson } from '@/hooks/useRecords';
-import { useAppServices } from '@/hooks/useServices';
-import { useSyncSummary } from '@/hooks/useSyncSummary';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
+import { useProfile } from '@/hooks/useProfile';
+import { useCurrentPerson, useOrganisation } from '@/hooks/useRecords';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useUserServices } from '@/hooks/useServices';
+import { formatPhoneNumber } from '@/lib/people/phoneNumbers';
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
-  const { session } = useAppServices();
-  const { confirm } = useFeedback();
-  const { pendingCount, failedCount } = useSyncSummary();
-
-  async function signOut(): Promise<void> {
-    const count = pendingCount + failedCount;
-    const isConfirmed =
-      count === 0 ||
-      (await confirm({
-        title: t('profile.unsentTitle', { count }),
-        confirmLabel: t('profile.deleteAndSignOut'),
-        isDestructive: true,
-      }));
-    if (isConfirmed) await session.getState().signOut();
-  }
+  const navigation = useRootNavigation();
+  const { adapters, syncEngine } = useUserServices();
+  const profile = useProfile();
+  const contactLines = [profile?.phone && formatPhoneNumber(profile.phone), profile?.email];
 
   return (
-    <TabScreen overline={useCurrentPerson().displayName} title={t('common.tabs.Profile')}>
-      <Button variant="secondary" label={t('profile.signOut')} onPress={signOut} />
+    <TabScreen title={t('common.tabs.Profile')} onRefresh={syncEngine.resume}>
+      <IdentityCard />
+      <Section title={t('profile.sections.details')}>
+        <ListGroup>
+          <ListRow
+            icon="user"
+            title={t('profile.contact.title')}
+            subtitle={
+              profile && (contactLines.filter(Boolean).join('\n') || t('profile.contact.none'))
+            }
+            onPress={() => navigation.navigate('OwnContactDetails')}
+          />
+        </ListGroup>
+      </Section>
+      <SecuritySection />
+      <AppearanceSection />
+      <HelpSection />
+      <Section title={t('profile.sections.privacy')}>
+        <ListGroup>
+          <ListRow
+            icon="trash-2"
+            title={t('profile.deletion.title')}
+            value={
+              profile?.deletionRequestedAt && (
+                <Badge tone="info" icon="clock" label={t('profile.deletion.requested')} />
+              )
+            }
+            onPress={() => navigation.navigate('DataDeletion')}
+          />
+        </ListGroup>
+      </Section>
+      <Column gap="md" style={styles.closing}>
+        <SignOutButton />
+        <Text variant="supporting" isCentered>
+          {t('common.disclaimer')}
+        </Text>
+        <Text variant="supporting" isCentered>
+          {t('profile.version', { version: adapters.device.appVersion })}
+        </Text>
+      </Column>
     </TabScreen>
   );
 }
+
+function IdentityCard(): ReactElement {
+  const { t } = useTranslation();
+  const { displayName, role } = useCurrentPerson();
+  const organisation = useOrganisation();
+  return (
+    <Card>
+      <Row gap="lg">
+        <Avatar name={displayName} size={60} />
+        <Column gap="none" fill>
+          <Text variant="heading">{displayName}</Text>
+          <Text variant="supporting">{t(`profile.roles.${role}`)}</Text>
+          {organisation && <Text variant="supporting">{organisation.name}</Text>}
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ closing: { marginTop: SPACING.md } });

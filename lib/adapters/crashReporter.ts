@@ -1,1 +1,4 @@
-export type CrashReporter = object;
+export interface CrashReporter {
+  /** Call `reportError` instead, which removes personal data first. */
+  recordError(error: Error): void;
+}

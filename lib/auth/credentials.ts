@@ -3,6 +3,9 @@ import { z } from 'zod';
 import type { SecureStorageAdapter } from '@/lib/adapters/storage';
 import { tokenPairSchema, type TokenPair } from '@/lib/api/apiClient';
 
+import { deletePasscodeRecord } from './passcode';
+import { readSecureValue, writeSecureValue } from './secureValues';
+
 // Two entries, because a keychain value must stay under 2 kB.
 const ACCOUNT_KEY = 'account';
 const TOKENS_KEY = 'tokens';
@@ -20,31 +23,37 @@ export const accountSchema = z.object({
   revocationToken: z.string(),
 });
 
+export type Account = z.infer<typeof accountSchema>;
+
 export interface Credentials {
-  account: z.infer<typeof accountSchema>;
+  account: Account;
   tokens: TokenPair;
 }
 
 /** Rejects if the keychain cannot be read, which is not the same as being signed out. */
 export async function loadCredentials(adapter: SecureStorageAdapter): Promise<Credentials | null> {
-  const account = accountSchema.safeParse(JSON.parse((await adapter.getItem(ACCOUNT_KEY)) ?? '0'));
-  const tokens = tokenPairSchema.safeParse(JSON.parse((await adapter.getItem(TOKENS_KEY)) ?? '0'));
-  return account.success && tokens.success ? { account: account.data, tokens: tokens.data } : null;
+  const account = await readSecureValue(adapter, ACCOUNT_KEY, accountSchema);
+  const tokens = await readSecureValue(adapter, TOKENS_KEY, tokenPairSchema);
+  return account && tokens ? { account, tokens } : null;
 }
 
 export function saveTokens(adapter: SecureStorageAdapter, tokens: TokenPair): Promise<void> {
-  return adapter.setItem(TOKENS_KEY, JSON.stringify(tokens));
+  return writeSecureValue(adapter, TOKENS_KEY, tokens);
 }
 
 export async function saveCredentials(
   adapter: SecureStorageAdapter,
   { account, tokens }: Credentials,
 ): Promise<void> {
+  // A passcode left by the previous user must not open this account.
+  await deleteCredentials(adapter);
   await saveTokens(adapter, tokens);
-  await adapter.setItem(ACCOUNT_KEY, JSON.stringify(account));
+  await writeSecureValue(adapter, ACCOUNT_KEY, account);
 }
 
+/** Deletes the database key first, and the passcode last. */
 export async function deleteCredentials(adapter: SecureStorageAdapter): Promise<void> {
   await adapter.removeItem(ACCOUNT_KEY);
   await adapter.removeItem(TOKENS_KEY);
+  await deletePasscodeRecord(adapter);
 }

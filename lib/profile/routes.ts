@@ -1,3 +1,7 @@
 export type ProfileRoutes = {
-  Disclaimer: undefined;
+  OwnContactDetails: undefined;
+  ChangePassword: undefined;
+  ChangePasscode: undefined;
+  Devices: undefined;
+  DataDeletion: undefined;
 };

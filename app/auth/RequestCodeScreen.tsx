@@ -1,0 +1,69 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { StackScreenProps } from '@react-navigation/stack';
+import { useState, type ReactElement } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { AccountFields } from '@/components/auth/AccountFields';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { StackScreen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useAppServices } from '@/hooks/useServices';
+import { buildAccountFields } from '@/lib/auth/formSchemas';
+import type { SignedOutRoutes } from '@/lib/auth/routes';
+
+export function RequestCodeScreen({
+  navigation,
+  route,
+}: StackScreenProps<SignedOutRoutes, 'RequestCode'>): ReactElement {
+  const { t } = useTranslation();
+  const { httpClient } = useAppServices();
+  const getErrorMessage = useErrorMessage();
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const form = useForm({
+    defaultValues: route.params,
+    resolver: zodResolver(z.object(buildAccountFields(t))),
+  });
+
+  const requestCode = form.handleSubmit(async (body) => {
+    setErrorMessage(null);
+    try {
+      await httpClient.request('post', '/auth/password-codes', { body });
+      navigation.navigate('SetPassword', { ...body, isCodeRequested: true });
+    } catch (error) {
+      setErrorMessage(getErrorMessage(error));
+    }
+  });
+  const enterCode = form.handleSubmit((account) =>
+    navigation.navigate('SetPassword', { ...account, isCodeRequested: false }),
+  );
+
+  return (
+    <StackScreen
+      title={t('auth.reset.title')}
+      footer={
+        <>
+          {errorMessage && <Notice tone="danger" message={errorMessage} />}
+          <Button icon="mail" label={t('auth.reset.emailCode')} onPress={() => requestCode()} />
+          <Button
+            variant="secondary"
+            label={t('auth.reset.haveCode')}
+            onPress={() => enterCode()}
+          />
+        </>
+      }
+    >
+      <Text variant="heading" role="heading">
+        {t('auth.reset.requestHeading')}
+      </Text>
+      <Text color="secondary">{t('auth.reset.requestMessage')}</Text>
+      <FormProvider {...form}>
+        <AccountFields />
+      </FormProvider>
+      <Notice message={t('auth.reset.noEmail')} />
+    </StackScreen>
+  );
+}

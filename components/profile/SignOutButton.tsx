@@ -1,0 +1,91 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { ListGroup, ListRow } from '@/components/ui/List';
+import { Notice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { useAppServices, useUserServices } from '@/hooks/useServices';
+import { useSyncProblem } from '@/hooks/useSyncSummary';
+import { useUnsentCounts } from '@/hooks/useUnsentCounts';
+
+/** Asks first if work would be deleted, or if the user could not sign in again. */
+export function SignOutButton(): ReactElement {
+  const { t } = useTranslation();
+  const { signOut } = useAppServices().session.getState();
+  const { totalCount } = useUnsentCounts();
+  const isOffline = useSyncProblem() === 'offline';
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon="log-out"
+        label={t('profile.signOut.label')}
+        onPress={() => (totalCount > 0 || isOffline ? setIsSheetOpen(true) : signOut())}
+      />
+      {isSheetOpen && <SignOutSheet onSignOut={signOut} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}
+
+function SignOutSheet(props: { onSignOut(): Promise<void>; onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const { syncEngine } = useUserServices();
+  const { recordCount, uploadCount, draftCount, pendingCount, totalCount } = useUnsentCounts();
+  const problem = useSyncProblem();
+  const hasUnsent = totalCount > 0;
+
+  return (
+    <Sheet
+      isOpen
+      onClose={props.onClose}
+      title={
+        hasUnsent
+          ? t('profile.signOut.unsentTitle', { count: totalCount })
+          : t('profile.signOut.sentTitle')
+      }
+      description={t(hasUnsent ? 'profile.signOut.unsentMessage' : 'profile.signOut.sentMessage')}
+    >
+      {hasUnsent && (
+        <ListGroup>
+          {recordCount > 0 && (
+            <ListRow
+              icon="file-text"
+              title={t('profile.signOut.records')}
+              value={`${recordCount}`}
+            />
+          )}
+          {uploadCount > 0 && (
+            <ListRow icon="image" title={t('profile.signOut.uploads')} value={`${uploadCount}`} />
+          )}
+          {draftCount > 0 && (
+            <ListRow
+              icon="edit-3"
+              title={t('profile.signOut.drafts')}
+              subtitle={t('profile.signOut.draftsHint')}
+              value={`${draftCount}`}
+            />
+          )}
+        </ListGroup>
+      )}
+      {problem && (
+        <Notice
+          tone="warning"
+          message={problem === 'offline' ? t('auth.offlineWarning') : t(`sync.problems.${problem}`)}
+        />
+      )}
+      {pendingCount > 0 ? (
+        <Button icon="refresh-cw" label={t('sync.syncNow')} onPress={syncEngine.resume} />
+      ) : (
+        <Button label={t('profile.signOut.stay')} onPress={props.onClose} />
+      )}
+      <Button
+        variant={hasUnsent ? 'danger' : 'secondary'}
+        label={t(hasUnsent ? 'profile.signOut.confirm' : 'profile.signOut.signOutNow')}
+        onPress={props.onSignOut}
+      />
+    </Sheet>
+  );
+}

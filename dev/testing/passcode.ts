@@ -1,0 +1,1 @@
+export const TEST_PASSCODE = '482916';

@@ -1,10 +1,12 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
+import type { AccountName } from './routes';
+
 export const MIN_PASSWORD_LENGTH = 12;
 export const PASSWORD_CODE_LENGTH = 8;
 
-export function buildAccountFields(t: TFunction) {
+export function buildAccountFields(t: TFunction): Record<keyof AccountName, z.ZodString> {
   return {
     orgCode: z.string().trim().min(1, t('auth.orgCodeRequired')),
     username: z.string().trim().min(1, t('auth.usernameRequired')),

@@ -16,6 +16,7 @@ from sqlalchemy.orm.attributes import set_committed_value
 from verandah.extensions import db
 from verandah.models.audit import AuditEvent
 from verandah.models.base import TenantModel
+from verandah.provider.records.queries import match_any
 
 Row = Mapping[str, Any]
 
@@ -44,6 +45,8 @@ def update_records(updates: Sequence[tuple[TenantModel, Row]]) -> None:
     db.session.execute(
         update(model)
         .where(model.org_id == source.c.org_id, model.id == source.c.id)
+        # Bounds the join even if the planner's statistics predate the organisation's rows.
+        .where(match_any(model.id, (record.id for record in records)))
         .values({name: source.c[name] for name in column_names}),
         execution_options={"synchronize_session": False},
     )

@@ -63,6 +63,22 @@ def test_cancellation_clears_a_missed_review(factory, coordinator_api, past_shif
     assert list_reviews(coordinator_api) == []
 
 
+def test_reassignment_after_a_clock_in_opens_a_review(factory, worker_api, coordinator_api, shift):
+    worker_api.push(build_clock_item(shift))
+
+    factory.update_shift(shift, worker_id=factory.create_user(Role.WORKER).id)
+
+    assert list_pending_reasons(coordinator_api) == [["shift_changed"]]
+
+
+def test_cancellation_after_a_clock_in_opens_a_review(factory, worker_api, coordinator_api, shift):
+    worker_api.push(build_clock_item(shift))
+
+    factory.update_shift(shift, cancelled_at=get_now())
+
+    assert list_pending_reasons(coordinator_api) == [["shift_changed"]]
+
+
 def test_reopened_review_omits_accepted_reasons(factory, worker_api, coordinator_api, shift):
     worker_api.push(build_clock_item(shift, distance_m=800))
     accept_reviews(coordinator_api, list_reviews(coordinator_api))

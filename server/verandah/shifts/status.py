@@ -18,7 +18,7 @@ from verandah.models.shifts import (
     ShiftCorrection,
     ShiftStatus,
 )
-from verandah.shifts.reviews import clear_review_reasons
+from verandah.shifts.reviews import clear_review_reasons, open_shift_reviews
 
 CLOCK_IN_LEAD_TIME = timedelta(minutes=15)
 MISSED_DELAY = timedelta(minutes=60)
@@ -73,7 +73,8 @@ def derive_shift_state(
 def update_shift_states(org_id: UUID, shifts: Collection[Shift], now: datetime) -> None:
     """Store the derived columns of `shifts`, which the caller has locked.
 
-    It also clears each review reason that the new state answers.
+    It also clears each review reason that the new state answers, and opens a review if a roster
+    change has displaced a clock-in.
     Call it after any change to a shift's times, worker, cancellation or evidence.
     """
     shift_ids = [shift.id for shift in shifts]
@@ -87,12 +88,15 @@ def update_shift_states(org_id: UUID, shifts: Collection[Shift], now: datetime) 
         )
     ):
         corrections[correction.shift_id].append(correction)
-    answered_reasons = {}
+    answered_reasons, new_reasons = {}, {}
     for shift in shifts:
         state = derive_shift_state(shift, events[shift.id], corrections[shift.id], now)
+        if _is_clock_in_displaced(shift, state):
+            new_reasons[shift.id] = [ReviewReason.SHIFT_CHANGED]
         if update_record(shift, **state):
             answered_reasons[shift.id] = _get_answered_reasons(shift)
     clear_review_reasons(org_id, answered_reasons, now)
+    open_shift_reviews(org_id, new_reasons, now)
 
 
 def list_clock_events(org_id: UUID, shift_ids: Collection[UUID]) -> Sequence[ClockEvent]:
@@ -101,6 +105,14 @@ def list_clock_events(org_id: UUID, shift_ids: Collection[UUID]) -> Sequence[Clo
         .where(ClockEvent.org_id == org_id, ClockEvent.shift_id.in_(shift_ids))
         .order_by(ClockEvent.occurred_at)
     ).all()
+
+
+def _is_clock_in_displaced(shift: Shift, state: dict[str, Any]) -> bool:
+    """Return whether `state` cancels or reassigns a shift that has a clock-in."""
+    is_newly_cancelled = (
+        state["status"] is ShiftStatus.CANCELLED and shift.status is not ShiftStatus.CANCELLED
+    )
+    return shift.clock_in_at is not None and (is_newly_cancelled or state["clock_in_at"] is None)
 
 
 def _get_answered_reasons(shift: Shift) -> set[ReviewReason]:

@@ -5,7 +5,10 @@ import type { TimeFormatter } from '@/lib/time/timeFormatter';
 
 import { checkPosition, type Coordinates } from './location';
 
-export type Shift = Schemas['Shift'];
+export type Shift = Schemas['Shift'] & {
+  /** The worker has asked for a finish time in place of a clock-out. */
+  isFinishRequested?: boolean;
+};
 export type Client = Schemas['Client'];
 type ShiftTimes = Pick<Shift, 'startAt' | 'endAt'>;
 
@@ -22,7 +25,11 @@ export function getClockInWindow(shift: ShiftTimes, now: number): 'early' | 'ope
 
 /** True even for a shift that was cancelled after the clock-in, which still needs a clock-out. */
 export function isClockedIn(shift: Shift): boolean {
-  return shift.clockInAt !== null && shift.clockOutAt === null;
+  return shift.clockInAt !== null && !isFinished(shift);
+}
+
+export function isFinished(shift: Shift): boolean {
+  return shift.clockOutAt !== null || shift.isFinishRequested === true;
 }
 
 /** An outing replaces the client's home; one without coordinates has no site. */
@@ -81,6 +88,7 @@ export function applyClockEvents(
 export function findCurrentShift(shifts: readonly Shift[], now: number): Shift | undefined {
   const isOpen = (shift: Shift): boolean =>
     shift.clockInAt === null &&
+    !isFinished(shift) &&
     shift.status !== 'cancelled' &&
     getClockInWindow(shift, now) !== 'closed';
   const clockedInShift = shifts.filter(isClockedIn).at(-1);

@@ -1,5 +1,86 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { planReminders, START_LEAD_TIME_MINUTES, type PlannedReminder } from '@/lib/reminders/plan';
+import { listWorkerShifts } from '@/lib/shifts/workerShifts';
+import { filterByEntity } from '@/lib/sync/outboxItem';
+import { getCollection } from '@/lib/sync/records';
 import type { CoreServices, FeatureServices } from '@/stores/coreServices';
 
-export async function createReminderServices(_core: CoreServices): Promise<FeatureServices> {
-  return { start: () => undefined, dispose: async () => undefined };
+export interface ReminderServices extends FeatureServices {
+  status: StoreApi<{ isPermissionDenied: boolean }>;
+  /** Resolves once the phone's schedule matches the current roster. */
+  updateSchedule(): Promise<void>;
+}
+
+/** Keeps the phone's scheduled notifications in step with the worker's shifts. */
+export async function createReminderServices(core: CoreServices): Promise<ReminderServices> {
+  const { adapters, records, outbox, preferences, serverClock, t } = core;
+  const status = createStore(() => ({ isPermissionDenied: false }));
+  let subscriptions: (() => void)[] = [];
+  let scheduledSignature: string | null = null;
+  let lastUpdate = Promise.resolve();
+
+  function getPlan(): PlannedReminder[] {
+    if (!preferences.getState().areRemindersEnabled) return [];
+    const cached = records.getState().records;
+    const { items } = outbox.getState();
+    const shifts = listWorkerShifts({
+      shifts: Object.values(getCollection(cached, 'shifts')),
+      clients: getCollection(cached, 'clients'),
+      clockItems: filterByEntity(items, 'clock_event'),
+      requests: Object.values(getCollection(cached, 'timeCorrectionRequests')),
+      requestItems: filterByEntity(items, 'time_correction_request'),
+    });
+    return planReminders(shifts, serverClock.getNow());
+  }
+
+  async function applyPlan(): Promise<void> {
+    const plan = getPlan();
+    // Network delay moves the measured offset slightly at every sync.
+    const offsetMinutes = Math.round((records.getState().syncTime?.clockOffsetMs ?? 0) / 60_000);
+    const reminders = plan.map(({ kind, shift, dueAt }) => ({
+      title: t(`shifts.reminders.${kind}.title`),
+      body: t(`shifts.reminders.${kind}.body`, { minutes: START_LEAD_TIME_MINUTES }),
+      deviceTime: dueAt - offsetMinutes * 60_000,
+      shiftId: shift.id,
+    }));
+    const signature = JSON.stringify(reminders);
+    if (signature === scheduledSignature) return;
+
+    scheduledSignature = null;
+    await adapters.reminders.cancelAll();
+    const isAllowed = reminders.length === 0 || (await adapters.reminders.requestPermission());
+    status.setState({ isPermissionDenied: !isAllowed });
+    if (!isAllowed || subscriptions.length === 0) return;
+    if (reminders.length > 0) {
+      await adapters.reminders.schedule(reminders, t('shifts.reminders.channel'));
+    }
+    scheduledSignature = signature;
+  }
+
+  function updateSchedule(): Promise<void> {
+    // A failed update leaves no signature, so the next change or sync repeats it.
+    lastUpdate = lastUpdate.then(applyPlan).catch(() => undefined);
+    return lastUpdate;
+  }
+
+  return {
+    status,
+    updateSchedule,
+    start() {
+      const update = (): void => void updateSchedule();
+      subscriptions = [
+        records.subscribe(update),
+        outbox.subscribe(update),
+        preferences.subscribe(update),
+        // The user may be returning from granting the permission in the phone's settings.
+        adapters.appState.subscribe(update),
+      ];
+      update();
+    },
+    async dispose() {
+      subscriptions.splice(0).forEach((unsubscribe) => unsubscribe());
+      await lastUpdate;
+    },
+  };
 }

@@ -1,3 +1,7 @@
+import { useIncidentReviewCount } from './useIncidents';
+import { useRecordList } from './useRecords';
+
+/** Counts everything in the Team tab's To review list. */
 export function useReviewCount(): number {
-  return 0;
+  return useIncidentReviewCount() + useRecordList('shiftReviews').length;
 }

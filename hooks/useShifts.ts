@@ -1,22 +1,22 @@
 import { useMemo } from 'react';
 
-import { applyClockEvents, findCurrentShift, type Shift } from '@/lib/shifts/shift';
+import { findCurrentShift, type Shift } from '@/lib/shifts/shift';
+import { listWorkerShifts } from '@/lib/shifts/workerShifts';
 
 import { useOutboxItems } from './useOutbox';
 import { useRecordList, useRecordsById } from './useRecords';
 import { useClockValue } from './useTime';
 
-/** Returns the worker's shifts in start order, with their queued clock events applied. */
+/** Returns the worker's shifts in start order, with their queued records applied. */
 export function useShifts(): Shift[] {
   const shifts = useRecordList('shifts');
   const clients = useRecordsById('clients');
   const clockItems = useOutboxItems('clock_event');
+  const requests = useRecordList('timeCorrectionRequests');
+  const requestItems = useOutboxItems('time_correction_request');
   return useMemo(
-    () =>
-      shifts
-        .map((shift) => applyClockEvents(shift, clients[shift.clientId], clockItems))
-        .sort((first, second) => Date.parse(first.startAt) - Date.parse(second.startAt)),
-    [shifts, clients, clockItems],
+    () => listWorkerShifts({ shifts, clients, clockItems, requests, requestItems }),
+    [shifts, clients, clockItems, requests, requestItems],
   );
 }
 

@@ -2,40 +2,47 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/types';
+import { ConfirmationSummary } from '@/components/clockOut/ConfirmationSummary';
+import { TaskChecklist, TaskSummary } from '@/components/clockOut/TaskSections';
+import { TimesSection } from '@/components/clockOut/TimesSection';
+import { ShiftForms } from '@/components/forms/ShiftForms';
+import { Handover } from '@/components/notes/Handover';
+import { ShiftNotes } from '@/components/notes/ShiftNotes';
 import { ClientAlerts } from '@/components/shifts/ClientAlerts';
+import { RemovedShiftScreen } from '@/components/shifts/RemovedShiftScreen';
 import { ShiftFooter } from '@/components/shifts/ShiftFooter';
 import { ShiftSummaryCard } from '@/components/shifts/ShiftSummaryCard';
+import { Directions, KeyNeeds } from '@/components/shifts/VisitDetails';
 import { SyncNotice } from '@/components/sync/SyncNotice';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { DetailRow, ListGroup, ListRow } from '@/components/ui/List';
+import { SyncStateBadge } from '@/components/sync/SyncStateBadge';
+import { ListGroup, ListRow } from '@/components/ui/List';
+import { Notice } from '@/components/ui/Notice';
 import { StackScreen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { useDeviceLinks } from '@/hooks/useDeviceLinks';
+import { useSyncState } from '@/hooks/useOutbox';
 import { useRecord } from '@/hooks/useRecords';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useUserServices } from '@/hooks/useServices';
+import { useShiftEvidence } from '@/hooks/useShiftEvidence';
 import { useShift } from '@/hooks/useShifts';
-import { getAddress } from '@/lib/shifts/shift';
+import { isClockedIn, isFinished, type Client, type Shift } from '@/lib/shifts/shift';
 
 export function ShiftDetailScreen({ route }: ScreenProps<'ShiftDetail'>): ReactElement {
-  const { t } = useTranslation();
-  const { syncEngine } = useUserServices();
-  const { openDirections } = useDeviceLinks();
   const shift = useShift(route.params.shiftId);
   const client = useRecord('clients', shift?.clientId);
+  if (!shift || !client) return <RemovedShiftScreen />;
+  return <ShiftDetail key={shift.id} shift={shift} client={client} />;
+}
 
-  if (!shift || !client) {
-    return (
-      <StackScreen title={t('shifts.title')}>
-        <EmptyState
-          icon="calendar"
-          title={t('shifts.removedTitle')}
-          message={t('shifts.removedMessage')}
-        />
-      </StackScreen>
-    );
-  }
+function ShiftDetail({ shift, client }: { shift: Shift; client: Client }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { syncEngine } = useUserServices();
+  const evidence = useShiftEvidence(shift);
+  const { tasks, confirmation } = evidence;
+  const confirmationSyncState = useSyncState(confirmation?.id ?? '');
+  const hasStarted = isClockedIn(shift) || isFinished(shift);
 
-  const address = getAddress(shift, client);
   return (
     <StackScreen
       title={t('shifts.title')}
@@ -44,38 +51,41 @@ export function ShiftDetailScreen({ route }: ScreenProps<'ShiftDetail'>): ReactE
     >
       <SyncNotice />
       <ShiftSummaryCard shift={shift} client={client} />
+      {shift.status === 'cancelled' && isClockedIn(shift) && (
+        <Notice tone="warning" message={t('shifts.cancelledWhileClockedIn')} />
+      )}
       <ClientAlerts alerts={client.alerts} />
-      {shift.tasks.length > 0 && (
-        <Section title={t('shifts.tasks')}>
-          <ListGroup>
-            {shift.tasks.map((task, index) => (
-              <ListRow key={index} title={task} />
-            ))}
-          </ListGroup>
-        </Section>
+      {!hasStarted && (
+        <>
+          <Handover shift={shift} />
+          <Directions shift={shift} client={client} />
+        </>
       )}
-      <Section title={t('shifts.gettingThere')}>
-        <ListGroup>
-          <ListRow
-            icon="navigation"
-            title={t('shifts.directions')}
-            subtitle={address}
-            onPress={() => void openDirections(address)}
+      {confirmation && (
+        <Section title={t('clockOut.summary.title')}>
+          <ConfirmationSummary
+            confirmation={confirmation}
+            badge={<SyncStateBadge state={confirmationSyncState} />}
           />
-          {client.entryInstructions && !shift.address ? (
-            <DetailRow label={t('shifts.entryInstructions')} value={client.entryInstructions} />
-          ) : null}
-        </ListGroup>
-      </Section>
-      {client.keyNeeds.length > 0 && (
-        <Section title={t('shifts.keyNeeds')}>
-          <ListGroup>
-            {client.keyNeeds.map((need, index) => (
-              <ListRow key={index} title={need} />
-            ))}
-          </ListGroup>
         </Section>
       )}
+      {hasStarted && !confirmation ? (
+        <TaskChecklist shiftId={shift.id} tasks={tasks} />
+      ) : (
+        <TaskSummary tasks={tasks} />
+      )}
+      <KeyNeeds client={client} />
+      <ShiftForms shift={shift} />
+      <ShiftNotes shift={shift} />
+      <ListGroup>
+        <ListRow
+          icon="camera"
+          title={t('shifts.addMedia')}
+          onPress={() => navigation.navigate('MediaCapture', { clientId: client.id })}
+        />
+      </ListGroup>
+      {hasStarted && <Directions shift={shift} client={client} />}
+      <TimesSection shift={shift} evidence={evidence} />
     </StackScreen>
   );
 }

@@ -7,12 +7,14 @@ import { Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { useClocking } from '@/hooks/useClocking';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useShiftEvidence } from '@/hooks/useShiftEvidence';
 import { useClockValue, useTimeFormatter, useToday } from '@/hooks/useTime';
 import { getClientFirstName } from '@/lib/people/names';
 import {
   getClockInOpeningTime,
   getClockInWindow,
   isClockedIn,
+  isFinished,
   type Client,
   type Shift,
 } from '@/lib/shifts/shift';
@@ -23,7 +25,12 @@ import { LocationReasonSheet } from './LocationReasonSheet';
 export function ShiftFooter({ shift, client }: { shift: Shift; client: Client }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const clocking = useClocking(shift, client);
+  const { confirmation } = useShiftEvidence(shift);
+  const openQuestions = (): void => navigation.navigate('ClockOut', { shiftId: shift.id });
+  // The questions open only after the clock-out is stored, so they cannot delay it.
+  const clocking = useClocking(shift, client, (kind) => {
+    if (kind === 'clock_out' && !confirmation) openQuestions();
+  });
   const disabledReason = useClockInDisabledReason(shift);
   const openNoteEditor = (): void =>
     navigation.navigate('NoteEditor', { clientId: client.id, shiftId: shift.id });
@@ -33,7 +40,7 @@ export function ShiftFooter({ shift, client }: { shift: Shift; client: Client })
       {clocking.errorMessage && !clocking.attempt && (
         <Notice tone="danger" message={clocking.errorMessage} />
       )}
-      {shift.clockInAt === null && (
+      {shift.clockInAt === null && !isFinished(shift) && (
         <Button
           label={t('shifts.actions.clock_in')}
           busyLabel={t('shifts.location.checking')}
@@ -41,7 +48,7 @@ export function ShiftFooter({ shift, client }: { shift: Shift; client: Client })
           onPress={() => clocking.start('clock_in')}
         />
       )}
-      {isClockedIn(shift) && (
+      {(isClockedIn(shift) || (isFinished(shift) && !confirmation)) && (
         <Row wrap>
           <Button
             variant="secondary"
@@ -50,15 +57,23 @@ export function ShiftFooter({ shift, client }: { shift: Shift; client: Client })
             onPress={openNoteEditor}
             style={styles.secondaryAction}
           />
-          <Button
-            label={t('shifts.actions.clock_out')}
-            busyLabel={t('shifts.location.checking')}
-            onPress={() => clocking.start('clock_out')}
-            style={styles.mainAction}
-          />
+          {isFinished(shift) ? (
+            <Button
+              label={t('shifts.actions.finish')}
+              onPress={openQuestions}
+              style={styles.mainAction}
+            />
+          ) : (
+            <Button
+              label={t('shifts.actions.clock_out')}
+              busyLabel={t('shifts.location.checking')}
+              onPress={() => clocking.start('clock_out')}
+              style={styles.mainAction}
+            />
+          )}
         </Row>
       )}
-      {shift.clockOutAt !== null && (
+      {isFinished(shift) && confirmation && (
         <Button icon="edit-3" label={t('shifts.actions.writeNote')} onPress={openNoteEditor} />
       )}
       {clocking.attempt && (

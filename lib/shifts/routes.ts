@@ -1,3 +1,6 @@
 export type ShiftRoutes = {
   ShiftDetail: { shiftId: string };
+  ClockOut: { shiftId: string };
+  TeamShift: { shiftId: string };
+  AcceptShiftReviews: undefined;
 };

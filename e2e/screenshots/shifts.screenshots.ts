@@ -1,0 +1,69 @@
+import type { Page } from '@playwright/test';
+
+import { expect, getButton, getText, setConnected, test } from '../support';
+import { drawSignature } from '../support/signature';
+import { capture } from './capture';
+
+const choose = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).click();
+const tick = (page: Page, name: string | RegExp) => page.getByRole('checkbox', { name }).click();
+
+test('The clock-out questions', async ({ openApp }) => {
+  const page = await openApp();
+  await getButton(page, 'Open shift').click();
+  await capture(page, 'shift-handover');
+  await getButton(page, 'Clock in').click();
+  await tick(page, 'Shower and dress');
+  await tick(page, 'Make breakfast together');
+  await capture(page, 'shift-tasks');
+  await page.evaluate(() => window.fakeDevice.clock.advance(95 * 60_000));
+  await setConnected(page, false);
+  await getButton(page, 'Clock out').click();
+  await choose(page, 'No, Maggie was not there');
+  await capture(page, 'clock-out-absent');
+  await choose(page, 'Yes, I gave the support');
+  await tick(page, 'Walk to the library');
+  await getButton(page, 'Next').click();
+  await capture(page, 'clock-out-tasks');
+  await page.getByLabel('Reason for not doing: Laundry').fill('The machine is being repaired');
+  await getButton(page, 'Next').click();
+  await page.getByLabel('Kilometres to get to Maggie').fill('6.5');
+  await capture(page, 'clock-out-travel');
+  await getButton(page, 'Next').click();
+  await drawSignature(page);
+  await capture(page, 'clock-out-confirmation');
+  await getButton(page, 'Finish shift').click();
+  await expect(getText(page, 'Signed by Margaret Chen')).toBeVisible();
+  await capture(page, 'shift-finished');
+  await getButton(page, /Fix my times/).click();
+  await capture(page, 'time-correction-request');
+});
+
+test('The Team tab', async ({ openApp, organisation }) => {
+  const startAt = new Date(Date.now() - 20 * 60_000).toISOString();
+  await organisation.updateShift(organisation.shiftIds.teammate, { start_at: startAt });
+  const page = await openApp('dana.wright');
+  await page.getByRole('tab', { name: 'Team' }).click();
+  await expect(getButton(page, 'Accept several')).toBeVisible();
+  await capture(page, 'team-review');
+  await getButton(page, 'Call Sam').scrollIntoViewIfNeeded();
+  await capture(page, 'team-review-shifts');
+  await getButton(page, 'Accept several').click();
+  await tick(page, /Clock-in 800 m/);
+  await capture(page, 'team-accept');
+  await getButton(page, 'Back').click();
+  await getButton(page, /Asks to fix times/).click();
+  await expect(getButton(page, 'Accept')).toBeVisible();
+  await capture(page, 'team-shift-review');
+  await getButton(page, 'Back').click();
+  await choose(page, 'Shifts');
+  await expect(getButton(page, /Thomas Okafor/)).toBeVisible();
+  await capture(page, 'team-day');
+  await getButton(page, /Thomas Okafor/).click();
+  await getText(page, 'Travel').scrollIntoViewIfNeeded();
+  await capture(page, 'team-shift-finished');
+  await getButton(page, 'Back').click();
+  await setConnected(page, false);
+  await tick(page, /^Late/);
+  await expect(getText(page, 'You are offline')).toBeVisible();
+  await capture(page, 'team-day-offline');
+});

@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '@/lib/api/types';
+
+import { useErrorMessage } from './useErrorMessage';
+import { useFeedback } from './useFeedback';
+import { useRootNavigation } from './useRootNavigation';
+import { useShiftDecisions } from './useTeamShifts';
+
+interface ReviewAcceptance {
+  errorMessage: string | null;
+  /** Leaves the screen on success. */
+  accept(reviews: readonly Schemas['ShiftReview'][]): Promise<void>;
+}
+
+export function useAcceptReviews(): ReviewAcceptance {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const feedback = useFeedback();
+  const getErrorMessage = useErrorMessage();
+  const { acceptReviews } = useShiftDecisions();
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const messagesByCode = {
+    review_changed: t('team.reviews.changed'),
+    time_in_future: t('team.reviews.timeInFuture'),
+  };
+  return {
+    errorMessage,
+    accept: (reviews) =>
+      acceptReviews(reviews).then(
+        () => {
+          feedback.showSuccess(t('team.accept.done', { count: reviews.length }));
+          if (navigation.isFocused()) navigation.goBack();
+        },
+        (error: unknown) => setErrorMessage(getErrorMessage(error, messagesByCode)),
+      ),
+  };
+}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IncidentsToReview } from '@/components/incidents/IncidentsToReview';
+import { RequestsToReview } from '@/components/portal/RequestsToReview';
 import { SyncNotice } from '@/components/sync/SyncNotice';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -40,6 +41,7 @@ export function ReviewPane(): ReactElement {
         <>
           <SyncNotice />
           <IncidentsToReview />
+          <RequestsToReview />
           {shiftCount > 0 && (
             <Row spread>
               <Text variant="section" role="heading">

@@ -27,10 +27,13 @@ export function useFormDrafts(): FormDraft[] {
         .map((draft) => draft.id),
     ),
   );
-  return useMemo(
-    () => listFormDrafts(draftIds.flatMap((id) => store.getState().drafts[id] ?? [])),
-    [draftIds, store],
-  );
+  const items = useOutboxItems('form_response');
+  return useMemo(() => {
+    // A submitted form is in the outbox for a moment before its draft is deleted.
+    const submittedIds = new Set(items.map((item) => item.recordId));
+    const storedDrafts = draftIds.flatMap((id) => store.getState().drafts[id] ?? []);
+    return listFormDrafts(storedDrafts).filter(({ id }) => !submittedIds.has(id));
+  }, [draftIds, items, store]);
 }
 
 /** Returns the user's cached and queued responses, newest first. */

@@ -14,6 +14,7 @@ import { Input } from '@/components/ui/TextField';
 import { useFormDrafts } from '@/hooks/useForms';
 import { useRecord, useRecordList } from '@/hooks/useRecords';
 import { useUserServices } from '@/hooks/useServices';
+import { isDraftFor } from '@/lib/forms/draft';
 import { getClientName } from '@/lib/people/names';
 
 const MIN_SEARCHABLE_COUNT = 8;
@@ -50,6 +51,7 @@ export function FormPickerScreen({ route }: ScreenProps<'FormPicker'>): ReactEle
 function TemplateList(target: { clientId: string; shiftId?: string }): ReactElement {
   const { t } = useTranslation();
   const templates = useRecordList('formTemplates');
+  const drafts = useFormDrafts();
   const [search, setSearch] = useState('');
   const matches = templates
     .filter(({ name }) => name.toLowerCase().includes(search.trim().toLowerCase()))
@@ -81,7 +83,17 @@ function TemplateList(target: { clientId: string; shiftId?: string }): ReactElem
       ) : (
         <ListGroup>
           {matches.map(({ id, name, kind }) => (
-            <NewFormRow key={id} name={name} kind={kind} target={{ ...target, templateId: id }} />
+            <NewFormRow
+              key={id}
+              name={name}
+              kind={kind}
+              target={{ ...target, templateId: id }}
+              subtitle={
+                drafts.some((draft) => isDraftFor(draft, { ...target, templateId: id }))
+                  ? t('forms.picker.continueDraft')
+                  : undefined
+              }
+            />
           ))}
         </ListGroup>
       )}

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SyncStateBadge } from '@/components/sync/SyncStateBadge';
-import { Badge } from '@/components/ui/Badge';
 import { IconTile, type IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/List';
 import { useSyncState } from '@/hooks/useOutbox';
@@ -51,16 +50,19 @@ export function FormDraftRow({ draft, showsClient }: FormDraftRowProps): ReactEl
   const navigation = useRootNavigation();
   const formatter = useTimeFormatter();
   const { id, clientId, shiftId, templateVersion } = draft;
-  const { templateId, name, kind } = templateVersion;
+  const { templateId, name } = templateVersion;
   const client = useRecord('clients', showsClient ? clientId : null);
   return (
     <ListRow
-      icon={KIND_ICONS[kind]}
+      leading={<IconTile name="edit-3" color="info" />}
       title={name}
-      subtitle={[client && getClientName(client), formatter.formatDayAndTime(draft.createdAt)]
+      subtitle={[
+        t('forms.status.draft'),
+        client && getClientName(client),
+        formatter.formatDayAndTime(draft.createdAt),
+      ]
         .filter(Boolean)
         .join(' · ')}
-      value={<Badge tone="info" icon="edit-3" label={t('forms.status.draft')} />}
       onPress={() =>
         navigation.navigate('FormRunner', { templateId, clientId, shiftId, draftId: id })
       }

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useMemo, useRef, type ComponentRef, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
 
 import { DraftStatus } from '@/components/sync/DraftStatus';
 import { Button } from '@/components/ui/Button';
@@ -21,6 +21,9 @@ import { AnswerField } from './AnswerField';
 import { AnswerList } from './AnswerList';
 import { FormProgress } from './FormProgress';
 
+// With larger text, the whole footer and the keyboard would leave no room for the field.
+const MAX_FULL_FOOTER_FONT_SCALE = 1.4;
+
 type ViewInstance = ComponentRef<typeof View>;
 
 /** Steps through a draft one section at a time, then reviews and submits it. */
@@ -33,6 +36,7 @@ export function FormRunner({ draft }: { draft: FormDraft }): ReactElement {
   const { section } = steps;
   const sectionId = section?.id ?? null;
   const actions = useFormDraftActions(draft, form, sectionId);
+  const isTextLarge = useWindowDimensions().fontScale > MAX_FULL_FOOTER_FONT_SCALE;
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
   const content = useRef<ViewInstance>(null);
   const fieldViews = useRef(new Map<string, ViewInstance | null>());
@@ -51,17 +55,25 @@ export function FormRunner({ draft }: { draft: FormDraft }): ReactElement {
       );
   }
 
+  const draftStatus = <DraftStatus state={actions.saveState} />;
+  const previousButton = steps.stepNumber > 1 && (
+    <Button
+      variant="secondary"
+      label={t('forms.runner.previous')}
+      style={styles.previousButton}
+      onPress={steps.goBack}
+    />
+  );
+  const isStatusPinned = !isTextLarge || actions.saveState === 'failed';
   const footer = (
     <>
       {actions.errorMessage ? (
         <FieldError message={actions.errorMessage} />
       ) : (
-        <DraftStatus state={actions.saveState} />
+        isStatusPinned && draftStatus
       )}
       <Row wrap>
-        {steps.stepNumber > 1 && (
-          <Button variant="secondary" label={t('forms.runner.previous')} onPress={steps.goBack} />
-        )}
+        {!isTextLarge && previousButton}
         {section ? (
           <Button
             key="forward"
@@ -113,6 +125,8 @@ export function FormRunner({ draft }: { draft: FormDraft }): ReactElement {
         )}
       </View>
       <Column style={styles.discard}>
+        {!isStatusPinned && draftStatus}
+        {isTextLarge && previousButton}
         <Button
           variant="link"
           icon="trash-2"
@@ -127,6 +141,7 @@ export function FormRunner({ draft }: { draft: FormDraft }): ReactElement {
 const styles = StyleSheet.create({
   fields: { gap: SPACING.gutter },
   review: { gap: SPACING.md },
-  mainButton: { flexGrow: 1, maxWidth: '100%' },
+  previousButton: { flexGrow: 1 },
+  mainButton: { flexGrow: 100, maxWidth: '100%' },
   discard: { marginTop: 'auto' },
 });

@@ -71,6 +71,18 @@ test('the list of forms, empty and offline', async ({ openApp, organisation }) =
   await capture(page, 'form-picker-empty-offline');
 });
 
+test('a worker’s response, read by a coordinator', async ({ openApp }) => {
+  const page = await openApp('dana.wright');
+  await getButton(page, 'Open shift').click();
+  await getButton(page, 'Fill in another form').click();
+  await getButton(page, /Sam Taylor/).waitFor();
+  await capture(page, 'form-picker-history');
+  await setConnected(page, false);
+  await getButton(page, /Sam Taylor/).click();
+  await expect(getText(page, 'You are offline')).toBeVisible();
+  await capture(page, 'form-response-offline');
+});
+
 test('a refused response with a long name', async ({ openApp, organisation }) => {
   await organisation.executeSql(
     "UPDATE clients SET preferred_name = 'Wilhelmina-Alexandrina' WHERE external_id = 'maggie'",

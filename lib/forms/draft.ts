@@ -13,7 +13,7 @@ export const formDraftSchema = z.object({
   clientId: z.string(),
   shiftId: z.string().optional(),
   createdAt: z.string(),
-  /** The open section; null on the review step. Omitted until the user first moves. */
+  /** The open section; null on the review step. Omitted for the first section. */
   sectionId: z.string().nullish(),
   inputs: z.record(z.string(), z.unknown()),
 });

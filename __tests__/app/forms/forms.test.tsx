@@ -165,6 +165,25 @@ test('a refused response reopens as a draft with its answers', async () => {
   expect(await findOption(PATHS_QUESTION, 'Yes')).toBeChecked();
 });
 
+test('a form that is closed without an answer leaves no draft', async () => {
+  await startSafetyCheck();
+  await screen.findByText('Draft saved on this phone');
+
+  await press('Back');
+
+  expect(await screen.findByText('Not started')).toBeOnTheScreen();
+});
+
+test('a coordinator reads a worker’s response from the server', async () => {
+  await renderApp(organisation, 'dana.wright');
+  await press('Open shift');
+  await press('Fill in another form');
+
+  await press(/^Home safety check.*Sam Taylor/);
+
+  expect(await screen.findByText('I couldn’t reach it')).toBeOnTheScreen();
+});
+
 test('a keystroke in a 200-field form re-renders one field', async () => {
   await publishVersion(organisation, 'home-safety-check', buildTextFields(200));
   await startSafetyCheck();

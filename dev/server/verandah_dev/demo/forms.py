@@ -1,4 +1,4 @@
-"""One template of each kind, attached to shifts, and the responses of two finished shifts."""
+"""One template of each kind, attached to shifts, and the responses of three finished shifts."""
 
 import json
 from datetime import timedelta
@@ -24,12 +24,14 @@ TEMPLATES_BY_SHIFT_KEY = {
     "coordinator": [SUPPORT_NEEDS_REVIEW],
     "tom-1": [HOME_SAFETY_CHECK],
     "maggie-1": [HOME_SAFETY_CHECK],
+    "henry-1": [HOME_SAFETY_CHECK],
     "maggie+3": [HOME_SAFETY_CHECK, SUPPORT_NEEDS_REVIEW],
     "luca+3": [COMMUNITY_OUTING],
 }
 
 SAFETY_ANSWERS_BY_SHIFT_KEY: dict[str, dict[str, Any]] = {
     "tom-1": {"paths_clear": True, "lights_work": True, "smoke_alarm": "works"},
+    "henry-1": {"paths_clear": True, "lights_work": True, "smoke_alarm": "not_tested"},
     "maggie-1": {
         "paths_clear": False,
         "obstacles": ["rugs"],

@@ -1,10 +1,15 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 
+import { MediaSourceSheet } from '@/components/media/MediaSourceSheet';
+import { MediaThumbnail } from '@/components/media/MediaThumbnail';
+import { RemoveUploadButton } from '@/components/media/RemoveUploadButton';
 import { FieldError } from '@/components/ui/Field';
+import { IconTile } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
 import { SIZES, SPACING, TEXT_STYLES } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 import { useComposer } from '@/hooks/useComposer';
@@ -20,7 +25,11 @@ interface ComposerProps {
 export function Composer({ conversation, onSent }: ComposerProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const { body, errorMessage, setBody, send } = useComposer(conversation.id);
+  const [isAttaching, setIsAttaching] = useState(false);
+  const { body, attachment, uploadDraft, errorMessage, setBody, send } = useComposer(
+    conversation.id,
+    isAttaching,
+  );
   const isWritingToClient = isStaff(useCurrentPerson()) && conversation.kind === 'client';
   const label = t(`messages.composer.${isWritingToClient ? 'clientLabel' : 'label'}`);
   const borderColor = isWritingToClient ? colors.info : colors.outline;
@@ -28,7 +37,29 @@ export function Composer({ conversation, onSent }: ComposerProps): ReactElement 
   return (
     <>
       {errorMessage && <FieldError message={errorMessage} />}
+      {attachment && (
+        <Row gap="md">
+          {attachment.kind === 'photo' ? (
+            <MediaThumbnail media={attachment} size={SIZES.button} />
+          ) : (
+            <IconTile name="file-text" />
+          )}
+          <Text variant="label" numberOfLines={1} style={styles.fileName}>
+            {attachment.kind === 'photo'
+              ? t('messages.attachmentKinds.photo')
+              : attachment.fileName}
+          </Text>
+          <RemoveUploadButton upload={attachment} position={1} />
+        </Row>
+      )}
       <Row align="flex-end">
+        {!attachment && (
+          <IconButton
+            icon="paperclip"
+            label={t('messages.composer.attach')}
+            onPress={() => setIsAttaching(true)}
+          />
+        )}
         <TextInput
           multiline
           aria-label={label}
@@ -45,11 +76,18 @@ export function Composer({ conversation, onSent }: ComposerProps): ReactElement 
           onPress={() => void send().then((isSent) => isSent && onSent())}
         />
       </Row>
+      <MediaSourceSheet
+        draft={uploadDraft}
+        maxCount={1}
+        isOpen={isAttaching}
+        onClose={() => setIsAttaching(false)}
+      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  fileName: { flex: 1 },
   input: {
     ...TEXT_STYLES.body,
     flex: 1,

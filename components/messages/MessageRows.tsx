@@ -7,7 +7,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
-import { useFailedMessageActions } from '@/hooks/useFailedMessageActions';
+import { useOutgoingMessage } from '@/hooks/useOutgoingMessage';
 import { useUserServices } from '@/hooks/useServices';
 import { useSyncProblem } from '@/hooks/useSyncSummary';
 import { useTimeFormatter } from '@/hooks/useTime';
@@ -15,6 +15,7 @@ import { formatReadStatus, formatSender, formatTimeOnDate } from '@/lib/messages
 import type { OutgoingMessage } from '@/lib/messages/outgoing';
 import type { Conversation, Message, ParticipantsById, ReadCursor } from '@/lib/messages/types';
 
+import { Attachment } from './Attachment';
 import { Bubble } from './Bubble';
 
 interface StoredMessageRowProps {
@@ -45,6 +46,7 @@ export const StoredMessageRow = memo(function StoredMessageRow({
         <Text variant="supporting">{`${sender} · ${formatTime(message.sentAt)}`}</Text>
       )}
       <Bubble conversation={conversation} body={message.body} isOwn={isOwn} />
+      {message.attachment && <Attachment media={message.attachment} />}
       {readers && (
         <Status
           icon={readers.length > 0 ? 'check-circle' : 'check'}
@@ -66,15 +68,16 @@ export function OutgoingMessageRow({
 }: OutgoingMessageRowProps): ReactElement {
   const { t } = useTranslation();
   const isOffline = useSyncProblem() === 'offline';
-  const { retry, discard } = useFailedMessageActions(message);
+  const { upload, state, retry, discard } = useOutgoingMessage(message);
   return (
     <Column gap="xs" style={[styles.own, styles.groupStart]}>
       <Bubble conversation={conversation} body={message.body} isOwn />
-      {message.state === 'synced' && <Status icon="check" label={t('messages.status.sent')} />}
-      {message.state === 'pending' && (
+      {upload && <Attachment media={upload} />}
+      {state === 'synced' && <Status icon="check" label={t('messages.status.sent')} />}
+      {state === 'pending' && (
         <Status icon="clock" label={t(`messages.status.${isOffline ? 'waiting' : 'sending'}`)} />
       )}
-      {message.state === 'failed' && (
+      {state === 'failed' && (
         <>
           <Status icon="alert-circle" color="danger" label={t('messages.status.failed')} />
           <Row wrap style={styles.actions}>

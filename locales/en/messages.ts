@@ -17,7 +17,7 @@ export const messages = {
     client: 'Client',
     nominee: 'Nominee',
   },
-  attachmentKinds: { photo: 'Photo', document: 'Document', unknown: 'Attachment' },
+  attachmentKinds: { photo: 'Photo', document: 'File', unknown: 'Attachment' },
 
   list: {
     staffSection: 'Staff only',
@@ -50,6 +50,7 @@ export const messages = {
     emptyTitle: 'No messages yet',
     emptyMessage: 'Write the first message below.',
     sender: '{{name}}, {{role}}',
+    documentDetail: 'PDF, {{size}}',
     newMessages: 'New messages',
     showEarlier: 'Show earlier messages',
     earlierOffline: 'Earlier messages need the internet.',
@@ -76,7 +77,6 @@ export const messages = {
     clientLabel: 'Write to the client',
     send: 'Send',
     attach: 'Attach a photo or file',
-    removeAttachment: 'Remove',
     empty: 'Write a message first.',
     tooLong_one: 'This is 1 character too long. Send it in two parts.',
     tooLong_other: 'This is {{count}} characters too long. Send it in two parts.',

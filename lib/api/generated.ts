@@ -1326,6 +1326,78 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/provider/changes": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Read what the app produced since `cursor`. Keep `nextCursor` for the next call. */
+        get: operations["readChanges"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/provider/media/{media_id}/url": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                media_id: string;
+            };
+            cookie?: never;
+        };
+        /** Get a short-lived download address for a `media_item` of the feed. */
+        get: operations["createProviderMediaUrl"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/provider/exports/{kind}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                kind: "timesheets" | "service-logs" | "notes" | "incidents" | "form-responses" | "audit-events";
+            };
+            cookie?: never;
+        };
+        /** Download a report for a range of local dates, both inclusive. */
+        get: operations["downloadExport"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/provider/client-archive": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Download one client's whole record with its files. */
+        get: operations["downloadClientArchive"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
@@ -2968,6 +3040,30 @@ export interface components {
             errors: components["schemas"]["RowError"][];
             errorCount: number;
         };
+        FeedItem: {
+            /** @enum {string} */
+            type: "shift" | "clock_event" | "task_outcome" | "shift_confirmation" | "time_correction_request" | "shift_correction" | "shift_review" | "note" | "note_retraction" | "incident_review" | "incident_classification" | "incident_deadline" | "form_response" | "form_addendum" | "media_item" | "change_request" | "feedback" | "client" | "emergency_contact" | "user";
+            /** Format: uuid */
+            id: string;
+            /** Format: date-time */
+            changedAt: string;
+            /** @description See `ProviderRecords`. Null once deleted. */
+            record: {
+                [key: string]: unknown;
+            } | null;
+        };
+        FeedPage: {
+            items: components["schemas"]["FeedItem"][];
+            /** @description The provider's own id for each id that the records refer to. */
+            externalIds: {
+                [key: string]: string;
+            };
+            nextCursor: string;
+            hasMore: boolean;
+        };
+        ProviderMediaUrl: {
+            url: string;
+        };
         ClockEventPayload: {
             /** Format: uuid */
             shiftId: string;
@@ -3156,6 +3252,392 @@ export interface components {
             read_cursor: components["schemas"]["ReadCursorPayload"];
             notification_read: components["schemas"]["NotificationReadPayload"];
             document_read: components["schemas"]["DocumentReadPayload"];
+        };
+        ProviderShiftRecord: {
+            /** Format: uuid */
+            id: string;
+            externalId: string | null;
+            /** Format: uuid */
+            clientId: string;
+            /** Format: uuid */
+            workerId: string | null;
+            /** Format: date-time */
+            startAt: string;
+            /** Format: date-time */
+            endAt: string;
+            /** @enum {string} */
+            status: "scheduled" | "in_progress" | "completed" | "missed" | "cancelled";
+            /** Format: date-time */
+            cancelledAt: string | null;
+            /** Format: date-time */
+            clockInAt: string | null;
+            /** Format: date-time */
+            clockOutAt: string | null;
+            clockInDistanceM: number | null;
+            clockOutDistanceM: number | null;
+            /** @enum {string|null} */
+            locationFlag: "ok" | "outside" | "unavailable" | null;
+        };
+        ProviderClockEventRecord: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            shiftId: string;
+            /** Format: uuid */
+            authorId: string;
+            /** @enum {string} */
+            kind: "clock_in" | "clock_out";
+            /** Format: date-time */
+            occurredAt: string;
+            /** Format: date-time */
+            deviceTime: string;
+            /** Format: date-time */
+            receivedAt: string;
+            lat: number | null;
+            lng: number | null;
+            accuracyM: number | null;
+            distanceM: number | null;
+            /** @enum {string} */
+            locationFlag: "ok" | "outside" | "unavailable";
+            reason: string | null;
+            isCounted: boolean;
+        };
+        ProviderTaskOutcomeRecord: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            shiftId: string;
+            /** Format: uuid */
+            authorId: string;
+            /** Format: date-time */
+            recordedAt: string;
+            /** Format: date-time */
+            receivedAt: string;
+            task: string;
+            occurrence: number;
+            isDone: boolean;
+            reason: string | null;
+        };
+        ProviderShiftConfirmationRecord: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            shiftId: string;
+            /** Format: uuid */
+            authorId: string;
+            /** Format: date-time */
+            recordedAt: string;
+            /** Format: date-time */
+            receivedAt: string;
+            /** @enum {string} */
+            outcome: "delivered" | "client_absent";
+            travelToClientKm: number;
+            travelWithClientKm: number;
+            /** @enum {string} */
+            method: "signature" | "typed_name" | "not_confirmed";
+            /** @enum {string|null} */
+            confirmerRole: "client" | "representative" | null;
+            confirmerName: string | null;
+            signature: string | null;
+            reason: string | null;
+        };
+        ProviderTimeCorrectionRequestRecord: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            shiftId: string;
+            /** Format: uuid */
+            authorId: string;
+            /** Format: date-time */
+            recordedAt: string;
+            /** Format: date-time */
+            receivedAt: string;
+            /** Format: date-time */
+            clockInAt: string;
+            /** Format: date-time */
+            clockOutAt: string | null;
+            reason: string;
+        };
+        ProviderShiftCorrectionRecord: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            shiftId: string;
+            /** Format: uuid */
+            workerId: string;
+            /** Format: uuid */
+            coordinatorId: string;
+            /** Format: date-time */
+            clockInAt: string;
+            /** Format: date-time */
+            clockOutAt: string | null;
+            reason: string;
+            /** Format: date-time */
+            createdAt: string;
+        };
+        ProviderShiftReviewRecord: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            shiftId: string;
+            reasons: string[];
+            /** @enum {string} */
+            status: "open" | "accepted" | "corrected" | "cleared";
+            /** Format: date-time */
+            openedAt: string;
+            /** Format: date-time */
+            resolvedAt: string | null;
+            /** Format: uuid */
+            resolvedById: string | null;
+        };
+        ProviderNoteRecord: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            clientId: string;
+            /** Format: uuid */
+            shiftId: string | null;
+            /** Format: uuid */
+            authorId: string;
+            /** @enum {string} */
+            type: "progress" | "case" | "incident";
+            body: string;
+            goals: string[];
+            /** Format: uuid */
+            parentNoteId: string | null;
+            /** Format: date-time */
+            submittedAt: string;
+            /** Format: date-time */
+            receivedAt: string;
+            incident: components["schemas"]["IncidentDetail"] | null;
+        };
+        ProviderNoteRetractionRecord: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            noteId: string;
+            /** Format: uuid */
+            coordinatorId: string;
+            reason: string;
+            /** Format: date-time */
+            createdAt: string;
+        };
+        ProviderIncidentReviewRecord: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            clientId: string;
+            /** Format: uuid */
+            authorId: string;
+            category: string;
+            /** @enum {string} */
+            severity: "low" | "medium" | "high" | "critical";
+            reportable: boolean;
+            /** Format: date-time */
+            acknowledgedAt: string | null;
+            /** Format: uuid */
+            acknowledgedById: string | null;
+            /** Format: date-time */
+            awareAt: string | null;
+            outcome: string | null;
+            /** Format: date-time */
+            closedAt: string | null;
+            /** Format: uuid */
+            closedById: string | null;
+        };
+        ProviderIncidentClassificationRecord: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            reviewId: string;
+            /** Format: uuid */
+            coordinatorId: string;
+            /** Format: date-time */
+            createdAt: string;
+            /** @enum {string} */
+            scheme: "ndis" | "sirs" | "cims" | "other";
+            /** @enum {string|null} */
+            reportableType: "death" | "serious_injury" | "abuse_or_neglect" | "unlawful_contact" | "sexual_misconduct" | "unauthorised_restrictive_practice" | "unreasonable_force" | "unlawful_sexual_contact" | "psychological_abuse" | "unexpected_death" | "stealing_or_coercion" | "neglect" | "inappropriate_restrictive_practice" | "unexplained_absence" | null;
+            causedHarm: boolean | null;
+            priority: number | null;
+            schemeName: string | null;
+            /** Format: date */
+            dueDate: string | null;
+        };
+        ProviderIncidentDeadlineRecord: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            reviewId: string;
+            /** Format: uuid */
+            classificationId: string;
+            /** @enum {string} */
+            kind: "first_notice" | "full_report";
+            /** Format: date-time */
+            dueAt: string;
+            /** Format: date-time */
+            notifiedAt: string | null;
+            reference: string | null;
+        };
+        ProviderFormResponseRecord: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            clientId: string;
+            /** Format: uuid */
+            shiftId: string | null;
+            /** Format: uuid */
+            authorId: string;
+            /** Format: uuid */
+            templateId: string;
+            templateVersion: number;
+            answers: {
+                [key: string]: unknown;
+            };
+            /** Format: date-time */
+            submittedAt: string;
+        };
+        ProviderFormAddendumRecord: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            responseId: string;
+            /** Format: uuid */
+            clientId: string;
+            /** Format: uuid */
+            authorId: string;
+            body: string;
+            /** Format: date-time */
+            submittedAt: string;
+        };
+        ProviderMediaItemRecord: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            clientId: string | null;
+            /** Format: uuid */
+            noteId: string | null;
+            /** Format: uuid */
+            formResponseId: string | null;
+            /** Format: uuid */
+            uploaderId: string;
+            /** @enum {string} */
+            kind: "photo" | "document";
+            fileName: string;
+            mime: string;
+            sizeBytes: number;
+            caption: string | null;
+            /** Format: date-time */
+            createdAt: string;
+        };
+        ProviderChangeRequestRecord: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            shiftId: string;
+            /** Format: uuid */
+            clientId: string;
+            /** Format: uuid */
+            requesterId: string;
+            /** @enum {string} */
+            kind: "reschedule" | "cancel" | "other";
+            /** Format: date-time */
+            originalStart: string;
+            /** Format: date-time */
+            originalEnd: string;
+            /** Format: date-time */
+            proposedStart: string | null;
+            /** Format: date-time */
+            proposedEnd: string | null;
+            reason: string;
+            /** @enum {string} */
+            status: "pending" | "approved" | "declined" | "withdrawn";
+            responseNote: string | null;
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            closedAt: string | null;
+            /** Format: uuid */
+            decidedById: string | null;
+        };
+        ProviderFeedbackRecord: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            clientId: string;
+            /** Format: uuid */
+            authorId: string;
+            /** @enum {string} */
+            kind: "compliment" | "suggestion" | "complaint";
+            body: string;
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            acknowledgedAt: string | null;
+            /** Format: uuid */
+            acknowledgedById: string | null;
+            reply: string | null;
+        };
+        ProviderClientRecord: {
+            /** Format: uuid */
+            id: string;
+            externalId: string | null;
+            phone: string | null;
+            email: string | null;
+            siteLat: number | null;
+            siteLng: number | null;
+            /** Format: date-time */
+            contactEditedAt: string | null;
+        };
+        ProviderEmergencyContactRecord: {
+            /** Format: uuid */
+            id: string;
+            externalId: string | null;
+            /** Format: uuid */
+            clientId: string;
+            name: string;
+            relationship: string;
+            phone: string;
+            priority: number;
+            /** Format: date-time */
+            contactEditedAt: string | null;
+            /** Format: date-time */
+            deletedAt: string | null;
+        };
+        ProviderUserRecord: {
+            /** Format: uuid */
+            id: string;
+            externalId: string | null;
+            phone: string | null;
+            email: string | null;
+            /** Format: date-time */
+            contactEditedAt: string | null;
+            /** Format: date-time */
+            deletionRequestedAt: string | null;
+            /** Format: date-time */
+            deletionFulfilledAt: string | null;
+        };
+        ProviderRecords: {
+            shift?: components["schemas"]["ProviderShiftRecord"];
+            clock_event?: components["schemas"]["ProviderClockEventRecord"];
+            task_outcome?: components["schemas"]["ProviderTaskOutcomeRecord"];
+            shift_confirmation?: components["schemas"]["ProviderShiftConfirmationRecord"];
+            time_correction_request?: components["schemas"]["ProviderTimeCorrectionRequestRecord"];
+            shift_correction?: components["schemas"]["ProviderShiftCorrectionRecord"];
+            shift_review?: components["schemas"]["ProviderShiftReviewRecord"];
+            note?: components["schemas"]["ProviderNoteRecord"];
+            note_retraction?: components["schemas"]["ProviderNoteRetractionRecord"];
+            incident_review?: components["schemas"]["ProviderIncidentReviewRecord"];
+            incident_classification?: components["schemas"]["ProviderIncidentClassificationRecord"];
+            incident_deadline?: components["schemas"]["ProviderIncidentDeadlineRecord"];
+            form_response?: components["schemas"]["ProviderFormResponseRecord"];
+            form_addendum?: components["schemas"]["ProviderFormAddendumRecord"];
+            media_item?: components["schemas"]["ProviderMediaItemRecord"];
+            change_request?: components["schemas"]["ProviderChangeRequestRecord"];
+            feedback?: components["schemas"]["ProviderFeedbackRecord"];
+            client?: components["schemas"]["ProviderClientRecord"];
+            emergency_contact?: components["schemas"]["ProviderEmergencyContactRecord"];
+            user?: components["schemas"]["ProviderUserRecord"];
         };
     };
     responses: {
@@ -5113,6 +5595,108 @@ export interface operations {
                     "application/json": components["schemas"]["ImportJob"];
                 };
             };
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    readChanges: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["FeedPage"];
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    createProviderMediaUrl: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                media_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ProviderMediaUrl"];
+                };
+            };
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    downloadExport: {
+        parameters: {
+            query: {
+                from: string;
+                to: string;
+                format?: "csv" | "xlsx";
+                clientExternalId?: string | null;
+            };
+            header?: never;
+            path: {
+                kind: "timesheets" | "service-logs" | "notes" | "incidents" | "form-responses" | "audit-events";
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The file. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "text/csv": string;
+                    "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet": string;
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
+            default: components["responses"]["DEFAULT_ERROR"];
+        };
+    };
+    downloadClientArchive: {
+        parameters: {
+            query: {
+                clientExternalId: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The file. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/zip": string;
+                };
+            };
+            422: components["responses"]["UNPROCESSABLE_ENTITY"];
             default: components["responses"]["DEFAULT_ERROR"];
         };
     };

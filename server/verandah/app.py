@@ -25,6 +25,7 @@ from verandah.jobs import create_celery
 from verandah.logs import register_request_logging
 from verandah.notifications.sockets import init_sockets
 from verandah.openapi import OPENAPI_SETTINGS, Api
+from verandah.provider.exports.schemas import ProviderRecordsSchema
 from verandah.sync.schemas import PushPayloadsSchema
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
@@ -69,6 +70,7 @@ def create_app(config: Config, integrations: Integrations) -> Flask:
     for blueprint in BLUEPRINTS:
         api.register_blueprint(blueprint)
     api.spec.components.schema("PushPayloads", schema=PushPayloadsSchema)
+    api.spec.components.schema("ProviderRecords", schema=ProviderRecordsSchema)
     register_error_handlers(app)
     for command in COMMANDS:
         app.cli.add_command(command)

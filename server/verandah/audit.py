@@ -26,19 +26,26 @@ def record_audit_event(
     new_values: Mapping[str, Any] | None = None,
 ) -> None:
     """Add an event. `client_id` defaults to the record's own, where it has one."""
-    db.session.add(
-        AuditEvent(
-            org_id=record.org_id,
-            action=action,
-            entity=record.__tablename__,
-            record_id=record.id,
-            client_id=client_id or record.get_client_id(),
-            user_id=g.get("audit_user_id"),
-            api_key_id=g.get("audit_api_key_id"),
-            request_id=g.get("request_id"),
-            previous_values=previous_values,
-            new_values=new_values,
-        )
+    _add_event(
+        org_id=record.org_id,
+        action=action,
+        entity=record.__tablename__,
+        record_id=record.id,
+        client_id=client_id or record.get_client_id(),
+        previous_values=previous_values,
+        new_values=new_values,
+    )
+
+
+def record_export_event(org_id: UUID, client_id: UUID | None, options: Mapping[str, Any]) -> None:
+    """Add an event for a report, which is about the organisation and not one record."""
+    _add_event(
+        org_id=org_id,
+        action="export",
+        entity="organisations",
+        record_id=org_id,
+        client_id=client_id,
+        new_values=options,
     )
 
 
@@ -58,3 +65,14 @@ def update_record(record: TenantModel, **values: Any) -> bool:
         setattr(record, name, value)
     record_audit_event("update", record, previous_values=previous_values, new_values=new_values)
     return True
+
+
+def _add_event(**values: Any) -> None:
+    db.session.add(
+        AuditEvent(
+            user_id=g.get("audit_user_id"),
+            api_key_id=g.get("audit_api_key_id"),
+            request_id=g.get("request_id"),
+            **values,
+        )
+    )

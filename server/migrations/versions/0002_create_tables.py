@@ -101,16 +101,17 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_audit_events_org_id_entity_transaction_id_id"),
-        "audit_events",
-        ["org_id", "entity", "transaction_id", "id"],
-        unique=False,
-    )
-    op.create_index(
         op.f("ix_audit_events_org_id_occurred_at"),
         "audit_events",
         ["org_id", "occurred_at"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_audit_events_org_id_transaction_id_id"),
+        "audit_events",
+        ["org_id", "transaction_id", "id"],
+        unique=False,
+        postgresql_where=sa.text("action IN ('create', 'update', 'delete') AND api_key_id IS NULL"),
     )
     op.create_table(
         "form_templates",

@@ -7,13 +7,16 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from verandah.models.base import TenantModel
 
+# The events that the provider's change feed can report.
+IS_CHANGE_CONDITION = text("action IN ('create', 'update', 'delete') AND api_key_id IS NULL")
+
 
 class AuditEvent(TenantModel):
     __tablename__ = "audit_events"
     __table_args__ = (
         Index(None, "org_id", "occurred_at"),
         Index(None, "org_id", "client_id", "occurred_at"),
-        Index(None, "org_id", "entity", "transaction_id", "id"),
+        Index(None, "org_id", "transaction_id", "id", postgresql_where=IS_CHANGE_CONDITION),
     )
     is_append_only = True
 

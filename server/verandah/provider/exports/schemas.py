@@ -1,0 +1,69 @@
+from datetime import date
+from typing import Any
+from uuid import UUID
+
+from marshmallow import Schema, ValidationError, fields, validate
+
+from verandah.provider.exports.record_types import RECORD_TYPES
+from verandah.provider.exports.service import ExportFormat
+from verandah.schemas import Choice, RequestSchema, ResponseSchema, Text, Timestamp
+
+MAX_FEED_PAGE_SIZE = 1000
+_MAX_TRANSACTION_ID = 2**63 - 1
+_DATE_RANGE = validate.Range(date(1900, 1, 1), date(2999, 12, 31))
+
+
+class ExportQuerySchema(RequestSchema):
+    from_date = fields.Date(required=True, data_key="from", validate=_DATE_RANGE)
+    to_date = fields.Date(required=True, data_key="to", validate=_DATE_RANGE)
+    format = Choice(ExportFormat, load_default=ExportFormat.CSV)
+    client_external_id = Text(200, load_default=None)
+
+
+class ArchiveQuerySchema(RequestSchema):
+    client_external_id = Text(200, required=True)
+
+
+class FeedCursor(fields.String):
+    def _deserialize(self, value: Any, attr: str | None, data: Any, **kwargs: Any) -> Any:
+        transaction_id, _, event_id = super()._deserialize(value, attr, data).partition("_")
+        try:
+            return min(abs(int(transaction_id)), _MAX_TRANSACTION_ID), UUID(event_id)
+        except ValueError as error:
+            raise ValidationError("Not a nextCursor from an earlier page.") from error
+
+
+class FeedQuerySchema(RequestSchema):
+    cursor = FeedCursor(load_default=None)
+    limit = fields.Integer(load_default=200, validate=validate.Range(1, MAX_FEED_PAGE_SIZE))
+
+
+# Documents the `record` of each `type`.
+ProviderRecordsSchema = Schema.from_dict(
+    {record_type.name: fields.Nested(record_type.schema) for record_type in RECORD_TYPES},
+    name="ProviderRecords",
+)
+
+
+class FeedItemSchema(ResponseSchema):
+    type = fields.String(metadata={"enum": [record_type.name for record_type in RECORD_TYPES]})
+    id = fields.UUID()
+    changed_at = Timestamp()
+    record = fields.Dict(
+        allow_none=True, metadata={"description": "See `ProviderRecords`. Null once deleted."}
+    )
+
+
+class FeedPageSchema(ResponseSchema):
+    items = fields.List(fields.Nested(FeedItemSchema))
+    external_ids = fields.Dict(
+        keys=fields.String(),
+        values=fields.String(),
+        metadata={"description": "The provider's own id for each id that the records refer to."},
+    )
+    next_cursor = fields.String()
+    has_more = fields.Boolean()
+
+
+class ProviderMediaUrlSchema(ResponseSchema):
+    url = fields.String()

@@ -2,12 +2,19 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
+import { getErrorKind } from '@/lib/api/errors';
 import { sortDocuments, type ClientDocument } from '@/lib/documents/documents';
 import { getCacheName } from '@/stores/media/fileCache';
 
 import { useOutboxItems } from './useOutbox';
 import { useRecord, useRecordList } from './useRecords';
 import { useUserServices } from './useServices';
+
+interface DocumentResult {
+  document: ClientDocument | undefined;
+  error: unknown;
+  refetch(): Promise<unknown>;
+}
 
 export function useCachedDocuments(clientId: string | undefined): ClientDocument[] {
   return sortDocuments(useRecordList('documents').filter((item) => item.clientId === clientId));
@@ -37,7 +44,7 @@ export function useIsDocumentSaved(documentId: string): boolean {
 }
 
 /** Reads the cache, or the server for a coordinator's client who is not on their own roster. */
-export function useDocument(documentId: string) {
+export function useDocument(documentId: string): DocumentResult {
   const { apiClient } = useUserServices();
   const cachedDocument = useRecord('documents', documentId);
   const { data, error, refetch } = useQuery({
@@ -46,7 +53,8 @@ export function useDocument(documentId: string) {
     queryFn: () =>
       apiClient.request('get', '/documents/{document_id}', { path: { document_id: documentId } }),
   });
-  return { document: cachedDocument ?? data, error, refetch };
+  const isWithdrawn = getErrorKind(error) === 'refused';
+  return { document: cachedDocument ?? (isWithdrawn ? undefined : data), error, refetch };
 }
 
 /** Records that the user has opened the document, once `isOpen` is true. */

@@ -39,16 +39,17 @@ test('a note and photo submitted offline are pending, then sync on reconnection'
   await expect(getButton(page, 'Remove photo 1')).toBeVisible();
   await getButton(page, 'Review and submit').click();
   await getButton(page, 'Submit').click();
+  await expect(getButton(page, 'Clock out')).toBeVisible();
   await restartApp(page);
-  await getButton(page, 'Open shift').click();
+  await openClientRecord(page);
+  await page.getByRole('radio', { name: 'Notes' }).click();
   await getButton(page, /Pending.*We planted the front garden/).click();
   await expect(getButton(page, 'Photo, Pending')).toBeVisible();
 
   await setConnected(page, true);
 
   await expect(getButton(page, 'Photo')).toBeVisible({ timeout: 60_000 });
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Back').click();
+  await restartApp(page);
   await expect(getButton(page, /^Synced/)).toBeVisible();
   expect(
     await organisation.executeSql(

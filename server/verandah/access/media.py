@@ -1,6 +1,8 @@
 """Media is visible only to those who can see its parent."""
 
-from sqlalchemy import ColumnElement, Select, and_, or_, select
+from typing import Any
+
+from sqlalchemy import ColumnElement, Select, and_, or_, select, true
 
 from verandah.access.clients import find_writable_client_ids, select_visible_client_ids
 from verandah.access.conversations import (
@@ -24,8 +26,8 @@ def has_readable_parent(viewer: Viewer) -> ColumnElement[bool]:
         FormResponse.id == MediaItem.form_response_id
     )
     return and_(
-        or_(MediaItem.note_id.is_(None), visible_note.correlate(MediaItem).exists()),
-        or_(MediaItem.form_response_id.is_(None), visible_response.correlate(MediaItem).exists()),
+        or_(MediaItem.note_id.is_(None), _has_row(visible_note)),
+        or_(MediaItem.form_response_id.is_(None), _has_row(visible_response)),
     )
 
 
@@ -56,3 +58,9 @@ def can_attach_media(viewer: Viewer, item: MediaItem) -> bool:
         client_ids = find_amendable_response_client_ids(viewer, [item.form_response_id])
         return client_ids.get(item.form_response_id) == item.client_id
     return True
+
+
+def _has_row(parent: Select[Any]) -> ColumnElement[bool]:
+    # PostgreSQL can plan EXISTS under OR as a hash of every visible parent. A scalar subquery
+    # stays one key lookup for each media item.
+    return parent.with_only_columns(true(), maintain_column_froms=True).correlate(MediaItem).scalar_subquery()

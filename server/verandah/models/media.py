@@ -21,7 +21,7 @@ class MediaItem(Versioned, TenantModel):
         build_foreign_key("client_id", "clients"),
         build_foreign_key("note_id", "notes"),
         build_foreign_key("uploader_id", "users"),
-        Index(None, "org_id", "client_id", "created_at"),
+        Index(None, "org_id", "client_id", "created_at", "id"),
     )
     is_append_only = True
 

@@ -1938,9 +1938,9 @@ def upgrade() -> None:
     )
     op.execute("CALL protect_tenant_table('media_items', append_only => true)")
     op.create_index(
-        op.f("ix_media_items_org_id_client_id_created_at"),
+        op.f("ix_media_items_org_id_client_id_created_at_id"),
         "media_items",
-        ["org_id", "client_id", "created_at"],
+        ["org_id", "client_id", "created_at", "id"],
         unique=False,
     )
     op.create_table(

@@ -63,4 +63,8 @@ def can_attach_media(viewer: Viewer, item: MediaItem) -> bool:
 def _has_row(parent: Select[Any]) -> ColumnElement[bool]:
     # PostgreSQL can plan EXISTS under OR as a hash of every visible parent. A scalar subquery
     # stays one key lookup for each media item.
-    return parent.with_only_columns(true(), maintain_column_froms=True).correlate(MediaItem).scalar_subquery()
+    return (
+        parent.with_only_columns(true(), maintain_column_froms=True)
+        .correlate(MediaItem)
+        .scalar_subquery()
+    )

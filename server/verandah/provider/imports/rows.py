@@ -29,7 +29,8 @@ class RowLoader:
         self._layout = layout
         self._header = header
         self._rows: dict[int, Row] = {}
-        self._schema = layout.writer_class.schema(partial=("external_id",))
+        self._schema = layout.writer_class.schema()
+        self._schema.fields["external_id"].required = False
         self._data_keys = {name: convert_to_camel_case(name) for name in self._schema.fields}
         self._field_names = {data_key: name for name, data_key in self._data_keys.items()}
 

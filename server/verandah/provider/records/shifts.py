@@ -1,5 +1,6 @@
 from collections.abc import Sequence
 from datetime import datetime, time, timedelta
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
@@ -7,9 +8,9 @@ from sqlalchemy import ColumnElement, and_, or_, select
 
 from verandah.extensions import db
 from verandah.models.change_requests import ChangeRequest
-from verandah.models.shifts import Shift
+from verandah.models.shifts import Shift, ShiftStatus
 from verandah.notifications.hints import send_sync_hint
-from verandah.provider.records.bulk import add_records, update_records
+from verandah.provider.records.bulk import add_rows, update_records
 from verandah.provider.records.changes import Change, Values, WriteContext, WriteProgress
 from verandah.provider.records.client_details import ClientDetailWriter
 from verandah.provider.records.matching import match_by_key
@@ -23,14 +24,24 @@ from verandah.provider.records.shift_protection import (
     select_approved_requests,
 )
 from verandah.shifts.evidence import lock_shifts
-from verandah.shifts.roster import RosterChange, build_roster_entry, notify_roster_changes
+from verandah.shifts.roster import (
+    RosterChange,
+    RosterEntry,
+    build_roster_entry,
+    notify_roster_changes,
+)
 from verandah.shifts.status import derive_shift_state, update_shift_states
 
-_NEW_SHIFT_DEFAULTS: Values = {"tasks": [], "form_template_ids": []}
-_INSERTED_COLUMN_NAMES = (
-    *("external_id", "client_id", "worker_id", "start_at", "end_at", "status", "cancelled_at"),
-    *("tasks", "support_item", "form_template_ids", "address", "site_lat", "site_lng"),
-)
+_NEW_SHIFT_DEFAULTS: Values = {
+    "external_id": None,
+    "worker_id": None,
+    "tasks": [],
+    "support_item": None,
+    "form_template_ids": [],
+    "address": None,
+    "site_lat": None,
+    "site_lng": None,
+}
 
 
 class ShiftWriter(ClientDetailWriter[Shift]):
@@ -163,15 +174,22 @@ class ShiftWriter(ClientDetailWriter[Shift]):
         check_deferred_constraints()
 
     def _create_shifts(self, changes: Sequence[Change[Shift]]) -> None:
-        shifts = []
+        # Building an ORM object for each row would double the time that writing takes.
+        rows: list[Values] = []
         for change in changes:
-            values = _NEW_SHIFT_DEFAULTS | self._build_column_values(change)
-            shift = Shift(org_id=self.org_id, id=change.record_id, **values)
-            shift.status = derive_shift_state(shift, [], [], self.context.now)["status"]
-            shifts.append(shift)
-            self._roster_changes.append(RosterChange(None, build_roster_entry(shift)))
-        add_records(shifts, _INSERTED_COLUMN_NAMES)
-        self._send_sync_hint(shifts)
+            row = _NEW_SHIFT_DEFAULTS | self._build_column_values(change)
+            status = _derive_new_status(row["start_at"], row["cancelled_at"], self.context.now)
+            rows.append(row | {"org_id": self.org_id, "id": change.record_id, "status": status})
+            entry = RosterEntry(
+                shift_id=change.record_id,
+                worker_id=row["worker_id"],
+                start_at=row["start_at"],
+                end_at=row["end_at"],
+                is_cancelled=status is ShiftStatus.CANCELLED,
+            )
+            self._roster_changes.append(RosterChange(None, entry))
+        add_rows(Shift, rows)
+        self._send_sync_hint([(row["worker_id"], row["client_id"]) for row in rows])
 
     def _update_shifts(self, changes: Sequence[Change[Shift]]) -> None:
         locked_shifts = lock_shifts(self.org_id, [change.record_id for change in changes])
@@ -189,17 +207,17 @@ class ShiftWriter(ClientDetailWriter[Shift]):
         shifts = [shift for shift, _ in updates]
         previous_entries = [build_roster_entry(shift) for shift in shifts]
         # A reassigned shift concerns its previous worker and client as well as the new ones.
-        self._send_sync_hint(shifts)
+        assignments = [(shift.worker_id, shift.client_id) for shift in shifts]
         update_records(updates)
-        self._send_sync_hint(shifts)
+        self._send_sync_hint(assignments + [(shift.worker_id, shift.client_id) for shift in shifts])
         update_shift_states(self.org_id, shifts, self.context.now)
         self._roster_changes += map(RosterChange, previous_entries, map(build_roster_entry, shifts))
 
-    def _send_sync_hint(self, shifts: Sequence[Shift]) -> None:
+    def _send_sync_hint(self, assignments: Sequence[tuple[UUID | None, UUID]]) -> None:
         send_sync_hint(
             self.org_id,
-            user_ids=[shift.worker_id for shift in shifts if shift.worker_id],
-            client_ids=[shift.client_id for shift in shifts],
+            user_ids=[worker_id for worker_id, _ in assignments if worker_id],
+            client_ids=[client_id for _, client_id in assignments],
         )
 
     def _build_column_values(self, change: Change[Shift]) -> Values:
@@ -221,3 +239,11 @@ class ShiftWriter(ClientDetailWriter[Shift]):
     def _build_replace_range_conditions(self) -> list[ColumnElement[bool]]:
         replace_range = self._get_replace_range()
         return [Shift.start_at.between(*replace_range)] if replace_range else []
+
+
+@lru_cache(maxsize=4096)
+def _derive_new_status(
+    start_at: datetime, cancelled_at: datetime | None, now: datetime
+) -> ShiftStatus:
+    shift = Shift(start_at=start_at, cancelled_at=cancelled_at)
+    return ShiftStatus(derive_shift_state(shift, [], [], now)["status"])

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { PortalProfileSections } from '@/components/portal/PortalProfileSections';
 import { AppearanceSection } from '@/components/profile/AppearanceSection';
 import { HelpSection } from '@/components/profile/HelpSection';
 import { SecuritySection } from '@/components/profile/SecuritySection';
@@ -25,17 +26,19 @@ export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { adapters, syncEngine } = useUserServices();
+  const { role } = useCurrentPerson();
   const profile = useProfile();
   const contactLines = [profile?.phone && formatPhoneNumber(profile.phone), profile?.email];
 
   return (
     <TabScreen title={t('common.tabs.Profile')} onRefresh={syncEngine.resume}>
       <IdentityCard />
+      {(role === 'client' || role === 'nominee') && <PortalProfileSections />}
       <Section title={t('profile.sections.details')}>
         <ListGroup>
           <ListRow
             icon="user"
-            title={t('profile.contact.title')}
+            title={t('profile.contact.row')}
             subtitle={
               profile && (contactLines.filter(Boolean).join('\n') || t('profile.contact.none'))
             }

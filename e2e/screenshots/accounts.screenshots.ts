@@ -48,7 +48,7 @@ test('profile', async ({ openApp }) => {
   await page.getByRole('tab', { name: 'Profile' }).click();
   await capture(page, 'profile');
   for (const [row, name] of [
-    [/^Contact details/, 'profile-contact-details'],
+    [/^Account phone/, 'profile-contact-details'],
     ['Change password', 'profile-change-password'],
     ['Change passcode', 'profile-change-passcode'],
     ['Signed-in devices', 'profile-devices'],

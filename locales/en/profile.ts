@@ -6,7 +6,7 @@ export const profile = {
     nominee: 'Family or nominee',
   },
   sections: {
-    details: 'Your details',
+    details: 'Your account',
     security: 'Security',
     appearance: 'Appearance',
     help: 'Help',
@@ -23,6 +23,7 @@ export const profile = {
 
   contact: {
     title: 'Contact details',
+    row: 'Account phone and email',
     none: 'Add your phone or email',
     intro: 'Your provider uses these to reach you. Password codes go to your email.',
     phone: 'Phone',

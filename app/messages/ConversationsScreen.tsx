@@ -46,7 +46,8 @@ export function ConversationsScreen(): ReactElement {
             isCompact
             variant="secondary"
             icon="edit"
-            label={t('messages.newConversation.action')}
+            label={t('messages.newConversation.shortAction')}
+            accessibilityLabel={t('messages.newConversation.action')}
             onPress={() => navigation.navigate('NewConversation')}
           />
         )

@@ -6,6 +6,7 @@ import { AudienceBar } from '@/components/messages/AudienceBar';
 import { Composer } from '@/components/messages/Composer';
 import { MessageList, type MessageListHandle } from '@/components/messages/MessageList';
 import { DownloadGate } from '@/components/sync/DownloadGate';
+import { SyncNotice } from '@/components/sync/SyncNotice';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackScreen } from '@/components/ui/Screen';
 import { useConversationTitle } from '@/hooks/useConversations';
@@ -19,6 +20,7 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactElement {
   if (conversation) return <OpenThread key={conversation.id} conversation={conversation} />;
   return (
     <StackScreen title={t('messages.thread.fallbackTitle')}>
+      <SyncNotice />
       <DownloadGate skeletonHeights={[48, 72, 48]}>
         <EmptyState
           icon="lock"

@@ -47,12 +47,9 @@ export const ConversationRow = memo(function ConversationRow({
   if (hasFailedMessage) {
     badges.push({ tone: 'danger', icon: 'alert-circle', label: t('messages.list.notSent') });
   }
-  const unreadLabel = isUnread && t('messages.unread', { count: unreadCount });
-  const label = [title, unreadLabel, ...badges.map((badge) => badge.label), preview, time];
 
   return (
     <Card
-      accessibilityLabel={label.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Thread', { conversationId: conversation.id })}
     >
       <Row gap="md" align="flex-start">
@@ -73,7 +70,7 @@ export const ConversationRow = memo(function ConversationRow({
             >
               {preview}
             </Text>
-            <CountBadge count={unreadCount} />
+            {isUnread && (<View role="img" aria-label={t('messages.unread', { count: unreadCount })}><CountBadge count={unreadCount} /></View>)}
           </Row>
           {badges.length > 0 && (
             <Row wrap>

@@ -18,6 +18,7 @@ test('a worker’s messages', async ({ openApp, organisation }) => {
   await getButton(page, 'Send').click();
   await setConnected(page, true);
   await expect(getText(page, /^Pending/)).toHaveCount(0);
+  await expect(getText(page, 'Sent')).toBeVisible();
   await capture(page, 'thread-photo');
 
   await organisation.executeSql('DELETE FROM team_memberships');
@@ -37,7 +38,7 @@ test('a coordinator’s messages', async ({ openApp, organisation }) => {
   await capture(page, 'messages-coordinator');
   await getButton(page, /^Margaret Chen/).click();
   await capture(page, 'thread-client-as-staff');
-  await getButton(page, 'Client and family can read this').click();
+  await getButton(page, 'Client can read this').click();
   await expect(getText(page, 'Nominee').last()).toBeVisible();
   await capture(page, 'thread-members');
   await getButton(page, 'Close').click();
@@ -53,7 +54,7 @@ test('a nominee’s messages', async ({ openApp }) => {
   const page = await openApp('grace.chen');
   await page.getByRole('tab', { name: /^Messages/ }).click();
   await capture(page, 'messages-nominee');
-  await getButton(page, /^Support team for Margaret/).click();
+  await getButton(page, /^Margaret Chen’s team/).click();
   await capture(page, 'thread-nominee');
 });
 

@@ -39,9 +39,8 @@ export function getDestination(target: NotificationTarget, records: CachedRecord
     case 'change_request_declined':
       return { name: 'VisitDetail', params: { shiftId: id } };
     case 'feedback_received':
-      return { name: 'FeedbackReview', params: { feedbackId: id } };
     case 'feedback_answered':
-      return { name: 'Tabs', params: { screen: 'Profile' } };
+      return { name: 'FeedbackReview', params: { feedbackId: id } };
     case 'document_published':
       return { name: 'DocumentViewer', params: { documentId: id } };
     default:

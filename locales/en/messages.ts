@@ -9,7 +9,7 @@ export const messages = {
   titles: {
     team: '{{name}} team',
     ownSupportTeam: 'Your support team',
-    supportTeam: 'Support team for {{name}}',
+    supportTeam: '{{name}}’s team',
   },
   roles: {
     worker: 'Support worker',
@@ -33,7 +33,7 @@ export const messages = {
 
   audience: {
     staff: 'Staff only',
-    client: 'Client and family can read this',
+    client: 'Client can read this',
     portal: 'Who can read this',
     hint: 'Shows everyone in this conversation',
     sheetTitle: 'Who can read this',
@@ -84,10 +84,11 @@ export const messages = {
 
   newConversation: {
     action: 'New message',
+    shortAction: 'New',
     search: 'Search by name',
     truncated: 'Type a name to find someone who is not shown.',
     emptyTitle: 'Nobody found',
     emptyMessage: 'You can message your teammates and coordinators. Check the spelling.',
-    clientSubtitle: 'The client and their nominees can read it',
+    clientSubtitle: 'With their nominees',
   },
 } as const;

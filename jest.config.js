@@ -1,4 +1,4 @@
-const ES_MODULE_PACKAGES = '@formatjs|@noble|expo';
+const ES_MODULE_PACKAGES = '@formatjs|@noble|expo|fast-check|pure-rand';
 const NATIVE_PACKAGES =
   'react-native|@react-native|@expo|@react-navigation|standard-navigation|@gorhom|@shopify|toastify';
 

@@ -1,7 +1,17 @@
 import type { CSSProperties, ReactElement } from 'react';
 
 import type { FakeDevice } from '../standIns';
+import { BIOMETRIC_SCENARIOS, type BiometricScenario } from '../standIns/biometrics';
 import { LOCATION_SCENARIOS, type LocationScenario } from '../standIns/location';
+import { NotificationTray } from './NotificationTray';
+
+const BACKGROUND_DURATION_MS = 5 * 60_000;
+
+function returnFromBackground({ appState, clock }: FakeDevice): void {
+  appState.setState('background');
+  clock.advance(BACKGROUND_DURATION_MS);
+  appState.setState('active');
+}
 
 /** Controls what the fake phone reports. */
 export function ControlPanel({ device }: { device: FakeDevice }): ReactElement {
@@ -30,6 +40,21 @@ export function ControlPanel({ device }: { device: FakeDevice }): ReactElement {
             ))}
           </select>
         </label>
+        <label>
+          Biometrics{' '}
+          <select
+            defaultValue={device.biometrics.getScenario()}
+            onChange={(event) =>
+              device.biometrics.setScenario(event.target.value as BiometricScenario)
+            }
+          >
+            {BIOMETRIC_SCENARIOS.map((scenario) => (
+              <option key={scenario}>{scenario}</option>
+            ))}
+          </select>
+        </label>
+        <button onClick={() => returnFromBackground(device)}>Return after 5 minutes</button>
+        <NotificationTray push={device.push} />
       </div>
     </details>
   );

@@ -15,6 +15,12 @@ export function createBrowserDevice(): FakeDevice {
   // BottomSheetTextInput calls this function, which react-native-web lacks.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 
+  // On a phone, a multiline input grows with its text.
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    '<style>textarea { field-sizing: content }</style>',
+  );
+
   window.fakeDevice = createFakeDevice(
     {
       listKeys: () => Object.keys(localStorage),

@@ -1,6 +1,7 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
+import { openSync } from 'node:fs';
 import { createServer, type AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 
@@ -25,12 +26,15 @@ export interface TestServer {
 interface TestServerOptions {
   hasCeleryWorker?: boolean;
   apiWorkerCount?: number;
+  /** Appends everything that the server logs to this file. */
+  logFilePath?: string;
 }
 
 /** Starts the real server on loopback, on a new database that `stop` drops. */
 export async function startTestServer({
   hasCeleryWorker = false,
   apiWorkerCount = 2,
+  logFilePath,
 }: TestServerOptions = {}): Promise<TestServer> {
   const name = `verandah_test_${randomBytes(6).toString('hex')}`;
   const baseUrl = process.env.DATABASE_URL ?? 'postgresql://localhost';
@@ -41,9 +45,9 @@ export async function startTestServer({
 
   const address = `127.0.0.1:${await findFreePort()}`;
   const apiCommand = getApiCommand('verandah_dev.testing_wsgi', address, apiWorkerCount);
-  const apiProcess = startProcess(apiCommand, environment);
+  const apiProcess = startProcess(apiCommand, environment, logFilePath);
   const processes = [apiProcess];
-  if (hasCeleryWorker) processes.push(startProcess(getWorkerCommand(), environment));
+  if (hasCeleryWorker) processes.push(startProcess(getWorkerCommand(), environment, logFilePath));
 
   async function stop(): Promise<void> {
     await Promise.all(processes.map(stopProcess));
@@ -69,11 +73,13 @@ export async function findFreePort(): Promise<number> {
 function startProcess(
   [program, ...args]: ServerCommand,
   environment: Record<string, string>,
+  logFilePath?: string,
 ): ChildProcess {
+  const logFile = logFilePath ? openSync(logFilePath, 'a') : null;
   return spawn(getServerProgram(program), args, {
     cwd: SERVER_DIRECTORY,
-    env: buildServerEnvironment({ ...environment, LOG_LEVEL: 'ERROR' }),
-    stdio: ['ignore', 'ignore', 'inherit'],
+    env: buildServerEnvironment({ ...environment, LOG_LEVEL: logFile ? 'INFO' : 'ERROR' }),
+    stdio: ['ignore', logFile ?? 'ignore', logFile ?? 'inherit'],
   });
 }
 

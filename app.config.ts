@@ -59,7 +59,6 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: FACE_ID_REASON, configureAndroidBackup: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_BACKGROUND }],
     './plugins/withStorageSize',
-    './plugins/withFirebase',
   ],
 };
 

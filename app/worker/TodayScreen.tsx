@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { UnfinishedShiftNotice } from '@/components/clockOut/UnfinishedShiftNotice';
 import { DraftsSection } from '@/components/notes/DraftsSection';
 import { NotificationsButton } from '@/components/notifications/NotificationsButton';
 import { DownloadGate } from '@/components/sync/DownloadGate';
@@ -37,6 +38,7 @@ export function TodayScreen(): ReactElement {
       <SyncNotice />
       <DownloadGate skeletonHeights={[250, 64, 76, 76]}>
         <CurrentShiftCard />
+        <UnfinishedShiftNotice />
         <Agenda />
         <NotificationsButton />
       </DownloadGate>

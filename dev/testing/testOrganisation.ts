@@ -27,7 +27,7 @@ export interface TestOrganisation {
 export async function createTestOrganisation(
   apiUrl = process.env.TEST_API_URL ?? '',
 ): Promise<TestOrganisation> {
-  const http = axios.create({ baseURL: `${apiUrl}/test` });
+  const http = axios.create({ baseURL: `${apiUrl}/test`, headers: { Connection: 'close' } });
   const { data } = await http.post('/organisations');
   const executeSql: TestOrganisation['executeSql'] = async (sql, parameters = {}) =>
     (await http.post(`/organisations/${data.id}/sql`, { sql, parameters })).data;

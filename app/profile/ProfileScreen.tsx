@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { PortalProfileSections } from '@/components/portal/PortalProfileSections';
 import { AppearanceSection } from '@/components/profile/AppearanceSection';
 import { HelpSection } from '@/components/profile/HelpSection';
+import { RemindersSection } from '@/components/profile/RemindersSection';
 import { SecuritySection } from '@/components/profile/SecuritySection';
 import { SignOutButton } from '@/components/profile/SignOutButton';
 import { Avatar } from '@/components/ui/Avatar';
@@ -27,13 +28,14 @@ export function ProfileScreen(): ReactElement {
   const navigation = useRootNavigation();
   const { adapters, syncEngine } = useUserServices();
   const { role } = useCurrentPerson();
+  const isStaff = role === 'worker' || role === 'coordinator';
   const profile = useProfile();
   const contactLines = [profile?.phone && formatPhoneNumber(profile.phone), profile?.email];
 
   return (
     <TabScreen title={t('common.tabs.Profile')} onRefresh={syncEngine.resume}>
       <IdentityCard />
-      {(role === 'client' || role === 'nominee') && <PortalProfileSections />}
+      {!isStaff && <PortalProfileSections />}
       <Section title={t('profile.sections.details')}>
         <ListGroup>
           <ListRow
@@ -47,6 +49,7 @@ export function ProfileScreen(): ReactElement {
         </ListGroup>
       </Section>
       <SecuritySection />
+      <RemindersSection isStaff={isStaff} />
       <AppearanceSection />
       <HelpSection />
       <Section title={t('profile.sections.privacy')}>

@@ -1,6 +1,6 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
@@ -37,6 +37,10 @@ export function PasscodePad({
   const digits = useRef('');
   const [digitCount, setDigitCount] = useState(0);
 
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
+
   function setDigits(value: string): void {
     digits.current = value;
     setDigitCount(value.length);
@@ -62,7 +66,6 @@ export function PasscodePad({
           {title}
         </Text>
         <Text
-          key={error}
           role={error ? 'alert' : undefined}
           color={error ? 'danger' : 'secondary'}
           isCentered
@@ -72,13 +75,13 @@ export function PasscodePad({
         </Text>
       </Column>
       <Dots digitCount={digitCount} />
-      <Column gap="md" style={styles.keys}>
+      <Column style={styles.keys}>
         {DIGIT_ROWS.map((row) => (
-          <Row key={row} gap="md" align="stretch">
+          <Row key={row} align="stretch">
             {[...row].map(renderDigit)}
           </Row>
         ))}
-        <Row gap="md" align="stretch">
+        <Row align="stretch">
           {cornerKey}
           {renderDigit('0')}
           <TextKey
@@ -132,7 +135,7 @@ export function TextKey(props: { icon: ReactNode; label: string; onPress(): void
   return (
     <Pressable role="button" onPress={props.onPress} style={styles.key}>
       {props.icon}
-      <Text variant="badge" isCentered>
+      <Text variant="tab" isCentered>
         {props.label}
       </Text>
     </Pressable>
@@ -143,13 +146,13 @@ const styles = StyleSheet.create({
   pad: { flexGrow: 1, justifyContent: 'center' },
   // Two lines, so that an error does not move the keys under a finger.
   message: { minHeight: 48 },
-  dots: { justifyContent: 'center', marginBottom: SPACING.lg },
+  dots: { justifyContent: 'center', marginTop: SPACING.sm, marginBottom: SPACING.xl },
   dot: { width: 18, height: 18, borderRadius: RADII.round, borderWidth: 2 },
   keys: { width: '100%', maxWidth: 340, alignSelf: 'center' },
-  emptyKey: { flex: 1 },
+  emptyKey: { flex: 1, padding: 1 },
   key: {
     flex: 1,
-    minHeight: 72,
+    minHeight: 76,
     gap: 2,
     alignItems: 'center',
     justifyContent: 'center',

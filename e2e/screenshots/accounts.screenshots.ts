@@ -58,8 +58,14 @@ test('profile', async ({ openApp }) => {
     await capture(page, name);
     await getButton(page, 'Back').click();
   }
-  await getText(page, /^Verandah \d/).scrollIntoViewIfNeeded();
+  await getText(page, /not a medical device/).scrollIntoViewIfNeeded();
   await capture(page, 'profile-end');
+});
+
+test('a client’s profile', async ({ openApp }) => {
+  const page = await openApp('maggie.chen');
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await capture(page, 'profile-client');
 });
 
 test('signing out with unsent work', async ({ openApp }) => {

@@ -35,6 +35,7 @@ export async function runWipe(adapters: Adapters, { userId, scope }: Wipe): Prom
     (isEverything ? wipeUserStorage : wipeCache)(adapters.storage, userId),
     (isEverything ? wipeUserFiles : wipeCachedFiles)(adapters.files, userId),
     adapters.files.deleteAllTemporaryFiles(),
+    adapters.reminders.cancelAll(),
     adapters.push.dismissAll(),
   ]);
   const failures = results.filter((result) => result.status === 'rejected');

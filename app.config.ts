@@ -58,7 +58,10 @@ const config: ExpoConfig = {
     ['expo-local-authentication', { faceIDPermission: FACE_ID_REASON }],
     ['expo-secure-store', { faceIDPermission: FACE_ID_REASON, configureAndroidBackup: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_BACKGROUND }],
+    // React Native Firebase resolves its SDK through Swift Package Manager, which needs this.
+    ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
     './plugins/withStorageSize',
+    './plugins/withFirebase',
   ],
 };
 

@@ -76,7 +76,11 @@ export async function createCoreServices({
   const syncEngine = createSyncEngine({
     apiClient,
     clock: adapters.clock,
-    outbox: { ...outbox.getState(), getItems: () => outbox.getState().items },
+    outbox: {
+      ...outbox.getState(),
+      getItems: () => outbox.getState().items,
+      getHeldRecordIds: () => outbox.getState().heldRecordIds,
+    },
     cache: {
       getCursor: () => records.getState().cursor,
       storePull(pull, deviceTime) {

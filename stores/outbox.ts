@@ -11,6 +11,8 @@ export interface OutboxState {
   items: readonly OutboxItem[];
   /** Stored entries that could not be read. They are never overwritten. */
   unreadableCount: number;
+  /** Unsent records in another queue, such as uploads. An item that depends on one waits. */
+  heldRecordIds: ReadonlySet<string>;
   /** Resolves once the item is stored. A second item with the same `recordId` is ignored. */
   enqueue(item: NewOutboxItem): Promise<void>;
   recordOutcomes(outcomes: ReadonlyMap<string, ItemOutcome>): Promise<void>;
@@ -57,6 +59,7 @@ export async function createOutboxStore(
     return {
       items: storedItems,
       unreadableCount: stored.unreadableKeys.length,
+      heldRecordIds: new Set(),
 
       enqueue(newItem) {
         const write = writesByRecordId.get(newItem.recordId) ?? addItem(newItem);

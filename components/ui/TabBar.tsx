@@ -51,20 +51,23 @@ export function TabBar({ tabs, selectedKey, onSelect, action }: TabBarProps): Re
                 key={key}
                 role="tab"
                 aria-selected={key === selectedKey}
-                aria-label={count > 0 ? t('common.labelWithCount', { label, count }) : label}
                 onPress={() => onSelect(key)}
                 onLayout={({ nativeEvent: { layout } }) =>
                   setFrames((current) => ({ ...current, [key]: layout }))
                 }
                 style={styles.tab}
               >
-                <View>
-                  <Icon name={icon} size={22} color={color} />
-                  <View style={styles.count}>
+                <Icon name={icon} size={22} color={color} />
+                <TabLabel label={label} color={color} />
+                {count > 0 && (
+                  <View
+                    role="img"
+                    aria-label={t('common.newCount', { count })}
+                    style={styles.count}
+                  >
                     <CountBadge count={count} />
                   </View>
-                </View>
-                <TabLabel label={label} color={color} />
+                )}
               </Pressable>
             );
           })}
@@ -117,7 +120,7 @@ const styles = StyleSheet.create({
     boxShadow: SHADOW,
   },
   tab: { flexGrow: 1, gap: 2, alignItems: 'center', justifyContent: 'center' },
-  count: { position: 'absolute', top: -6, left: 13, width: 40, alignItems: 'flex-start' },
+  count: { position: 'absolute', top: 2, left: '50%', marginLeft: 2 },
   action: {
     width: SIZES.tabBar,
     height: SIZES.tabBar,

@@ -28,6 +28,14 @@ export function ControlPanel({ device }: { device: FakeDevice }): ReactElement {
           Offline
         </label>
         <label>
+          <input
+            type="checkbox"
+            defaultChecked={device.mediaPicker.isCameraAllowed()}
+            onChange={(event) => device.mediaPicker.setCameraAllowed(event.target.checked)}
+          />{' '}
+          Camera allowed
+        </label>
+        <label>
           Location{' '}
           <select
             defaultValue={device.location.getScenario()}

@@ -39,6 +39,7 @@ export function createHttpClient(
     config: AxiosRequestConfig,
     options: TransferOptions,
   ): Promise<AxiosResponse> {
+    const { timeoutMs = REQUEST_TIMEOUT_MS } = options;
     const controller = new AbortController();
     const abort = (): void => controller.abort();
     let hasTimedOut = false;
@@ -51,7 +52,7 @@ export function createHttpClient(
       cancelTimer = clock.setTimer(() => {
         hasTimedOut = true;
         abort();
-      }, REQUEST_TIMEOUT_MS);
+      }, timeoutMs);
     }
 
     if (options.signal?.aborted) abort();
@@ -69,7 +70,7 @@ export function createHttpClient(
       });
     } catch {
       throw hasTimedOut
-        ? new ApiError('timeout', `No progress for ${REQUEST_TIMEOUT_MS} ms`)
+        ? new ApiError('timeout', `No progress for ${timeoutMs} ms`)
         : new ApiError('offline', 'No response was received');
     } finally {
       isSettled = true;

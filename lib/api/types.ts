@@ -24,6 +24,8 @@ type ParameterOptions<Operation> = Operation extends { parameters: infer Paramet
 
 export interface TransferOptions {
   signal?: AbortSignal;
+  /** How long the request may go without progress. */
+  timeoutMs?: number;
   /** Receives the sent fraction of the body, from 0 to 1. */
   onUploadProgress?: (fraction: number) => void;
 }

@@ -85,7 +85,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     cancelTimer();
     try {
       await pushThenPull();
-      const hasUnansweredItems = selectBatch(outbox.getItems(), new Set(), 1).length > 0;
+      const hasUnansweredItems = selectBatch(outbox, new Set(), 1).length > 0;
       failureCount = hasUnansweredItems ? failureCount + 1 : 0;
       onStatusChange({ problem: null });
       scheduleSync(hasUnansweredItems ? getRetryDelayMs(failureCount) : POLL_INTERVAL_MS);

@@ -15,19 +15,20 @@ export type ItemOutcome = Pick<OutboxItem, 'state' | 'lastError'>;
 
 export interface PushQueue {
   getItems(): readonly OutboxItem[];
+  getHeldRecordIds(): ReadonlySet<string>;
   /** Counts an attempt for each item in `outcomes`, and gives it that state. */
   recordOutcomes(outcomes: ReadonlyMap<string, ItemOutcome>): Promise<void>;
 }
 
 /** Returns the oldest pending items, leaving out each whose dependency cannot go before it. */
 export function selectBatch(
-  items: readonly OutboxItem[],
+  queue: PushQueue,
   skippedIds: ReadonlySet<string>,
   batchSize: number,
 ): OutboxItem[] {
-  const blockedRecordIds = new Set<string | undefined>();
+  const blockedRecordIds = new Set<string | undefined>(queue.getHeldRecordIds());
   const batch: OutboxItem[] = [];
-  for (const item of items) {
+  for (const item of queue.getItems()) {
     if (item.state === 'acknowledged') continue;
     if (
       item.state === 'failed' ||
@@ -71,7 +72,7 @@ export function createPusher(
   return async function pushPendingItems(): Promise<void> {
     const sentIds = new Set<string>();
     for (;;) {
-      const batch = selectBatch(queue.getItems(), sentIds, batchSize);
+      const batch = selectBatch(queue, sentIds, batchSize);
       if (batch.length === 0) break;
       let outcomes: Map<string, ItemOutcome>;
       try {

@@ -11,7 +11,7 @@ export const common = {
     Visits: 'Visits',
     Plan: 'My plan',
   },
-  labelWithCount: '{{label}}, {{count}} new',
+  newCount: '{{count}} new',
 
   add: 'Add',
   back: 'Back',

@@ -57,13 +57,16 @@ export function UploadCard({ upload }: { upload: Upload }): ReactElement {
 
 function QueueStatus({ upload }: { upload: Upload }): ReactElement {
   const { t } = useTranslation();
+  const { media } = useUserServices();
   const fraction = useUploadProgress(upload.id);
   const isParentSent = useSyncState(getParentRecordId(upload) ?? '') === 'synced';
+  if (!isParentSent) return <Text variant="supporting">{t('media.uploads.waitingForParent')}</Text>;
   if (fraction === null) {
     return (
-      <Text variant="supporting">
-        {t(isParentSent ? 'media.uploads.waitingForRetry' : 'media.uploads.waitingForParent')}
-      </Text>
+      <Row spread>
+        <Text variant="supporting">{t('media.uploads.waitingForRetry')}</Text>
+        <Button variant="link" label={t('media.uploads.retryNow')} onPress={media.resumeUploads} />
+      </Row>
     );
   }
   return (

@@ -59,6 +59,20 @@ test('Media Capture and uploads', async ({ openApp }) => {
   await capture(page, 'sync-uploads');
   await getButton(page, 'Photo').click();
   await capture(page, 'photo');
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Photo: The front garden/).click();
+  await capture(page, 'photo-failed');
+});
+
+test('Photos in a note', async ({ openApp }) => {
+  const page = await openApp();
+  await openClientRecord(page);
+  await getButton(page, 'Add note').click();
+  await getButton(page, 'Add a photo or file').click();
+  await capture(page, 'media-sources');
+  await getButton(page, /Take a photo/).click();
+  await getButton(page, 'Remove photo 1').scrollIntoViewIfNeeded();
+  await capture(page, 'attachment-field');
 });
 
 test('A document that is not on the phone', async ({ openApp, organisation }) => {

@@ -1,4 +1,5 @@
 import type { PickedFile } from '@/lib/adapters/mediaPicker';
+import { reportError } from '@/lib/crashes/reportError';
 import { PDF } from '@/lib/media/fileTypes';
 import { prepareFile, type FileProblem } from '@/lib/media/prepareFile';
 import {
@@ -88,8 +89,9 @@ export function createCapture(
         // Older Android pickers ignore the selection limit.
         return await stageFiles(draft, pickedFiles.slice(0, options.maxCount), options.photosOnly);
       } catch (error) {
-        const problem = error instanceof StorageError ? 'storageFull' : 'pickerFailed';
-        return { stagedCount: 0, problem };
+        if (error instanceof StorageError) return { stagedCount: 0, problem: 'storageFull' };
+        reportError(adapters.crashReporter, error);
+        return { stagedCount: 0, problem: 'pickerFailed' };
       }
     },
     async recoverInterruptedPhotos() {

@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Unsubscribe } from '@/lib/adapters/clock';
+import { reportError } from '@/lib/crashes/reportError';
 import { createEncryptedFiles } from '@/lib/media/encryptedFiles';
 import type { CoreServices, FeatureServices } from '@/stores/coreServices';
 
@@ -20,6 +21,8 @@ export interface MediaServices extends FeatureServices {
   uploadProgress: StoreApi<UploadProgress>;
   fileCache: FileCacheStore;
   pick: Capture['pick'];
+  /** Retries the uploads that are waiting after a failure. */
+  resumeUploads(): void;
   /** Returns a file's content from the upload queue, the cache or the server. */
   readFile(file: RemoteFile): Promise<Uint8Array>;
 }
@@ -29,6 +32,7 @@ const ignoreError = (): void => undefined;
 
 export async function createMediaServices(core: CoreServices): Promise<MediaServices> {
   const { adapters, cipher, user, outbox, records, syncEngine, syncStatus } = core;
+  const report = (error: unknown): void => reportError(adapters.crashReporter, error);
   const uploadFiles = createEncryptedFiles(adapters.files, cipher, user.id, 'uploads');
   const cachedFiles = createEncryptedFiles(adapters.files, cipher, user.id, 'cache');
   const uploads = await createUploadsStore(core, uploadFiles);
@@ -80,8 +84,8 @@ export async function createMediaServices(core: CoreServices): Promise<MediaServ
   }
 
   // The interrupted photo is among the temporary files.
-  await capture.recoverInterruptedPhotos().catch(ignoreError);
-  await adapters.files.deleteAllTemporaryFiles().catch(ignoreError);
+  await capture.recoverInterruptedPhotos().catch(report);
+  await adapters.files.deleteAllTemporaryFiles().catch(report);
   await queueSubmittedDrafts().catch(ignoreError);
 
   return {
@@ -89,6 +93,7 @@ export async function createMediaServices(core: CoreServices): Promise<MediaServ
     uploadProgress: uploader.progress,
     fileCache,
     pick: capture.pick,
+    resumeUploads: uploader.resume,
     async readFile(file) {
       const isUpload = uploads.getState().uploads.some(({ id }) => id === file.id);
       const uploadBytes = isUpload ? await uploadFiles.read(file.id).catch(() => null) : null;

@@ -5,7 +5,7 @@ import { Text } from 'react-native';
 import { createFakeDevice, type FakeDevice } from '@/dev/standIns';
 import type { PdfViewerProps } from '@/lib/adapters/pdfViewer';
 
-import { answerUploadsWith, buildPdfFile } from '../../support/media';
+import { ADD_MEDIA_ITEMS_SQL, answerUploadsWith, buildPdfFile } from '../../support/media';
 import {
   createTestOrganisation,
   enterText,
@@ -91,6 +91,31 @@ test('a photo and its caption come back after a restart, and reach the server', 
   await press('Save to record');
 
   await waitFor(async () => expect(await listCaptions()).toEqual([{ caption: 'Tomatoes are up' }]));
+});
+
+test('files older than the cached 30 load on request', async () => {
+  await organisation.executeSql(ADD_MEDIA_ITEMS_SQL, {
+    orgId: organisation.id,
+    clientId: organisation.clientIds.maggie,
+    userId: organisation.userIds['sam.taylor'],
+    itemCount: 31,
+  });
+  device.network.setConnected(true);
+  await press('Photos', 'radio');
+  await screen.findByText('Scan 30');
+  expect(screen.queryByText('Scan 31')).toBeNull();
+
+  await press('Show older');
+
+  expect(await screen.findByText('Scan 31')).toBeOnTheScreen();
+});
+
+test('the record closes when the worker loses access to the client', async () => {
+  await organisation.executeSql('UPDATE shifts SET worker_id = NULL');
+
+  device.network.setConnected(true);
+
+  expect(await screen.findByText('This is no longer available to you.')).toBeOnTheScreen();
 });
 
 test('a denied camera leads to the file picker', async () => {

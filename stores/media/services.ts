@@ -53,6 +53,12 @@ export async function createMediaServices(core: CoreServices): Promise<MediaServ
       .queueDrafts(stagedUploads.map(({ draftId }) => draftId).filter(isSubmitted));
   }
 
+  /** Makes a message wait in the outbox until its attachment has arrived. */
+  function holdDependentRecords(): void {
+    const unsentUploads = uploads.getState().uploads.filter(({ state }) => state !== 'done');
+    outbox.setState({ heldRecordIds: new Set(unsentUploads.map(({ id }) => id)) });
+  }
+
   /** Keeps the content of each upload that the server now lists, as a cached download. */
   async function releaseUploads(ids: readonly string[]): Promise<void> {
     for (const id of ids) {
@@ -87,6 +93,7 @@ export async function createMediaServices(core: CoreServices): Promise<MediaServ
   await capture.recoverInterruptedPhotos().catch(report);
   await adapters.files.deleteAllTemporaryFiles().catch(report);
   await queueSubmittedDrafts().catch(ignoreError);
+  holdDependentRecords();
 
   return {
     uploads,
@@ -107,6 +114,7 @@ export async function createMediaServices(core: CoreServices): Promise<MediaServ
     },
     start() {
       subscriptions = [
+        uploads.subscribe(holdDependentRecords),
         uploads.subscribe(uploader.run),
         outbox.subscribe((state, previousState) => {
           if (state.items === previousState.items) return;

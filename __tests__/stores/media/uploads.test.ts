@@ -259,6 +259,21 @@ describe('sending', () => {
     expect([incidentCountDuringUpload, countUploadRequests()]).toEqual([1, 1]);
   });
 
+  test('an upload is not timed out while the system drains its send buffer', async () => {
+    const { network, clock, mediaPicker } = phone.device;
+    mediaPicker.chosenFiles = [buildPdfFile(MEGABYTE)];
+    network.intercept = (config, send) => {
+      // 1 MB at 256 kbit/s, with no progress event.
+      if (config.url === '/media') clock.advance(33_000);
+      return send(config);
+    };
+
+    await queueFile();
+    await waitForEmptyQueue();
+
+    expect(countUploadRequests()).toBe(1);
+  });
+
   test.each([
     ['a Wi-Fi login page', 200, '<html>Log in</html>'],
     ['an answer about nothing', 200, {}],

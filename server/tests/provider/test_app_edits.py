@@ -4,7 +4,7 @@ from datetime import timedelta
 
 import pytest
 
-from tests.api import build_clock_item, get_now
+from tests.api import SITE_LAT, build_clock_item, get_now
 from tests.provider.builders import (
     approve_request,
     build_client_record,
@@ -116,6 +116,18 @@ def test_overwritten_contact_edit_belongs_to_the_provider_again(factory, office,
     office.upsert("clients", build_client_record(phone="0491 570 157"))
 
     assert factory.reload(people["C1"]).phone == "+61491570157"
+
+
+def test_blank_coordinates_keep_the_site_that_a_coordinator_set(factory, office, people):
+    office.upsert("clients", build_client_record(siteLat=None, siteLng=None))
+
+    assert factory.reload(people["C1"]).site_lat == SITE_LAT
+
+
+def test_new_address_without_coordinates_clears_the_site(factory, office, people):
+    office.upsert("clients", build_client_record(address="3 Ocean Road, Coogee"))
+
+    assert factory.reload(people["C1"]).site_lat is None
 
 
 def test_users_own_email_is_kept(factory, office, worker):

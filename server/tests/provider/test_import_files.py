@@ -197,3 +197,20 @@ def test_corrupted_csv_is_read_or_refused_with_a_cause(kind, offset, inserted, r
         assert load_records(sample[:offset] + inserted + sample[offset + removed_length :], kind)
     except InvalidFileError as error:
         assert all(row_error.row for row_error in error.errors)  # noqa: PT017
+
+
+@settings(deadline=None, database=None, derandomize=True)
+@given(
+    st.lists(
+        st.text(st.sampled_from("aZé ,;\"='ễع🌳"), min_size=1).map(lambda text: f"N{text}x"),
+        min_size=1,
+        max_size=5,
+    ),
+    st.sampled_from(",;\t"),
+)
+def test_written_names_are_read_back(names, delimiter):
+    content = write_csv([["external_id", "name"], *enumerate(names)], delimiter=delimiter)
+
+    records = load_records(content, "teams")
+
+    assert [record["name"] for record in records] == [" ".join(name.split()) for name in names]

@@ -8,6 +8,7 @@ from tests.provider.builders import (
     IMPORT_ORDER,
     SAMPLES_DIRECTORY,
     Office,
+    build_client_record,
     build_roster,
     build_shift_record,
     get_changed_counts,
@@ -20,6 +21,7 @@ from verandah.models.imports import ImportJob, ImportKind
 from verandah.models.shifts import Shift
 from verandah.models.teams import Team
 from verandah.models.users import User
+from verandah.provider.imports import jobs
 from verandah.provider.imports.table import MAX_FILE_BYTES
 from verandah.provider.records import shifts, writer
 
@@ -248,3 +250,25 @@ def test_command_prints_each_error_and_fails(office):
             "Error: 1 error; nothing changed.",
         ],
     )
+
+
+def test_periodic_job_enqueues_an_upload_that_no_worker_received(factory, office, monkeypatch):
+    calls = []
+    monkeypatch.setattr(jobs, "publish_after_commit", calls.append)
+    office.upload_file("teams", read_sample("teams"))
+    calls.clear()
+
+    factory.run_job(jobs.resume_pending_imports)
+
+    assert [call.args for call in calls] == [(factory.org_id,)]
+
+
+def test_concurrent_batches_create_a_record_once(factory):
+    offices = [Office(factory) for _ in range(4)]
+
+    with ThreadPoolExecutor(len(offices)) as executor:
+        results = executor.map(
+            lambda office: office.upsert("clients", build_client_record()), offices
+        )
+
+    assert sorted(result["counts"]["created"] for result in results) == [0, 0, 0, 1]

@@ -1,5 +1,6 @@
 from verandah.models.clients import Client
 from verandah.provider.records.changes import Change, FieldError, Values
+from verandah.provider.records.references import normalise_name
 from verandah.provider.records.schemas import ClientRecordSchema
 from verandah.provider.records.teams import TeamMemberWriter
 
@@ -18,6 +19,18 @@ class ClientWriter(TeamMemberWriter[Client]):
             reference = values.pop("team_external_id")
             values["team_id"] = self.resolve_team(reference, "team_external_id")
         return values
+
+    def compare_values(self, change: Change[Client]) -> None:
+        values = change.sent_values
+        if change.stored is not None and values.get("site_lat") is None:
+            if normalise_name(values["address"]) != normalise_name(change.stored.address):
+                # The stored coordinates would flag every clock-in at the new address.
+                values.update(site_lat=None, site_lng=None)
+            elif not self.context.options.overwrite_app_edits:
+                # A coordinator can set them in the app for a provider that has none.
+                values.pop("site_lat", None)
+                values.pop("site_lng", None)
+        super().compare_values(change)
 
     def protect_app_edits(self, change: Change[Client], record: Client) -> None:
         if record.contact_edited_at is not None:

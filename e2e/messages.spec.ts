@@ -16,7 +16,7 @@ test('a high-severity incident alerts the coordinator’s phone and inbox', asyn
   const [worker, coordinator] = await Promise.all([openApp(), openApp('dana.wright')]);
 
   await getButton(worker, 'Add').click();
-  await getButton(worker, /incident/i).click();
+  await getButton(worker, /^Incident Harm/).click();
   await worker.getByLabel(/^What happened/).fill('Maggie slipped on the back step.');
   await worker.getByRole('radio', { name: 'High' }).click();
   await getButton(worker, /^Category/).click();

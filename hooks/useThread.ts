@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { convertOutboxItem } from '@/lib/messages/outgoing';
@@ -7,6 +7,7 @@ import { buildThreadRows, type ThreadRow } from '@/lib/messages/threadRows';
 import type { ParticipantsById } from '@/lib/messages/types';
 import type { ThreadState } from '@/stores/messages/thread';
 
+import { useAppState } from './useLock';
 import { useOutboxItems } from './useOutbox';
 import { useRecordList, useRecordsById } from './useRecords';
 import { useIsLocked, useUserServices } from './useServices';
@@ -60,8 +61,8 @@ export function useThread(conversationId: string): Thread {
 
 /** A thread that is covered by another screen, the lock or another app is not being read. */
 function useMarkRead(conversationId: string, lastSequence: number): void {
-  const { adapters, messages } = useUserServices();
-  const appState = useSyncExternalStore(adapters.appState.subscribe, adapters.appState.getState);
+  const { messages } = useUserServices();
+  const appState = useAppState();
   const isFocused = useIsFocused();
   const isLocked = useIsLocked();
   const isVisible = isFocused && !isLocked && appState === 'active';

@@ -49,9 +49,7 @@ export const ConversationRow = memo(function ConversationRow({
   }
 
   return (
-    <Card
-      onPress={() => navigation.navigate('Thread', { conversationId: conversation.id })}
-    >
+    <Card onPress={() => navigation.navigate('Thread', { conversationId: conversation.id })}>
       <Row gap="md" align="flex-start">
         <ConversationAvatar conversation={conversation} title={title} />
         <Column gap="xs" fill>
@@ -70,7 +68,11 @@ export const ConversationRow = memo(function ConversationRow({
             >
               {preview}
             </Text>
-            {isUnread && (<View role="img" aria-label={t('messages.unread', { count: unreadCount })}><CountBadge count={unreadCount} /></View>)}
+            {isUnread && (
+              <View role="img" aria-label={t('messages.unread', { count: unreadCount })}>
+                <CountBadge count={unreadCount} />
+              </View>
+            )}
           </Row>
           {badges.length > 0 && (
             <Row wrap>

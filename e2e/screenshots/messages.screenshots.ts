@@ -4,7 +4,7 @@ import { capture } from './capture';
 
 test('a worker’s messages', async ({ openApp, organisation }) => {
   const page = await openApp();
-  await page.getByRole('tab', { name: /^Messages/ }).click();
+  await page.getByRole('tab', { name: /Messages/ }).click();
   await capture(page, 'messages-worker');
   await getButton(page, /^Inner West team/).click();
   await setConnected(page, false);
@@ -34,7 +34,7 @@ test('a coordinator’s messages', async ({ openApp, organisation }) => {
     "UPDATE teams SET name = 'Inner West and Canterbury-Bankstown Community Access'",
   );
   const page = await openApp('dana.wright');
-  await page.getByRole('tab', { name: /^Messages/ }).click();
+  await page.getByRole('tab', { name: /Messages/ }).click();
   await capture(page, 'messages-coordinator');
   await getButton(page, /^Margaret Chen/).click();
   await capture(page, 'thread-client-as-staff');
@@ -52,7 +52,7 @@ test('a coordinator’s messages', async ({ openApp, organisation }) => {
 
 test('a nominee’s messages', async ({ openApp }) => {
   const page = await openApp('grace.chen');
-  await page.getByRole('tab', { name: /^Messages/ }).click();
+  await page.getByRole('tab', { name: /Messages/ }).click();
   await capture(page, 'messages-nominee');
   await getButton(page, /^Margaret Chen’s team/).click();
   await capture(page, 'thread-nominee');

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 
@@ -14,11 +15,12 @@ from tests.provider.builders import (
 from verandah.models.audit import AuditEvent
 from verandah.models.clients import Client, ClientLink, EmergencyContact, Permission
 from verandah.models.forms import FormTemplateVersion
-from verandah.models.notifications import Notification
+from verandah.models.notifications import Notification, SocketConnection
 from verandah.models.provider import ApiKey
 from verandah.models.shifts import Shift, ShiftStatus
 from verandah.models.teams import TeamMembership
 from verandah.models.users import Role, User
+from verandah.notifications import hints
 
 LINK = {"externalId": "L1", "userExternalId": "N1", "clientExternalId": "C1"}
 FUNDING = {
@@ -176,6 +178,32 @@ def test_shifts_of_one_batch_keep_the_fields_that_only_others_change(factory, of
 
     values = {s.external_id: (s.tasks, s.support_item) for s in factory.list_records(Shift)}
     assert values == {"S1": ([], "01"), "S2": (["Lunch"], None)}
+
+
+@pytest.fixture
+def hinted_user_ids(factory, people, monkeypatch):
+    """Connects both workers, and collects those whom a commit tells to pull."""
+    for user in (people["U1"], people["U2"]):
+        values = {"auth_session_id": uuid4(), "sid": str(user.id), "connected_at": get_now()}
+        factory.create(SocketConnection, user_id=user.id, **values)
+    user_ids = set()
+    monkeypatch.setattr(hints, "emit_after_commit", lambda _org_id, ids, *_: user_ids.update(ids))
+    return user_ids
+
+
+def test_new_shift_tells_its_workers_phone_to_pull(office, people, hinted_user_ids):
+    office.upsert("shifts", build_shift_record())
+
+    assert hinted_user_ids == {people["U1"].id}
+
+
+def test_reassignment_tells_both_phones_to_pull(office, people, hinted_user_ids):
+    office.upsert("shifts", build_shift_record())
+    hinted_user_ids.clear()
+
+    office.upsert("shifts", build_shift_record(workerExternalId="U2"))
+
+    assert hinted_user_ids == {people["U1"].id, people["U2"].id}
 
 
 def test_reassignment_notifies_both_workers(factory, office, people):

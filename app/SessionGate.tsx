@@ -31,6 +31,7 @@ function SessionContent(): ReactElement | null {
   const { t } = useTranslation();
   const sessionStore = useAppServices().session;
   const session = useStore(sessionStore, (state) => state.session);
+  const { restore, abandonRestore } = sessionStore.getState();
   switch (session.status) {
     case 'loading':
       return null;
@@ -40,7 +41,16 @@ function SessionContent(): ReactElement | null {
           icon={<Icon name="lock" size={44} />}
           title={t('auth.unreadableTitle')}
           message={t('auth.unreadableMessage')}
-          footer={<Button label={t('common.tryAgain')} onPress={sessionStore.getState().restore} />}
+          footer={
+            <>
+              <Button label={t('common.tryAgain')} onPress={restore} />
+              <Button
+                variant="secondary"
+                label={t('auth.unlock.signInAgain')}
+                onPress={abandonRestore}
+              />
+            </>
+          }
         />
       );
     case 'signedOut':

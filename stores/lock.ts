@@ -50,9 +50,8 @@ export function createLockStore(options: LockOptions): LockStore {
   return createStore<LockState>((set, get) => {
     async function saveRecord(newRecord: PasscodeRecord): Promise<void> {
       if (isClosed) throw new Error('Lock store is closed');
-      // Assigned before the write, so that overlapping attempts are all counted.
-      record = newRecord;
       await savePasscodeRecord(adapters.secureStorage, newRecord);
+      record = newRecord;
     }
 
     async function updateRecord(changes: Partial<PasscodeRecord>): Promise<void> {
@@ -90,8 +89,7 @@ export function createLockStore(options: LockOptions): LockStore {
         // Stored before the check, so that killing the app cannot undo a wrong attempt.
         const failedAttemptCount = getRecord().failedAttemptCount + 1;
         await saveRecord({ ...getRecord(), failedAttemptCount });
-        const isAllowed = failedAttemptCount <= MAX_PASSCODE_ATTEMPTS;
-        if (isAllowed && isPasscodeCorrect(passcode, getRecord())) {
+        if (isPasscodeCorrect(passcode, getRecord())) {
           await updateRecord({ failedAttemptCount: 0 });
           return true;
         }

@@ -57,6 +57,8 @@ export interface SessionState {
   isLocked: boolean;
   isCacheExpired: boolean;
   restore(): Promise<void>;
+  /** Leaves an unreadable keychain for sign-in, which replaces it and keeps unsent work. */
+  abandonRestore(): void;
   signIn(values: Login): Promise<void>;
   /** Sets the password with a one-time code, and signs in. */
   resetPassword(values: Login & { code: string }): Promise<void>;
@@ -180,6 +182,7 @@ export function createSessionStore({ httpClient, ...options }: SessionOptions): 
         }
         stopSendingRevocations ??= revocations.start();
       },
+      abandonRestore: () => set({ session: { status: 'signedOut' } }),
       async signIn(values) {
         const body = { ...values, deviceName: device.name };
         await startSession(await httpClient.request('post', '/auth/login', { body }), body.orgCode);

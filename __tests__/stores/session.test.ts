@@ -108,6 +108,14 @@ describe('the passcode', () => {
     expect(getState().isLocked).toBe(true);
   });
 
+  test('stays the same if its replacement cannot be stored', async () => {
+    phone.device.secureStorage.isPhoneLocked = true;
+    await expect(getLock(phone.app).setPasscode('739105')).rejects.toThrow();
+    phone.device.secureStorage.isPhoneLocked = false;
+
+    expect(await getLock(phone.app).verifyPasscode(TEST_PASSCODE)).toBe(true);
+  });
+
   test('cannot be chosen by whoever opens the app after an unfinished sign-in', async () => {
     await getState().signOut();
     await getState().signIn(organisation.getCredentials('priya.nair'));

@@ -1,0 +1,231 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createFakeDevice, type FakeDevice } from '@/dev/standIns';
+
+import { buildNoteItem } from '../../support/outboxItems';
+import { startPhone } from '../../support/phone';
+import {
+  createTestOrganisation,
+  enterText,
+  launchApp,
+  press,
+  renderApp,
+  type TestOrganisation,
+} from '../../support/renderApp';
+import { choosePasscode, enterPasscode, openTabs } from '../../support/signInScreens';
+
+let organisation: TestOrganisation;
+
+beforeEach(async () => {
+  organisation = await createTestOrganisation();
+});
+
+async function signInOnFreshInstall(device: FakeDevice = createFakeDevice()): Promise<void> {
+  const { orgCode, username, password } = organisation.getCredentials('priya.nair');
+  await launchApp(organisation, device);
+  await enterText('Organisation code', orgCode);
+  await enterText('Username', username);
+  await enterText('Password', password);
+  await press('Sign in');
+}
+
+async function openProfile(device?: FakeDevice): Promise<FakeDevice> {
+  const renderedDevice = await renderApp(organisation, 'priya.nair', device);
+  await press('Profile', 'tab');
+  return renderedDevice;
+}
+
+async function relaunch(device: FakeDevice): Promise<void> {
+  await screen.unmount();
+  await launchApp(organisation, device);
+}
+
+describe('choosing a passcode', () => {
+  test('refuses one that is easy to guess', async () => {
+    await signInOnFreshInstall();
+
+    await enterPasscode('123456');
+
+    expect(await screen.findByText(/too easy to guess/)).toBeOnTheScreen();
+  });
+
+  test('starts again when the two entries differ', async () => {
+    await signInOnFreshInstall();
+
+    await enterPasscode('482916');
+    await enterPasscode('482917');
+
+    expect(await screen.findByText(/did not match/)).toBeOnTheScreen();
+  });
+
+  test('is followed by an offer of biometrics, which then unlock at launch', async () => {
+    const device = createFakeDevice();
+    device.biometrics.setScenario('success');
+    await signInOnFreshInstall(device);
+    await choosePasscode();
+    await press('Use Face ID');
+    await screen.findByRole('tab', { name: 'Profile' });
+
+    await relaunch(device);
+
+    expect(await screen.findByRole('tab', { name: 'Profile' })).toBeOnTheScreen();
+  });
+});
+
+describe('the lock', () => {
+  test('"Forgot passcode" leads to sign-in', async () => {
+    await relaunch(await renderApp(organisation));
+
+    await press('Forgot passcode');
+    await press('Sign in with password');
+
+    expect(await screen.findByText(/Sign in to choose a new passcode/)).toBeOnTheScreen();
+  });
+
+  test('an unreadable keychain offers sign-in', async () => {
+    const device = createFakeDevice();
+    device.secureStorage.isPhoneLocked = true;
+    await launchApp(organisation, device);
+
+    await press('Sign in with password');
+
+    expect(await screen.findByLabelText('Organisation code')).toBeOnTheScreen();
+  });
+
+  test('the app switcher shows no content', async () => {
+    const device = await openProfile();
+    await screen.findByText('Priya Nair');
+
+    device.appState.setState('inactive');
+
+    await waitFor(() => expect(screen.queryByText('Priya Nair')).toBeNull());
+    expect(device.screenPrivacy.isEnabled).toBe(true);
+  });
+
+  test('explains records that are hidden after 14 days offline', async () => {
+    const device = await openProfile();
+    device.network.setConnected(false);
+
+    device.clock.advance(15 * 24 * 3_600_000);
+
+    expect(await screen.findByText('Connect to see your records')).toBeOnTheScreen();
+    expect(screen.queryByText('Priya Nair')).toBeNull();
+  });
+});
+
+describe('Profile', () => {
+  test('a changed passcode unlocks at the next launch', async () => {
+    const device = await openProfile();
+    await press('Change passcode');
+    await enterPasscode();
+    await screen.findByText('Choose a new passcode');
+    await choosePasscode('739105');
+    await screen.findByRole('tab', { name: 'Profile' });
+
+    await relaunch(device);
+    await enterPasscode('739105');
+
+    expect(await screen.findByRole('tab', { name: 'Profile' })).toBeOnTheScreen();
+  });
+
+  test('a wrong current passcode uses an attempt', async () => {
+    await openProfile();
+    await press('Change passcode');
+
+    await enterPasscode('000000');
+
+    expect(await screen.findByText('Wrong passcode. Four tries left.')).toBeOnTheScreen();
+  });
+
+  test('an invalid phone number is explained beside its field, and can be corrected', async () => {
+    await openProfile();
+    await press(/^Account phone and email/);
+    await enterText('Phone', '5550 1234');
+    await press('Save');
+    await screen.findByText(/A landline needs its area code/);
+
+    await enterText('Phone', '02 5550 1234');
+    await press('Save');
+
+    expect(await screen.findByRole('button', { name: /\(02\) 5550 1234/ })).toBeOnTheScreen();
+  });
+
+  test('a changed password signs out the other device', async () => {
+    const { session } = (await startPhone(organisation)).app;
+    await openProfile();
+    await press('Change password');
+    await enterText('Current password', organisation.getCredentials('priya.nair').password);
+    await enterText('New password', 'lantern orchard pebble');
+
+    await press('Save');
+
+    await waitFor(() => expect(session.getState().session.status).toBe('signedOut'));
+  });
+
+  test('another device can be signed out', async () => {
+    await startPhone(organisation);
+    await openProfile();
+    await press('Signed-in devices');
+
+    await press(/^Sign out ./);
+    await press('Sign out that device');
+
+    expect(await screen.findByText('You are not signed in anywhere else.')).toBeOnTheScreen();
+  });
+
+  test('a deletion request shows as requested', async () => {
+    await openProfile();
+    await press('Request data deletion');
+    await screen.findByText(/usually for 7 years/);
+
+    await press('Request data deletion');
+    await press('Send request');
+
+    expect(await screen.findByText(/^Requested: Today/)).toBeOnTheScreen();
+  });
+});
+
+describe('signing out', () => {
+  test('with nothing unsent asks no question', async () => {
+    await openProfile();
+
+    await press('Sign out');
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+
+  test('counts unsent records and drafts, and recounts after a sync', async () => {
+    const { device, services, stop } = await startPhone(organisation);
+    device.network.setConnected(false);
+    await services.submit(buildNoteItem(organisation));
+    await services.drafts.getState().save({ id: 'a', kind: 'test', updatedAt: '', data: {} });
+    await stop();
+    await launchApp(organisation, device);
+    await openTabs();
+    await press('Profile', 'tab');
+
+    await press('Sign out');
+    await screen.findByText('2 items have not been sent');
+    await press('Sync now');
+    device.network.setConnected(true);
+
+    expect(await screen.findByText('1 item has not been sent')).toBeOnTheScreen();
+  });
+});
+
+test('a screen that crashes is reported, and offers a way back', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  const device = await renderApp(organisation);
+  Object.defineProperty(device.device, 'appVersion', {
+    get() {
+      throw new RangeError('Maggie Chen');
+    },
+  });
+
+  await press('Profile', 'tab');
+  await press('Back to the start');
+
+  expect(await screen.findByRole('tab', { name: 'Today' })).toBeOnTheScreen();
+  expect(device.crashReporter.reports).toEqual([expect.stringMatching(/^RangeError\n/)]);
+  consoleError.mockRestore();
+});

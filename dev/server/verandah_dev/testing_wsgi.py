@@ -10,9 +10,11 @@ from uuid import UUID, uuid4
 from flask import Response, jsonify, request
 from sqlalchemy import CursorResult, text
 
+from verandah.access.tokens import TokenPurpose, create_token
 from verandah.database import set_organisation
 from verandah.extensions import db
 from verandah.integrations import get_integrations
+from verandah.models.users import AuthSession
 from verandah.shifts.evidence import lock_shifts
 from verandah.shifts.status import update_shift_states
 from verandah_dev.demo import add_banksia
@@ -57,6 +59,18 @@ def derive_test_shift(org_id: UUID, shift_id: UUID) -> dict[str, Any]:
     set_organisation(org_id)
     update_shift_states(org_id, lock_shifts(org_id, [shift_id]).values(), datetime.now(UTC))
     return {}
+
+
+@app.post("/test/organisations/<uuid:org_id>/tokens")
+def create_test_tokens(org_id: UUID) -> list[str]:
+    """Sign in each listed user id, without the cost of checking a password."""
+    set_organisation(org_id)
+    auth_sessions = [
+        AuthSession(org_id=org_id, user_id=UUID(user_id), created_at=datetime.now(UTC))
+        for user_id in request.get_json()
+    ]
+    db.session.add_all(auth_sessions)
+    return [create_token(auth_session, TokenPurpose.ACCESS) for auth_session in auth_sessions]
 
 
 @app.get("/test/emails")

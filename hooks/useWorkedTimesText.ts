@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useTimeFormatter } from './useTime';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface Times {
   clockInAt: string;
   clockOutAt?: string | null;
@@ -14,6 +16,6 @@ export function useWorkedTimesText(): (times: Times) => string {
   return ({ clockInAt, clockOutAt }) => {
     if (!clockOutAt) return t('clockOut.times.since', { time: formatter.formatTime(clockInAt) });
     const duration = formatter.formatDuration(Date.parse(clockOutAt) - Date.parse(clockInAt));
-    return `${formatter.formatSpan(clockInAt, clockOutAt)} (${duration})`;
+    return `${formatter.formatSpan(clockInAt, clockOutAt)} (${duration.replaceAll(' ', NO_BREAK_SPACE)})`;
   };
 }

@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/types';
 import { ConfirmationStep } from '@/components/clockOut/ConfirmationStep';
@@ -52,6 +53,7 @@ function ClockOutQuestions({ shift, client }: { shift: Shift; client: Client }):
   });
   const stepProps = { control: form.control, clientName: getClientFirstName(client) };
   const progressLabel = t('clockOut.step', { number: stepIndex + 1, count: stepCount });
+  useEffect(() => AccessibilityInfo.announceForAccessibility(progressLabel), [progressLabel]);
   const times = {
     clockInAt: openRequest?.clockInAt ?? shift.clockInAt ?? shift.startAt,
     clockOutAt: openRequest?.clockOutAt ?? shift.clockOutAt,

@@ -77,7 +77,11 @@ export function ConfirmationStep({
               { value: 'representative', label: t('clockOut.confirmation.representative') },
             ]}
             value={role.value}
-            onChange={role.onChange}
+            onChange={(value) => {
+              // One person's signature must not be sent under another's name.
+              if (value !== role.value) signature.field.onChange('');
+              role.onChange(value);
+            }}
           />
         </Field>
       )}

@@ -4,6 +4,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { ErrorState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
@@ -16,6 +17,8 @@ import { useUserServices } from '@/hooks/useServices';
 interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
   header: ReactNode;
+  /** Content below the list. So that it can be reached, further pages then load on request. */
+  footer?: ReactElement;
   emptyState: ReactElement | null;
   renderItem(item: Item): ReactElement;
 }
@@ -24,6 +27,7 @@ interface PagedListProps<Item> {
 export function PagedList<Item extends { shift: { id: string } }>({
   query,
   header,
+  footer,
   emptyState,
   renderItem,
 }: PagedListProps<Item>): ReactElement {
@@ -43,9 +47,18 @@ export function PagedList<Item extends { shift: { id: string } }>({
     return <Skeleton heights={[96, 96, 96]} />;
   }
 
-  function renderFooter(): ReactElement | null {
+  function renderNextPage(): ReactElement | null {
     if (query.isFetchingNextPage) return <Skeleton heights={[96]} />;
-    if (!query.isFetchNextPageError) return null;
+    if (!query.isFetchNextPageError) {
+      if (!footer || !query.hasNextPage) return null;
+      return (
+        <Button
+          variant="secondary"
+          label={t('common.showMore')}
+          onPress={() => query.fetchNextPage()}
+        />
+      );
+    }
     const action = { label: t('common.tryAgain'), onPress: () => query.fetchNextPage() };
     return <Notice tone="warning" message={t('team.loadMoreFailed')} action={action} />;
   }
@@ -61,9 +74,14 @@ export function PagedList<Item extends { shift: { id: string } }>({
         </Column>
       }
       ListEmptyComponent={renderEmptyList()}
-      ListFooterComponent={renderFooter()}
+      ListFooterComponent={
+        <Column gap="md">
+          {renderNextPage()}
+          {footer}
+        </Column>
+      }
       onEndReached={() => {
-        if (query.hasNextPage && !query.isFetchNextPageError) {
+        if (!footer && query.hasNextPage && !query.isFetchNextPageError) {
           void query.fetchNextPage({ cancelRefetch: false });
         }
       }}

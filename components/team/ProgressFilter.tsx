@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Row } from '@/components/ui/Layout';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
-import { RADII, SPACING } from '@/constants/theme';
+import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 import type { Schemas } from '@/lib/api/types';
 import type { ShiftProgress } from '@/lib/team/teamShift';
@@ -66,9 +66,10 @@ export function ProgressFilter({ counts, value, onChange }: ProgressFilterProps)
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: 56,
+    minWidth: SIZES.target,
     alignItems: 'center',
-    padding: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.sm,
     borderWidth: 1,
     borderRadius: RADII.input,
   },

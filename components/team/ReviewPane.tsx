@@ -16,7 +16,7 @@ import { useShiftReviews } from '@/hooks/useTeamShifts';
 import { PagedList } from './PagedList';
 import { ShiftReviewRow } from './ShiftReviewRow';
 
-/** Everything that waits for a coordinator. Shift reviews come last, because they are paged. */
+/** Everything that waits for a coordinator. The most urgent kind comes first. */
 export function ReviewPane(): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
@@ -37,11 +37,11 @@ export function ReviewPane(): ReactElement {
           />
         ) : null
       }
+      footer={<RequestsToReview />}
       header={
         <>
           <SyncNotice />
           <IncidentsToReview />
-          <RequestsToReview />
           {shiftCount > 0 && (
             <Row spread>
               <Text variant="section" role="heading">

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, getButton, getText, setConnected, test } from '../support';
-import { drawSignature } from '../support/signature';
+import { drawSignature } from '../support/forms';
 import { capture } from './capture';
 
 const choose = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).click();
@@ -15,8 +15,8 @@ test('The clock-out questions', async ({ openApp }) => {
   await tick(page, 'Shower and dress');
   await tick(page, 'Make breakfast together');
   await capture(page, 'shift-tasks');
-  await page.evaluate(() => window.fakeDevice.clock.advance(95 * 60_000));
   await setConnected(page, false);
+  await page.evaluate(() => window.fakeDevice.clock.advance(95 * 60_000));
   await getButton(page, 'Clock out').click();
   await choose(page, 'No, Maggie was not there');
   await capture(page, 'clock-out-absent');

@@ -23,6 +23,13 @@ export function listReasons(review: Schemas['ShiftReview'] | null): ReviewReason
   return REASONS_BY_URGENCY.filter((reason) => review?.pendingReasons.includes(reason));
 }
 
+/** Reviews of equal urgency keep their order. */
+export function sortByUrgency(items: readonly ShiftReviewSummary[]): ShiftReviewSummary[] {
+  const getRank = ({ review }: ShiftReviewSummary): number =>
+    REASONS_BY_URGENCY.findIndex((reason) => review.pendingReasons.includes(reason));
+  return [...items].sort((first, second) => getRank(first) - getRank(second));
+}
+
 /** Returns whether the review may only mean that the rostered worker's phone is offline. */
 export function isAwaitingWorker(review: Schemas['ShiftReview']): boolean {
   return review.pendingReasons.some((reason) => reason === 'missed' || reason === 'no_clock_out');

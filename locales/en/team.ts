@@ -10,7 +10,7 @@ export const team = {
   pair: '{{worker}} with {{client}}',
   call: 'Call {{name}}',
   lastSync: 'Phone last synced: {{time}}',
-  neverSynced: 'Has not used the app yet',
+  neverSynced: 'No sync from their phone on record',
   loadMoreFailed: 'The rest of the list did not load.',
   reviews: {
     section: 'Shifts',
@@ -77,7 +77,7 @@ export const team = {
     showAll: 'Show all shifts',
   },
   shift: {
-    title: 'Team shift',
+    title: 'Shift',
     counted: 'Counted: {{times}}',
     decided: { accepted: 'Reviewed and accepted.', corrected: 'Reviewed, with corrected times.' },
     previousWorker: 'No longer on this shift',

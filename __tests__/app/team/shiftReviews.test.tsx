@@ -25,6 +25,14 @@ function expectRows(sql: string, expected: object[]) {
   return waitFor(async () => expect(await organisation.executeSql(sql)).toEqual(expected));
 }
 
+test('a missed shift is listed above a newer location problem', async () => {
+  await openTeamTab();
+
+  const [firstRow] = screen.getAllByRole('button', { name: /No clock-in|800 m from site/ });
+
+  expect(firstRow).toHaveTextContent(/No clock-in/);
+});
+
 test('a missed shift offers a call to its worker', async () => {
   const device = await openTeamTab();
 

@@ -4,7 +4,7 @@ import { getTeamConversationId, insertMessages } from '../__tests__/support/conv
 import { expect, getButton, getText, setConnected, test } from './support';
 
 async function openConversation(page: Page, name: RegExp): Promise<void> {
-  await page.getByRole('tab', { name: /Messages/ }).click();
+  await page.getByRole('tab', { name: /^Messages/ }).click();
   await getButton(page, name).click();
 }
 
@@ -69,7 +69,7 @@ test('scrolling up a thread of 5,000 messages loads its history', async ({
   await expect(async () => {
     await page.mouse.wheel(0, -500);
     await expect(getText(page, /^Message 4900$/)).toBeVisible({ timeout: 200 });
-  }).toPass({ intervals: [0] });
+  }).toPass({ intervals: [0], timeout: 40_000 });
 
   expect(await getText(page, /^Message \d+$/).count()).toBeLessThan(60);
 });

@@ -19,7 +19,8 @@ export interface Thread extends Pick<
 > {
   rows: ThreadRow[];
   people: ParticipantsById;
-  hasOlder: boolean;
+  /** The oldest loaded message's time, while the server holds older ones. */
+  historyBoundary: string | null;
 }
 
 /** `conversationId` must not change while the component is mounted. */
@@ -56,7 +57,9 @@ export function useThread(conversationId: string): Thread {
 
   const cachedPeople = useRecordsById('people');
   const people = useMemo(() => ({ ...senders, ...cachedPeople }), [senders, cachedPeople]);
-  return { ...loading, rows, people, hasOlder: (messages[0]?.sequence ?? 1) > 1 };
+  const [oldest] = messages;
+  const historyBoundary = oldest && oldest.sequence > 1 ? oldest.receivedAt : null;
+  return { ...loading, rows, people, historyBoundary };
 }
 
 /** A thread that is covered by another screen, the lock or another app is not being read. */

@@ -80,7 +80,14 @@ export function MessageList({ conversation, ref }: MessageListProps): ReactEleme
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
-      ListHeaderComponent={thread.hasOlder ? <EarlierMessages thread={thread} /> : null}
+      ListHeaderComponent={
+        thread.historyBoundary ? (
+          <>
+            <EarlierMessages thread={thread} />
+            <DayMarker instant={thread.historyBoundary} />
+          </>
+        ) : null
+      }
       ListEmptyComponent={
         <EmptyState
           icon="message-circle"

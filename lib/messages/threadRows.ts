@@ -33,7 +33,10 @@ export function buildThreadRows(sources: ThreadSources): ThreadRow[] {
   const { messages, getDate } = sources;
   const readersById = findReaders(sources);
   const rows: ThreadRow[] = [];
-  let lastDate = '';
+  // The list keeps its first visible row in place when older messages load. A separator would
+  // stay first and make it jump, so the header shows the day until the history is complete.
+  const [oldest] = messages;
+  let lastDate = oldest && oldest.sequence > 1 ? getDate(oldest.receivedAt) : '';
 
   function addDayRow(instant: string): void {
     const date = getDate(instant);

@@ -46,6 +46,12 @@ test('each day starts with a separator', () => {
   expect(types).toEqual(['day', 'message', 'message', 'day', 'message']);
 });
 
+test('a partial history starts with a message, on which the list can anchor', () => {
+  const [firstRow] = buildRows({ messages: [buildMessage(71), buildMessage(72)] });
+
+  expect(firstRow?.type).toBe('message');
+});
+
 test('the sender is named again after another sender, or a pause of over 5 minutes', () => {
   const messages = [
     buildMessage(1),

@@ -7,7 +7,7 @@ import { RequestChangeSheet } from '@/components/changeRequests/RequestChangeShe
 import { VisitRequests } from '@/components/changeRequests/VisitRequests';
 import { ActingFor } from '@/components/portal/ActingFor';
 import { UnavailableScreen } from '@/components/portal/UnavailableScreen';
-import { VisitFacts, VisitSummary } from '@/components/portal/VisitSummary';
+import { VisitFacts, VisitSummary, type VisitSummaryProps } from '@/components/portal/VisitSummary';
 import { SyncNotice } from '@/components/sync/SyncNotice';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -18,8 +18,8 @@ import { useVisit, useVisitRequests } from '@/hooks/portal/useVisits';
 import { useUserServices } from '@/hooks/useServices';
 import { useClockValue } from '@/hooks/useTime';
 import { canRequestChange } from '@/lib/portal/changeRequests';
-import { hasPermission, type LinkedClient } from '@/lib/portal/linkedClients';
-import { getVisitState, type Visit } from '@/lib/portal/visits';
+import { hasPermission } from '@/lib/portal/linkedClients';
+import { getVisitState } from '@/lib/portal/visits';
 
 export function VisitDetailScreen({ route }: ScreenProps<'VisitDetail'>): ReactElement {
   const { t } = useTranslation();
@@ -34,17 +34,12 @@ export function VisitDetailScreen({ route }: ScreenProps<'VisitDetail'>): ReactE
   );
 }
 
-interface VisitDetailProps {
-  client: LinkedClient;
-  visit: Visit;
-  workerName: string | undefined;
-}
-
-function VisitDetail({ client, visit, workerName }: VisitDetailProps): ReactElement {
+function VisitDetail({ client, visit, workerName }: VisitSummaryProps): ReactElement {
   const { t } = useTranslation();
-  const { syncEngine, serverClock } = useUserServices();
+  const { syncEngine } = useUserServices();
   const openThread = useTeamThread(client);
   const isAhead = useClockValue((now) => getVisitState(visit, now) === 'scheduled');
+  const hasNotice = useClockValue((now) => canRequestChange(visit, now));
   const hasPendingRequest = useVisitRequests(visit.id).some(({ status }) => status === 'pending');
   const isPermitted = hasPermission(client, 'request_changes');
   const [sheet, setSheet] = useState<'request' | 'contactTeam' | null>(null);
@@ -54,10 +49,10 @@ function VisitDetail({ client, visit, workerName }: VisitDetailProps): ReactElem
       return (
         <Button
           label={t('portal.request.open')}
-          disabledReason={hasPendingRequest ? t('portal.request.alreadyPending') : null}
-          onPress={() =>
-            setSheet(canRequestChange(visit, serverClock.getNow()) ? 'request' : 'contactTeam')
+          disabledReason={
+            hasNotice && hasPendingRequest ? t('portal.request.alreadyPending') : null
           }
+          onPress={() => setSheet(hasNotice ? 'request' : 'contactTeam')}
         />
       );
     }
@@ -75,7 +70,7 @@ function VisitDetail({ client, visit, workerName }: VisitDetailProps): ReactElem
       footer={renderFooter()}
     >
       <SyncNotice />
-      <VisitSummary visit={visit} workerName={workerName} />
+      <VisitSummary client={client} visit={visit} workerName={workerName} />
       {isAhead && !isPermitted && (
         <Notice
           icon="lock"

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CardTitle } from '@/components/portal/CardTitle';
 import { Card } from '@/components/ui/Card';
 import { Column, Divider, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -23,9 +24,7 @@ export function RequestCard({ request, requesterName, children }: RequestCardPro
   return (
     <Card>
       <Row spread aria-live="polite">
-        <Text variant="heading" role="heading">
-          {t(`portal.request.summaries.${kind}`)}
-        </Text>
+        <CardTitle>{t(`portal.request.summaries.${kind}`)}</CardTitle>
         <RequestBadge status={status} label={t(`portal.request.statuses.${status}`)} />
       </Row>
       <Period

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { Controller, useController, useWatch, type Control } from 'react-hook-form';
+import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FormRadioField } from '@/components/portal/FormRadioField';
 import { FormSheet } from '@/components/portal/FormSheet';
 import { DateTimeField } from '@/components/ui/DateTimeFields';
-import { RadioList } from '@/components/ui/Choices';
-import { Field } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
 import { FormTextField } from '@/components/ui/TextField';
 import { MAX_REASON_LENGTH } from '@/constants/limits';
@@ -18,7 +17,7 @@ import type { Visit } from '@/lib/portal/visits';
 import { countDaysBetween } from '@/lib/time/plainDate';
 
 /** A visit can move this many days in either direction. */
-const MAX_DAY_SHIFT = 21;
+const MAX_DAY_OFFSET = 21;
 
 export function RequestChangeSheet(props: { visit: Visit; onClose(): void }): ReactElement {
   const { visit, onClose } = props;
@@ -40,19 +39,11 @@ export function RequestChangeSheet(props: { visit: Visit; onClose(): void }): Re
       submitLabel={t('portal.request.send')}
       onClose={onClose}
     >
-      <Controller
+      <FormRadioField
         control={control}
         name="kind"
-        render={({ field: { value, onChange }, fieldState: { error } }) => (
-          <Field label={t('portal.request.kindLabel')} error={error?.message}>
-            <RadioList
-              label={t('portal.request.kindLabel')}
-              options={options}
-              value={value}
-              onChange={onChange}
-            />
-          </Field>
-        )}
+        label={t('portal.request.kindLabel')}
+        options={options}
       />
       {kind === 'reschedule' && <ProposedTimeField control={control} visit={visit} />}
       {kind === 'cancel' && <FeeWarning visit={visit} />}
@@ -79,7 +70,7 @@ function ProposedTimeField(props: {
   return (
     <DateTimeField
       label={t('portal.request.newTime')}
-      dayRange={[Math.max(0, dayOffset - MAX_DAY_SHIFT), dayOffset + MAX_DAY_SHIFT]}
+      dayRange={[Math.max(0, dayOffset - MAX_DAY_OFFSET), dayOffset + MAX_DAY_OFFSET]}
       initialValue={field.value}
       onChange={field.onChange}
       error={fieldState.error?.message}

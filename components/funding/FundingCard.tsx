@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CardTitle } from '@/components/portal/CardTitle';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -33,9 +34,7 @@ export function FundingCard({ category, onAskTeam }: FundingCardProps): ReactEle
     <Card>
       <Column gap="none">
         <Row spread>
-          <Text variant="heading" role="heading">
-            {name}
-          </Text>
+          <CardTitle>{name}</CardTitle>
           {isNegative && (
             <Badge tone="danger" icon="alert-circle" label={t('portal.funding.overspent')} />
           )}

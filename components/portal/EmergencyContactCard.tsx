@@ -10,6 +10,8 @@ import { Text } from '@/components/ui/Text';
 import { formatPhoneNumber } from '@/lib/people/phoneNumbers';
 import type { EmergencyContact } from '@/lib/portal/emergencyContacts';
 
+import { CardTitle } from './CardTitle';
+
 interface EmergencyContactCardProps {
   contact: EmergencyContact;
   index: number;
@@ -30,9 +32,7 @@ export function EmergencyContactCard({
     <Card>
       <Column gap="none">
         <Row spread>
-          <Text variant="heading" role="heading">
-            {name}
-          </Text>
+          <CardTitle>{name}</CardTitle>
           {index === 0 ? (
             <Badge tone="success" icon="phone" label={t('portal.contacts.callFirst')} />
           ) : (

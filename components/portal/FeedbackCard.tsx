@@ -9,6 +9,8 @@ import { Text } from '@/components/ui/Text';
 import { useTimeFormatter } from '@/hooks/useTime';
 import type { Schemas } from '@/lib/api/types';
 
+import { CardTitle } from './CardTitle';
+
 export function FeedbackCard({ feedback }: { feedback: Schemas['Feedback'] }): ReactElement {
   const { t } = useTranslation();
   const formatter = useTimeFormatter();
@@ -16,9 +18,7 @@ export function FeedbackCard({ feedback }: { feedback: Schemas['Feedback'] }): R
     <Card>
       <Column gap="none">
         <Row spread>
-          <Text variant="heading" role="heading">
-            {t(`portal.feedback.kinds.${feedback.kind}`)}
-          </Text>
+          <CardTitle>{t(`portal.feedback.kinds.${feedback.kind}`)}</CardTitle>
           {feedback.acknowledgedAt ? (
             <Badge tone="success" icon="check" label={t('portal.feedback.read')} />
           ) : (

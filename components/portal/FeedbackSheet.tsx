@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { RadioList } from '@/components/ui/Choices';
-import { Field } from '@/components/ui/Field';
 import { FormTextField } from '@/components/ui/TextField';
 import { useFeedbackForm } from '@/hooks/portal/useProviderFeedback';
 import { FEEDBACK_KINDS, MAX_FEEDBACK_LENGTH } from '@/lib/portal/formSchemas';
 
+import { FormRadioField } from './FormRadioField';
 import { FormSheet } from './FormSheet';
 
 export function FeedbackSheet(props: { clientId: string; onClose(): void }): ReactElement {
@@ -26,19 +24,11 @@ export function FeedbackSheet(props: { clientId: string; onClose(): void }): Rea
       submitLabel={t('portal.feedback.send')}
       onClose={props.onClose}
     >
-      <Controller
+      <FormRadioField
         control={control}
         name="kind"
-        render={({ field: { value, onChange }, fieldState: { error } }) => (
-          <Field label={t('portal.feedback.kindLabel')} error={error?.message}>
-            <RadioList
-              label={t('portal.feedback.kindLabel')}
-              options={options}
-              value={value}
-              onChange={onChange}
-            />
-          </Field>
-        )}
+        label={t('portal.feedback.kindLabel')}
+        options={options}
       />
       <FormTextField
         control={control}

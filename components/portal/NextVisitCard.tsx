@@ -9,10 +9,11 @@ import { Text } from '@/components/ui/Text';
 import { useClientWording } from '@/hooks/portal/useLinkedClients';
 import { useRecord } from '@/hooks/useRecords';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
-import { useClockValue, useTimeFormatter } from '@/hooks/useTime';
+import { useClockValue } from '@/hooks/useTime';
 import type { LinkedClient } from '@/lib/portal/linkedClients';
 import { getVisitState, type Visit } from '@/lib/portal/visits';
 
+import { VisitTime } from './VisitTime';
 import { WorkerSummary } from './WorkerSummary';
 
 export function NextVisitCard({
@@ -24,7 +25,6 @@ export function NextVisitCard({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const formatter = useTimeFormatter();
   const wording = useClientWording(client);
   const worker = useRecord('people', visit.workerId);
   const state = useClockValue((now) => getVisitState(visit, now));
@@ -40,15 +40,7 @@ export function NextVisitCard({
             ? t('portal.home.currentVisit')
             : t('portal.home.nextVisit', wording)}
         </Text>
-        <Column gap="none">
-          <Text variant="figure">{formatter.formatDayAndTime(visit.startAt)}</Text>
-          <Text variant="supporting">
-            {t('portal.home.until', {
-              time: formatter.formatTime(visit.endAt),
-              place: visit.address ?? t('portal.visits.home', wording),
-            })}
-          </Text>
-        </Column>
+        <VisitTime client={client} visit={visit} />
         <Divider />
         <Row>
           <Column fill>

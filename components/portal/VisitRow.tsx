@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { RADII, SPACING } from '@/constants/theme';
+import { useIsNarrowLayout } from '@/hooks/portal/useIsNarrowLayout';
 import { useVisitRequests } from '@/hooks/portal/useVisits';
 import { useColors } from '@/hooks/useColors';
 import { useRecord } from '@/hooks/useRecords';
@@ -29,6 +30,7 @@ export const VisitRow = memo(function VisitRow({ visit, workerName }: VisitRowPr
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const formatter = useTimeFormatter();
+  const isNarrow = useIsNarrowLayout();
   const state = useClockValue((now) => getVisitState(visit, now));
   const day = useClockValue(() => formatter.formatDay(visit.startAt));
   const name = useRecord('people', visit.workerId)?.displayName ?? workerName;
@@ -40,7 +42,7 @@ export const VisitRow = memo(function VisitRow({ visit, workerName }: VisitRowPr
       style={styles.card}
       onPress={() => navigation.navigate('VisitDetail', { shiftId: visit.id })}
     >
-      <DateTile date={formatter.getDate(visit.startAt)} />
+      {!isNarrow && <DateTile date={formatter.getDate(visit.startAt)} />}
       <Column gap="none" fill>
         <Text variant="rowTitle">{day}</Text>
         <Text variant="supporting">
@@ -68,7 +70,7 @@ export const VisitRow = memo(function VisitRow({ visit, workerName }: VisitRowPr
 /** Decorative: the row states the day in text that grows. */
 function DateTile({ date }: { date: PlainDate }): ReactElement {
   return (
-    <View aria-hidden testID="avatar" style={[styles.tile, { backgroundColor: useColors().inset }]}>
+    <View aria-hidden style={[styles.tile, { backgroundColor: useColors().inset }]}>
       <Text variant="tab" color="secondary" allowFontScaling={false}>
         {formatPlainDate(date, 'EEE')}
       </Text>

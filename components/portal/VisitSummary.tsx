@@ -2,31 +2,31 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HeroCard } from '@/components/ui/Card';
-import { Column, Divider, Row } from '@/components/ui/Layout';
+import { Divider, Row } from '@/components/ui/Layout';
 import { DetailRow, ListGroup, ListRow } from '@/components/ui/List';
 import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
 import { useClockValue, useTimeFormatter } from '@/hooks/useTime';
+import type { LinkedClient } from '@/lib/portal/linkedClients';
 import { getVisitState, type Visit } from '@/lib/portal/visits';
 
 import { VisitBadge } from './VisitBadge';
+import { VisitTime } from './VisitTime';
 import { WorkerSummary } from './WorkerSummary';
 
-export function VisitSummary(props: { visit: Visit; workerName?: string }): ReactElement {
-  const { visit, workerName } = props;
-  const formatter = useTimeFormatter();
+export interface VisitSummaryProps {
+  client: LinkedClient;
+  visit: Visit;
+  workerName: string | undefined;
+}
+
+export function VisitSummary({ client, visit, workerName }: VisitSummaryProps): ReactElement {
   const state = useClockValue((now) => getVisitState(visit, now));
   return (
     <HeroCard>
       <Row>
         <VisitBadge state={state} />
       </Row>
-      <Column gap="xs">
-        <Text variant="heading" role="heading">
-          {formatter.formatDay(visit.startAt)}
-        </Text>
-        <Text variant="figure">{formatter.formatSpan(visit.startAt, visit.endAt)}</Text>
-      </Column>
+      <VisitTime client={client} visit={visit} />
       <Divider />
       <WorkerSummary workerName={workerName} state={state} />
     </HeroCard>

@@ -31,7 +31,7 @@ export function useChangeRequestForm(
     if (await run(sendRequest, t('portal.request.sent'))) onSent();
   }
 
-  return { form, errorMessage, submit: async () => void (await form.handleSubmit(send)()) };
+  return { form, errorMessage, submit: form.handleSubmit(send) };
 }
 
 export function useWithdrawal(changeRequestId: string): {

@@ -91,7 +91,7 @@ export function useEmergencyContactForm(
   return {
     form,
     errorMessage,
-    submit: async () => void (await form.handleSubmit(save)()),
+    submit: form.handleSubmit(save),
     deleteContact,
   };
 }
@@ -120,7 +120,7 @@ export function useContactDetailsForm(
     if (await run(sendRequest, t('portal.details.saved'))) onSaved();
   }
 
-  return { form, errorMessage, submit: async () => void (await form.handleSubmit(save)()) };
+  return { form, errorMessage, submit: form.handleSubmit(save) };
 }
 
 export function useAccessList(clientId: string): UseQueryResult<Schemas['AccessList']> {

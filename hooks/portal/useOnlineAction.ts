@@ -10,7 +10,7 @@ import { getErrorKind } from '@/lib/api/errors';
 export interface OnlineForm<Values extends object> {
   form: UseFormReturn<Values>;
   errorMessage: string | null;
-  submit(): Promise<void>;
+  submit(): Promise<unknown>;
 }
 
 interface OnlineAction {

@@ -57,7 +57,7 @@ export function useFeedbackForm(clientId: string, onSent: () => void): OnlineFor
     if (await run(sendRequest, t('portal.feedback.sent'))) onSent();
   }
 
-  return { form, errorMessage, submit: async () => void (await form.handleSubmit(send)()) };
+  return { form, errorMessage, submit: form.handleSubmit(send) };
 }
 
 export function useFeedbackReplyForm(
@@ -78,5 +78,5 @@ export function useFeedbackReplyForm(
     if (await run(sendRequest, t('portal.review.acknowledged'))) onSent();
   }
 
-  return { form, errorMessage, submit: async () => void (await form.handleSubmit(send)()) };
+  return { form, errorMessage, submit: form.handleSubmit(send) };
 }

@@ -91,5 +91,5 @@ export function useDecisionForm(
     }
   }
 
-  return { form, errorMessage, submit: async () => void (await form.handleSubmit(decide)()) };
+  return { form, errorMessage, submit: form.handleSubmit(decide) };
 }

@@ -1,0 +1,170 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import {
+  createTestOrganisation,
+  enterText,
+  press,
+  renderApp,
+  restartApp,
+  type TestOrganisation,
+} from '../../support/renderApp';
+
+let organisation: TestOrganisation;
+
+beforeEach(async () => {
+  organisation = await createTestOrganisation();
+});
+
+async function openRequestSheet(): Promise<void> {
+  await press(/day \d+ \w+.*with Sam/);
+  await press('Request a change');
+}
+
+async function openProfileRow(name: RegExp): Promise<void> {
+  await press('Profile', 'tab');
+  await press(name);
+}
+
+function listContactNames(): Promise<{ name: string }[]> {
+  return organisation.executeSql(
+    'SELECT name FROM emergency_contacts WHERE client_id = :id AND deleted_at IS NULL ORDER BY priority',
+    { id: organisation.clientIds.maggie },
+  );
+}
+
+describe('Home', () => {
+  test('says that the worker has arrived after their clock-in', async () => {
+    await organisation.executeSql("UPDATE shifts SET status = 'in_progress' WHERE id = :id", {
+      id: organisation.shiftIds.next,
+    });
+
+    await renderApp(organisation, 'maggie.chen');
+
+    expect(await screen.findByText('Priya has arrived')).toBeOnTheScreen();
+  });
+
+  test('opens offline with visits, funding and their age', async () => {
+    const device = await renderApp(organisation, 'maggie.chen');
+    await act(() => device.network.setConnected(false));
+
+    await restartApp(organisation, device);
+
+    expect(await screen.findByText(/Last synced: Today/)).toBeOnTheScreen();
+    expect(screen.getByText('Priya is coming')).toBeOnTheScreen();
+    expect(screen.getByText('Community is overspent by $250.00')).toBeOnTheScreen();
+  });
+});
+
+describe('change requests', () => {
+  test('cancelling inside the notice period warns of a fee', async () => {
+    await renderApp(organisation, 'maggie.chen');
+    await openRequestSheet();
+
+    await press('Cancel it', 'radio');
+
+    expect(screen.getByText(/less than 7 days’ notice/)).toBeOnTheScreen();
+  });
+
+  test('a request made offline says so and keeps its reason', async () => {
+    const device = await renderApp(organisation, 'maggie.chen');
+    await openRequestSheet();
+    await press('Something else', 'radio');
+    await enterText('Reason', 'Could Priya come instead?');
+    await act(() => device.network.setConnected(false));
+
+    await press('Send request');
+
+    expect(await screen.findByText(/This needs the internet/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Could Priya come instead?')).toBeOnTheScreen();
+  });
+
+  test('a pending request can be withdrawn', async () => {
+    await renderApp(organisation, 'maggie.chen');
+    await press('Visits', 'tab');
+    await press(/Change pending/);
+
+    await press('Withdraw request');
+    await press('Yes, withdraw it');
+
+    expect(await screen.findByText('Withdrawn')).toBeOnTheScreen();
+  });
+
+  test('a coordinator cannot approve a request whose visit has changed', async () => {
+    await organisation.updateShift(organisation.shiftIds['maggie+6'] ?? '', {
+      cancelled_at: new Date().toISOString(),
+    });
+    await renderApp(organisation, 'dana.wright');
+    await press(/^Team/, 'tab');
+
+    await press(/Margaret Chen.*Move/);
+
+    expect(await screen.findByText(/The visit has changed/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
+  });
+});
+
+describe('nominee', () => {
+  test('has the tabs that the selected client’s link permits', async () => {
+    await renderApp(organisation, 'grace.chen');
+    expect(screen.getByText('Acting for Henry Chen')).toBeOnTheScreen();
+    expect(screen.queryByRole('tab', { name: 'My plan' })).toBeNull();
+
+    await press('Switch');
+    await press('Maggie Chen', 'radio');
+
+    expect(await screen.findByRole('tab', { name: 'My plan' })).toBeOnTheScreen();
+  });
+
+  test('loses a client at the next sync after the link ends', async () => {
+    const device = await renderApp(organisation, 'grace.chen');
+    await organisation.executeSql(
+      "UPDATE client_links SET end_date = '2020-01-01' WHERE client_id = :id",
+      { id: organisation.clientIds.henry },
+    );
+
+    await act(() => device.network.setConnected(false));
+    await act(() => device.network.setConnected(true));
+
+    expect(await screen.findByText('Acting for Maggie Chen')).toBeOnTheScreen();
+    expect(screen.queryByText(/Henry/)).toBeNull();
+  });
+});
+
+describe('Profile', () => {
+  test('an emergency contact can be moved up', async () => {
+    await renderApp(organisation, 'maggie.chen');
+    await openProfileRow(/Emergency contacts/);
+
+    await press('Move up Bev Morris');
+
+    await screen.findByRole('button', { name: 'Move up Grace Chen' });
+    expect(await listContactNames()).toEqual([{ name: 'Bev Morris' }, { name: 'Grace Chen' }]);
+  });
+
+  test('a phone number that the server refuses is marked at its field', async () => {
+    await renderApp(organisation, 'maggie.chen');
+    await openProfileRow(/Emergency contacts/);
+    await press('Edit Bev Morris');
+    await enterText('Phone', '9555 1234');
+
+    await press('Save');
+
+    expect(await screen.findByText(/A landline needs its area code/)).toBeOnTheScreen();
+  });
+
+  test('a complaint reaches the provider', async () => {
+    await renderApp(organisation, 'maggie.chen');
+    await openProfileRow(/Feedback and complaints/);
+    await press('Give feedback');
+    await press('Complaint', 'radio');
+    await enterText('What would you like to tell us?', 'Nobody rang me back.');
+
+    await press('Send feedback');
+
+    await waitFor(async () =>
+      expect(
+        await organisation.executeSql("SELECT body FROM feedback WHERE kind = 'complaint'"),
+      ).toEqual([{ body: 'Nobody rang me back.' }]),
+    );
+  });
+});

@@ -3,7 +3,7 @@ import re
 from pathlib import Path
 
 import pytest
-from hypothesis import given, settings
+from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
 from tests.forms.builders import build_definition, build_field, build_rule, publish
@@ -59,7 +59,7 @@ def test_template_is_limited_to_500_fields_across_sections(field_count, is_valid
 scalars = st.sampled_from([True, 0, 1, 2.5, 5, "a", "09:00", "2027-01-11"])
 
 
-@settings(deadline=None, max_examples=200)
+@settings(deadline=None, suppress_health_check=[HealthCheck.too_slow], max_examples=200)
 @given(
     field_type=st.sampled_from(FieldType),
     properties=st.sampled_from([{}, {"options": OPTIONS}, {"min": 1, "max": 5}]),

@@ -1,7 +1,7 @@
 import json
 
 import pytest
-from hypothesis import given, settings
+from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
 from tests.forms.builders import build_definition, build_field
@@ -40,7 +40,7 @@ def test_shared_case(definition, case):
     assert find_answer_errors(definition, case["answers"]) == case["errors"]
 
 
-@settings(deadline=None)
+@settings(deadline=None, suppress_health_check=[HealthCheck.too_slow])
 @given(definitions_with_answers())
 def test_removing_refused_answers_leaves_only_required_errors(example):
     definition, answers = example
@@ -51,7 +51,7 @@ def test_removing_refused_answers_leaves_only_required_errors(example):
     assert set(find_answer_errors(definition, accepted_answers).values()) <= {AnswerError.REQUIRED}
 
 
-@settings(deadline=None)
+@settings(deadline=None, suppress_health_check=[HealthCheck.too_slow])
 @given(definitions_with_answers())
 def test_answer_order_does_not_affect_errors(example):
     definition, answers = example
@@ -63,7 +63,7 @@ def test_answer_order_does_not_affect_errors(example):
     )
 
 
-@settings(deadline=None)
+@settings(deadline=None, suppress_health_check=[HealthCheck.too_slow])
 @given(st.lists(st.floats(-1e6, 1e6), min_size=3, max_size=3).map(sorted))
 def test_number_inside_its_range_is_accepted(numbers):
     minimum, value, maximum = numbers

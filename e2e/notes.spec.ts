@@ -3,6 +3,13 @@ import { fillField, fillIncident, submitNote } from './support/notes';
 
 const SELECT_NOTES =
   'SELECT id, body, parent_note_id FROM notes WHERE body = ANY(:bodies) ORDER BY submitted_at';
+const INSERT_OLD_NOTES = `
+  INSERT INTO notes (org_id, id, client_id, author_id, thread_author_id, type, body, goals,
+                     payload_hash, created_at, submitted_at, received_at)
+  SELECT org_id, gen_random_uuid(), client_id, author_id, author_id, 'progress', 'Old note ' || age,
+         '{}', 'test', created_at, now() - (age + 10) * interval '1 day', received_at
+  FROM (SELECT * FROM notes WHERE client_id = :clientId LIMIT 1) AS note,
+       generate_series(1, 60) AS age`;
 
 test('a note written offline is pending, survives a restart and syncs on reconnection', async ({
   openApp,
@@ -54,6 +61,26 @@ test('a submitted note cannot be edited, and an addendum is linked to it', async
   await expect.poll(() => organisation.executeSql(SELECT_NOTES, { bodies })).toHaveLength(2);
   const [note, addendum] = await organisation.executeSql(SELECT_NOTES, { bodies });
   expect(addendum?.parent_note_id).toBe(note?.id);
+});
+
+test('older notes load as the worker scrolls, and open in full', async ({
+  openApp,
+  organisation,
+}) => {
+  await organisation.executeSql(INSERT_OLD_NOTES, { clientId: organisation.clientIds.maggie });
+  const page = await openApp();
+  await getButton(page, 'Open shift').click();
+  await getButton(page, /Margaret Chen/).click();
+  await getButton(page, 'See all notes').click();
+
+  await getButton(page, /Old note 1$/).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(getButton(page, /Old note 60$/)).toBeVisible({ timeout: 250 });
+  }).toPass();
+  await getButton(page, /Old note 60$/).click();
+
+  await expect(getButton(page, 'Add addendum')).toBeVisible();
 });
 
 test('a high-severity incident alerts the coordinator, and its author sees the acknowledgement', async ({

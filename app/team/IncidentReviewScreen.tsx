@@ -39,6 +39,14 @@ export function IncidentReviewScreen({ route }: ScreenProps<'IncidentReview'>): 
   }
 
   const { authorPhone, thread } = review;
+  // The report comes first until it is acknowledged; then the work that follows from it does.
+  const report = (
+    <Section key="report" title={t('incidents.review.report')}>
+      <NoteTimeline thread={convertFetchedThread(thread)} authors={thread.authors} />
+      <MediaGallery clientId={review.clientId} noteId={review.id} />
+    </Section>
+  );
+  const reporting = <ReportingSection key="reporting" review={review} />;
   return (
     <StackScreen title={title} onRefresh={refetch} footer={<ReviewFooter review={review} />}>
       <SyncNotice />
@@ -54,11 +62,7 @@ export function IncidentReviewScreen({ route }: ScreenProps<'IncidentReview'>): 
         )}
       </IncidentHeroCard>
       <ReviewStatus review={review} />
-      <Section title={t('incidents.review.report')}>
-        <NoteTimeline thread={convertFetchedThread(thread)} authors={thread.authors} />
-      </Section>
-      <MediaGallery clientId={review.clientId} noteId={review.id} />
-      <ReportingSection review={review} />
+      {review.acknowledgedAt && !review.closedAt ? [reporting, report] : [report, reporting]}
     </StackScreen>
   );
 }

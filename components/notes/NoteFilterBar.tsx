@@ -163,7 +163,7 @@ function FilterChip(props: { label: string; selection?: string; onPress(): void 
 const styles = StyleSheet.create({
   chip: {
     flexGrow: 1,
-    maxWidth: '100%',
+    maxWidth: '49%',
     minHeight: SIZES.target,
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { SyncStateBadge } from '@/components/sync/SyncStateBadge';
 import { Avatar } from '@/components/ui/Avatar';
-import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -66,6 +65,11 @@ function TimelineEntry({ note, authors, previousIncident }: TimelineEntryProps):
   const authorName = useAuthorName(authors)(note.authorId);
   return (
     <Card style={styles.card}>
+      {note.parentNoteId && (
+        <Text variant="section" role="heading">
+          {t('notes.addendum')}
+        </Text>
+      )}
       <Row gap="md">
         <Avatar
           name={note.authorId === person.id ? person.displayName : authorName}
@@ -76,10 +80,7 @@ function TimelineEntry({ note, authors, previousIncident }: TimelineEntryProps):
             <Text variant="rowTitle">{authorName}</Text>
             <Text variant="supporting">{formatter.formatDayAndTime(note.submittedAt)}</Text>
           </Column>
-          <Row wrap gap="xs">
-            {note.parentNoteId && <Badge label={t('notes.addendum')} />}
-            <SyncStateBadge state={note.syncState} />
-          </Row>
+          <SyncStateBadge state={note.syncState} />
         </Row>
       </Row>
       <NoteContent note={note} previousIncident={previousIncident} />

@@ -25,6 +25,10 @@ test('writing and reading a progress note', async ({ openApp }) => {
   await fillField(page, /^What do you need to add/, 'It was three books. They are due on Friday.');
   await submitNote(page);
   await capture(page, 'note-thread');
+  await getButton(page, 'Back').click();
+  await getButton(page, /Margaret Chen/).click();
+  await getButton(page, 'See all notes').click();
+  await capture(page, 'client-notes');
 });
 
 test('reporting an incident', async ({ openApp, organisation }) => {

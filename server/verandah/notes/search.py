@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, exists, func, or_, select, tuple_
+from sqlalchemy import ColumnElement, Select, func, or_, select, tuple_
 from sqlalchemy.orm import aliased, lazyload
 
 from verandah.access.caller import Caller
@@ -110,10 +110,11 @@ def _fetch_scan_end(notes: Select[Note], cursor: PagePosition | None) -> Page[No
 def _has_word(word: str) -> ColumnElement[bool]:
     """Return a condition on `Note`: its body, incident detail or an addendum contains `word`."""
     addendum = aliased(Note)
-    is_in_addendum = exists().where(
-        addendum.org_id == Note.org_id,
-        addendum.parent_note_id == Note.id,
-        addendum.body.icontains(word, autoescape=True),
+    # PostgreSQL would answer EXISTS by searching every note of the organisation once.
+    is_in_addendum = (
+        select(func.bool_or(addendum.body.icontains(word, autoescape=True)))
+        .where(addendum.org_id == Note.org_id, addendum.parent_note_id == Note.id)
+        .scalar_subquery()
     )
     detail = aliased(IncidentDetail)
     detail_text = func.concat_ws(
@@ -126,10 +127,10 @@ def _has_word(word: str) -> ColumnElement[bool]:
         detail.harm,
         detail.handover_summary,
     )
-    is_in_detail = exists().where(
-        detail.org_id == Note.org_id,
-        detail.note_id == Note.id,
-        detail_text.icontains(word, autoescape=True),
+    is_in_detail = (
+        select(detail_text.icontains(word, autoescape=True))
+        .where(detail.org_id == Note.org_id, detail.note_id == Note.id)
+        .scalar_subquery()
     )
     return or_(
         Note.body.icontains(word, autoescape=True),

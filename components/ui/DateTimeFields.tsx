@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useTimeFormatter, useToday } from '@/hooks/useTime';
 import { formatPlainDate, listDays, type PlainDate } from '@/lib/time/plainDate';
@@ -37,8 +37,11 @@ interface DigitsProps {
 }
 
 function Digits({ fieldLabel, label, onChange, ...props }: DigitsProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const { flexGrow, flexBasis } = props.maxLength > 2 ? styles.wideDigits : styles.digits;
   return (
-    <Column gap="none" style={props.maxLength > 2 ? styles.wideDigits : styles.digits}>
+    // The width follows the text size, so the row wraps before a label breaks.
+    <Column gap="none" style={{ flexGrow, flexBasis: flexBasis * fontScale }}>
       <Text variant="supporting" aria-hidden>
         {label}
       </Text>

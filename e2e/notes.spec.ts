@@ -1,5 +1,5 @@
 import { expect, getButton, getText, restartApp, setConnected, test } from './support';
-import { fillField, fillIncident, submitNote } from './support/notes';
+import { fillField, fillIncident, getRadio, submitNote } from './support/notes';
 
 const SELECT_NOTES =
   'SELECT id, body, parent_note_id FROM notes WHERE body = ANY(:bodies) ORDER BY submitted_at';
@@ -71,9 +71,10 @@ test('older notes load as the worker scrolls, and open in full', async ({
   const page = await openApp();
   await getButton(page, 'Open shift').click();
   await getButton(page, /Margaret Chen/).click();
+  await getRadio(page, 'Notes').click();
   await getButton(page, 'See all notes').click();
 
-  await getButton(page, /Old note 1$/).hover();
+  await getButton(page, /^Progress note/).first().hover();
   await expect(async () => {
     await page.mouse.wheel(0, 3000);
     await expect(getButton(page, /Old note 60$/)).toBeVisible({ timeout: 250 });

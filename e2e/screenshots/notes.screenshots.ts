@@ -27,6 +27,7 @@ test('writing and reading a progress note', async ({ openApp }) => {
   await capture(page, 'note-thread');
   await getButton(page, 'Back').click();
   await getButton(page, /Margaret Chen/).click();
+  await getRadio(page, 'Notes').click();
   await getButton(page, 'See all notes').click();
   await capture(page, 'client-notes');
 });

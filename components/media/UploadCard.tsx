@@ -7,8 +7,6 @@ import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { useFeedback } from '@/hooks/useFeedback';
 import { useSyncState } from '@/hooks/useOutbox';
 import { useRecord } from '@/hooks/useRecords';
 import { useUserServices } from '@/hooks/useServices';
@@ -18,15 +16,9 @@ import { getParentRecordId, getUploadSyncState, type Upload } from '@/lib/media/
 import { getClientName } from '@/lib/people/names';
 
 import { MediaThumbnail } from './MediaThumbnail';
+import { UploadFailure } from './UploadFailure';
 
 const THUMBNAIL_SIZE = 72;
-const EXPLAINED_ERROR_CODES = [
-  'not_found',
-  'payload_too_large',
-  'unsupported_file_type',
-  'damaged_file',
-  'unreadable_file',
-] as const;
 
 /** A queued or failed file, with what will happen to it next. */
 export function UploadCard({ upload }: { upload: Upload }): ReactElement {
@@ -47,7 +39,7 @@ export function UploadCard({ upload }: { upload: Upload }): ReactElement {
         </Column>
       </Row>
       {upload.state === 'failed' ? (
-        <FailureActions upload={upload} />
+        <UploadFailure upload={upload} />
       ) : (
         <QueueStatus upload={upload} />
       )}
@@ -75,42 +67,6 @@ function QueueStatus({ upload }: { upload: Upload }): ReactElement {
       <Text variant="supporting">
         {t('media.uploads.sendingPercent', { percent: Math.round(fraction * 100) })}
       </Text>
-    </>
-  );
-}
-
-function FailureActions({ upload }: { upload: Upload }): ReactElement {
-  const { t } = useTranslation();
-  const feedback = useFeedback();
-  const getErrorMessage = useErrorMessage();
-  const { retry, discard } = useUserServices().media.uploads.getState();
-  const showError = (error: unknown): void => feedback.showError(getErrorMessage(error));
-  const failure = EXPLAINED_ERROR_CODES.find((code) => code === upload.lastError) ?? 'other';
-
-  async function confirmDiscard(): Promise<void> {
-    const isConfirmed = await feedback.confirm({
-      title: t('sync.discardTitle'),
-      body: t('sync.discardBody'),
-      confirmLabel: t('sync.discardConfirm'),
-      cancelLabel: t('sync.keep'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await discard([upload.id]).catch(showError);
-  }
-
-  return (
-    <>
-      <Text variant="label" color="danger">
-        {t(`media.uploads.failures.${failure}`)}
-      </Text>
-      <Row wrap>
-        <Button
-          isCompact
-          label={t('common.tryAgain')}
-          onPress={() => retry(upload.id).catch(showError)}
-        />
-        <Button isCompact variant="secondary" label={t('common.delete')} onPress={confirmDiscard} />
-      </Row>
     </>
   );
 }

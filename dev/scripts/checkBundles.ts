@@ -1,4 +1,5 @@
-/** Exports the release bundles for iOS and Android, and fails if either holds a file from dev/. */
+/** Exports the release bundles for iOS and Android, and fails on a file from dev/ or an unused font. */
+import { deepStrictEqual } from 'node:assert';
 import { execFileSync } from 'node:child_process';
 import { globSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -7,6 +8,14 @@ import path from 'node:path';
 import { REPOSITORY_ROOT } from './processes';
 
 const PLATFORMS = ['ios', 'android'];
+const EXPECTED_FONTS = [
+  'BebasNeue_400Regular',
+  'DMMono_500Medium',
+  'DMSans_400Regular',
+  'DMSans_500Medium',
+  'DMSans_700Bold',
+  'Feather',
+];
 const FORBIDDEN_SOURCE = /^\/?(dev|__tests__|e2e|benchmarks)\/|node_modules\/react-native-web\//;
 
 function exportBundles(outputDirectory: string): void {
@@ -30,9 +39,18 @@ function exportBundles(outputDirectory: string): void {
   });
 }
 
+interface SourceMap {
+  sources?: string[];
+  sections?: { map: SourceMap }[];
+}
+
+function listMapSources({ sources = [], sections = [] }: SourceMap): string[] {
+  return [...sources, ...sections.flatMap(({ map }) => listMapSources(map))];
+}
+
 function listSources(outputDirectory: string, platform: string): string[] {
   return globSync(`${outputDirectory}/_expo/static/js/${platform}/*.map`)
-    .flatMap((mapPath): string[] => JSON.parse(readFileSync(mapPath, 'utf8')).sources)
+    .flatMap((mapPath) => listMapSources(JSON.parse(readFileSync(mapPath, 'utf8'))))
     .map((source) => source.replace(REPOSITORY_ROOT, ''));
 }
 
@@ -45,6 +63,10 @@ function checkBundle(outputDirectory: string, platform: string): void {
   if (forbiddenSources.length > 0) {
     throw new Error(`The ${platform} bundle holds ${forbiddenSources.join(', ')}`);
   }
+  const fonts = sources
+    .filter((source) => source.endsWith('.ttf'))
+    .map((source) => path.parse(source).name);
+  deepStrictEqual(fonts.sort(), EXPECTED_FONTS);
   console.log(`${platform}: ${sources.length} modules, none from dev/`);
 }
 

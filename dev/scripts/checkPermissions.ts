@@ -30,6 +30,7 @@ const ANDROID_PERMISSIONS: Record<string, string> = {
   USE_BIOMETRIC: 'Unlocking',
   USE_FINGERPRINT: 'Unlocking before Android 9',
   VIBRATE: 'Haptics',
+  WAKE_LOCK: 'The Firebase SDK holds one while it sends a report',
 };
 
 function runExpoProgram(directory: string, ...args: string[]): string {

@@ -10,7 +10,11 @@ export function getServerProgram(name: string): string {
 }
 
 export function buildServerEnvironment(overrides: Record<string, string> = {}): NodeJS.ProcessEnv {
-  const pythonPath = [SERVER_DIRECTORY, path.join(REPOSITORY_ROOT, 'dev/server'), path.join(REPOSITORY_ROOT, 'benchmarks')];
+  const pythonPath = [
+    SERVER_DIRECTORY,
+    path.join(REPOSITORY_ROOT, 'dev/server'),
+    path.join(REPOSITORY_ROOT, 'benchmarks'),
+  ];
   return {
     ...process.env,
     PYTHONPATH: pythonPath.join(path.delimiter),

@@ -45,8 +45,6 @@ test('The Team tab', async ({ openApp, organisation }) => {
   await page.getByRole('tab', { name: 'Team' }).click();
   await expect(getButton(page, 'Accept several')).toBeVisible();
   await capture(page, 'team-review');
-  await getButton(page, 'Call Sam').scrollIntoViewIfNeeded();
-  await capture(page, 'team-review-shifts');
   await getButton(page, 'Accept several').click();
   await tick(page, /Clock-in 800 m/);
   await capture(page, 'team-accept');
@@ -66,4 +64,23 @@ test('The Team tab', async ({ openApp, organisation }) => {
   await tick(page, /^Late/);
   await expect(getText(page, 'You are offline')).toBeVisible();
   await capture(page, 'team-day-offline');
+});
+
+test('A client without a map location, and nothing to review', async ({
+  openApp,
+  organisation,
+}) => {
+  await organisation.executeSql('UPDATE clients SET site_lat = NULL, site_lng = NULL');
+  const page = await openApp('dana.wright');
+  await page.getByRole('tab', { name: 'Team' }).click();
+  await getButton(page, /Clock-in 800 m/).click();
+  await expect(getButton(page, 'Accept')).toBeVisible();
+  await capture(page, 'team-shift-missing-site');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Accept several').click();
+  await organisation.executeSql("UPDATE shift_reviews SET status = 'accepted'");
+  await tick(page, /^Select all/);
+  await getButton(page, 'Accept 3 shifts').click();
+  await expect(getText(page, 'Nothing to review')).toBeVisible();
+  await capture(page, 'team-accept-already-decided');
 });

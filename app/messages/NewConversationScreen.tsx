@@ -29,7 +29,7 @@ export function NewConversationScreen({
     >
       <Input
         label={t('messages.newConversation.search')}
-        placeholder={t('messages.newConversation.search')}
+        placeholder={t('messages.newConversation.searchPlaceholder')}
         icon="search"
         autoCorrect={false}
         autoCapitalize="words"

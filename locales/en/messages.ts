@@ -86,6 +86,7 @@ export const messages = {
     action: 'New message',
     shortAction: 'New',
     search: 'Search by name',
+    searchPlaceholder: 'Search',
     truncated: 'Type a name to find someone who is not shown.',
     emptyTitle: 'Nobody found',
     emptyMessage: 'You can message your teammates and coordinators. Check the spelling.',

@@ -10,8 +10,9 @@ import sys
 from contextlib import contextmanager
 
 import pytest
+import requests
 
-from tests.notifications.sockets import RecordingSocket
+from tests.notifications.sockets import TIMEOUT_SECONDS, RecordingSocket
 
 
 @contextmanager
@@ -36,7 +37,10 @@ def server_url(app, config):
         arguments = ["gunicorn", "verandah_dev.wsgi:app", "--worker-class=gevent"]
         arguments += [f"--bind=fd://{listener.fileno()}", "--graceful-timeout=1"]
         with run_server_process(config, arguments, pass_fds=[listener.fileno()]):
-            yield f"http://127.0.0.1:{listener.getsockname()[1]}"
+            url = f"http://127.0.0.1:{listener.getsockname()[1]}"
+            # A socket token would expire during a slow start-up.
+            requests.get(f"{url}/health", timeout=TIMEOUT_SECONDS)
+            yield url
 
 
 @pytest.fixture

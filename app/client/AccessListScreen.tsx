@@ -61,7 +61,7 @@ function PersonRow({ person }: { person: Person }): ReactElement {
   const { displayName, role, permissions, endDate } = person;
   const { t } = useTranslation();
   const permissionList =
-    permissions.map((permission) => t(`portal.access.permissions.${permission}`)).join(' · ') ||
+    permissions.map((permission) => t(`portal.access.permissions.${permission}`)).join('\n') ||
     t('portal.access.noPermissions');
   return (
     <ListRow

@@ -33,7 +33,7 @@ export function DecisionSheet({ review, decision, onClose }: DecisionSheetProps)
         control={onlineForm.form.control}
         name="note"
         label={t(`portal.review.${decision}.note`)}
-        hint={t('portal.review.noteHint', { name: review.changeRequest.requesterName })}
+        hint={t('portal.review.noteHint')}
         multiline
         maxLength={MAX_REASON_LENGTH}
       />

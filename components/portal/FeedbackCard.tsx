@@ -20,9 +20,9 @@ export function FeedbackCard({ feedback }: { feedback: Schemas['Feedback'] }): R
         <Row spread>
           <CardTitle>{t(`portal.feedback.kinds.${feedback.kind}`)}</CardTitle>
           {feedback.acknowledgedAt ? (
-            <Badge tone="success" icon="check" label={t('portal.feedback.read')} />
+            <Badge tone="success" icon="check" label={t('portal.feedback.acknowledged')} />
           ) : (
-            <Badge icon="clock" label={t('portal.feedback.unread')} />
+            <Badge icon="clock" label={t('portal.feedback.waiting')} />
           )}
         </Row>
         <Text variant="supporting">{formatter.formatDayAndTime(feedback.createdAt)}</Text>

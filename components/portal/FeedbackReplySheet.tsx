@@ -27,7 +27,7 @@ export function FeedbackReplySheet({ feedback, onClose }: FeedbackReplySheetProp
         control={onlineForm.form.control}
         name="reply"
         label={t('portal.review.reply')}
-        hint={t('portal.review.noteHint', { name: feedback.authorName })}
+        hint={t('portal.review.replyHint', { name: feedback.authorName })}
         multiline
         maxLength={MAX_FEEDBACK_LENGTH}
       />

@@ -89,6 +89,18 @@ describe('change requests', () => {
     expect(await screen.findByText('Withdrawn')).toBeOnTheScreen();
   });
 
+  test('a coordinator declines with a note', async () => {
+    await renderApp(organisation, 'dana.wright');
+    await press(/^Team/, 'tab');
+    await press(/Margaret Chen.*Move/);
+    await press('Decline');
+    await enterText('Note', 'Sam is away that afternoon.');
+
+    await press('Decline and notify');
+
+    expect(await screen.findByText('Declined')).toBeOnTheScreen();
+  });
+
   test('a coordinator cannot approve a request whose visit has changed', async () => {
     await organisation.updateShift(organisation.shiftIds['maggie+6'] ?? '', {
       cancelled_at: new Date().toISOString(),
@@ -101,6 +113,17 @@ describe('change requests', () => {
     expect(await screen.findByText(/The visit has changed/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
   });
+});
+
+test('a coordinator acknowledges feedback from the Team tab', async () => {
+  await renderApp(organisation, 'dana.wright');
+  await press(/^Team/, 'tab');
+  await press(/Grace Chen.*Compliment/);
+  await press('Acknowledge');
+
+  await press('Acknowledge and notify');
+
+  expect(await screen.findByText('Acknowledged')).toBeOnTheScreen();
 });
 
 describe('nominee', () => {
@@ -139,6 +162,40 @@ describe('Profile', () => {
 
     await screen.findByRole('button', { name: 'Move up Grace Chen' });
     expect(await listContactNames()).toEqual([{ name: 'Bev Morris' }, { name: 'Grace Chen' }]);
+  });
+
+  test('a new emergency contact is called last', async () => {
+    await renderApp(organisation, 'maggie.chen');
+    await openProfileRow(/Emergency contacts/);
+    await press('Add a contact');
+    await enterText('Name', 'Linh Tran');
+    await enterText('Relationship', 'Friend');
+    await enterText('Phone', '0491570157');
+
+    await press('Save');
+
+    await waitFor(async () => expect((await listContactNames())[2]).toEqual({ name: 'Linh Tran' }));
+  });
+
+  test('an emergency contact is deleted after confirmation', async () => {
+    await renderApp(organisation, 'maggie.chen');
+    await openProfileRow(/Emergency contacts/);
+    await press('Edit Bev Morris');
+
+    await press('Delete contact');
+    await press('Delete');
+
+    await waitFor(async () => expect(await listContactNames()).toEqual([{ name: 'Grace Chen' }]));
+  });
+
+  test('a changed phone number shows on Profile', async () => {
+    await renderApp(organisation, 'maggie.chen');
+    await openProfileRow(/^Contact details/);
+    await enterText('Phone', '0491570313');
+
+    await press('Save');
+
+    expect(await screen.findByText('0491 570 313')).toBeOnTheScreen();
   });
 
   test('a phone number that the server refuses is marked at its field', async () => {

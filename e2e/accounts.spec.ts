@@ -1,5 +1,18 @@
+import type { Locator, Page } from '@playwright/test';
+
 import { expect, getButton, getText, setConnected, test } from './support';
 import { choosePasscode, enterPasscode } from './support/signIn';
+
+const NOTE_TEXT = 'Maggie chose two books';
+
+async function startNote(page: Page): Promise<Locator> {
+  await getButton(page, 'Open shift').click();
+  await getButton(page, 'Clock in').click();
+  await getButton(page, 'Note').click();
+  const noteField = page.getByRole('textbox', { name: 'How did it go with Maggie?' });
+  await noteField.fill(NOTE_TEXT);
+  return noteField;
+}
 
 test('five wrong passcodes return to sign-in and clear the cache', async ({ openApp }) => {
   const page = await openApp();
@@ -19,10 +32,7 @@ test('five wrong passcodes return to sign-in and clear the cache', async ({ open
 test('unlocking after 5 minutes away returns to the same draft, offline', async ({ openApp }) => {
   const page = await openApp();
   await setConnected(page, false);
-  await getButton(page, 'Open shift').click();
-  await getButton(page, 'Note').click();
-  const noteField = page.getByRole('textbox').first();
-  await noteField.fill('Maggie chose two books');
+  const noteField = await startNote(page);
 
   await page.evaluate(() => {
     window.fakeDevice.appState.setState('background');
@@ -32,7 +42,7 @@ test('unlocking after 5 minutes away returns to the same draft, offline', async 
   await expect(noteField).toBeHidden();
   await enterPasscode(page);
 
-  await expect(noteField).toHaveValue('Maggie chose two books');
+  await expect(noteField).toHaveValue(NOTE_TEXT);
 });
 
 test('a forgotten password is reset with an emailed code', async ({ installApp, organisation }) => {

@@ -22,6 +22,7 @@ import {
   type PasscodeRecord,
 } from '@/lib/auth/passcode';
 import { createRevocationQueue } from '@/lib/auth/revocationQueue';
+import type { AccountName } from '@/lib/auth/routes';
 import {
   deletePendingWipe,
   finishPendingWipe,
@@ -49,7 +50,7 @@ export type Session =
   | { status: 'signedOut'; reason?: SignOutReason }
   | { status: 'signedIn'; account: Account; services: UserServices; lock: LockStore };
 
-type Login = Record<'orgCode' | 'username' | 'password', string>;
+type Login = AccountName & { password: string };
 
 export interface SessionState {
   session: Session;
@@ -60,6 +61,7 @@ export interface SessionState {
   /** Leaves an unreadable keychain for sign-in, which replaces it and keeps unsent work. */
   abandonRestore(): void;
   signIn(values: Login): Promise<void>;
+  requestPasswordCode(account: AccountName): Promise<void>;
   /** Sets the password with a one-time code, and signs in. */
   resetPassword(values: Login & { code: string }): Promise<void>;
   /** Deletes everything of the user's, unsent work included. */
@@ -187,6 +189,7 @@ export function createSessionStore({ httpClient, ...options }: SessionOptions): 
         const body = { ...values, deviceName: device.name };
         await startSession(await httpClient.request('post', '/auth/login', { body }), body.orgCode);
       },
+      requestPasswordCode: (body) => httpClient.request('post', '/auth/password-codes', { body }),
       async resetPassword(values) {
         const body = { ...values, deviceName: device.name };
         const response = await httpClient.request('post', '/auth/password', { body });

@@ -20,7 +20,7 @@ export function RequestCodeScreen({
   route,
 }: StackScreenProps<SignedOutRoutes, 'RequestCode'>): ReactElement {
   const { t } = useTranslation();
-  const { httpClient } = useAppServices();
+  const { session } = useAppServices();
   const getErrorMessage = useErrorMessage();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const form = useForm({
@@ -28,11 +28,11 @@ export function RequestCodeScreen({
     resolver: zodResolver(z.object(buildAccountFields(t))),
   });
 
-  const requestCode = form.handleSubmit(async (body) => {
+  const requestCode = form.handleSubmit(async (account) => {
     setErrorMessage(null);
     try {
-      await httpClient.request('post', '/auth/password-codes', { body });
-      navigation.navigate('SetPassword', { ...body, isCodeRequested: true });
+      await session.getState().requestPasswordCode(account);
+      navigation.navigate('SetPassword', { ...account, isCodeRequested: true });
     } catch (error) {
       setErrorMessage(getErrorMessage(error));
     }

@@ -12,13 +12,13 @@ import { Text } from '@/components/ui/Text';
 import { FormTextField } from '@/components/ui/TextField';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFeedback } from '@/hooks/useFeedback';
-import { useUserServices } from '@/hooks/useServices';
+import { useProfileActions } from '@/hooks/useProfile';
 import { getErrorCode } from '@/lib/api/errors';
 import { buildNewPasswordField, MIN_PASSWORD_LENGTH } from '@/lib/auth/formSchemas';
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>): ReactElement {
   const { t } = useTranslation();
-  const { apiClient } = useUserServices();
+  const { changePassword } = useProfileActions();
   const { showSuccess } = useFeedback();
   const getErrorMessage = useErrorMessage();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -32,10 +32,10 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
     ),
   });
 
-  const save = handleSubmit(async (body) => {
+  const save = handleSubmit(async (passwords) => {
     setErrorMessage(null);
     try {
-      await apiClient.request('post', '/profile/password', { body });
+      await changePassword(passwords);
       showSuccess(t('profile.password.saved'));
       navigation.goBack();
     } catch (error) {

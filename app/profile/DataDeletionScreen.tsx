@@ -9,13 +9,12 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFeedback } from '@/hooks/useFeedback';
-import { useProfile } from '@/hooks/useProfile';
-import { useUserServices } from '@/hooks/useServices';
+import { useProfile, useProfileActions } from '@/hooks/useProfile';
 import { useTimeFormatter } from '@/hooks/useTime';
 
 export function DataDeletionScreen(): ReactElement {
   const { t } = useTranslation();
-  const { apiClient, syncEngine } = useUserServices();
+  const { requestDeletion } = useProfileActions();
   const { confirm } = useFeedback();
   const { formatDayAndTime } = useTimeFormatter();
   const getErrorMessage = useErrorMessage();
@@ -23,7 +22,7 @@ export function DataDeletionScreen(): ReactElement {
   const [acknowledgedAt, setAcknowledgedAt] = useState<string | null>(null);
   const requestedAt = useProfile()?.deletionRequestedAt ?? acknowledgedAt;
 
-  async function requestDeletion(): Promise<void> {
+  async function confirmRequest(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('profile.deletion.confirmTitle'),
       body: t('profile.deletion.confirmBody'),
@@ -33,9 +32,8 @@ export function DataDeletionScreen(): ReactElement {
     if (!isConfirmed) return;
     setErrorMessage(null);
     try {
-      const profile = await apiClient.request('post', '/profile/deletion-request', {});
+      const profile = await requestDeletion();
       setAcknowledgedAt(profile.deletionRequestedAt);
-      void syncEngine.sync();
     } catch (error) {
       setErrorMessage(getErrorMessage(error));
     }
@@ -48,11 +46,7 @@ export function DataDeletionScreen(): ReactElement {
         !requestedAt && (
           <>
             {errorMessage && <Notice tone="danger" message={errorMessage} />}
-            <Button
-              variant="danger"
-              label={t('profile.deletion.title')}
-              onPress={requestDeletion}
-            />
+            <Button variant="danger" label={t('profile.deletion.title')} onPress={confirmRequest} />
           </>
         )
       }

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,17 +13,13 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFeedback } from '@/hooks/useFeedback';
-import { useUserServices } from '@/hooks/useServices';
+import { useAuthSessions, useProfileActions } from '@/hooks/useProfile';
 import { useTimeFormatter } from '@/hooks/useTime';
 import type { Schemas } from '@/lib/api/types';
 
 export function DevicesScreen(): ReactElement {
   const { t } = useTranslation();
-  const { apiClient } = useUserServices();
-  const { data, error, refetch } = useQuery({
-    queryKey: ['authSessions'],
-    queryFn: () => apiClient.request('get', '/profile/auth-sessions', {}),
-  });
+  const { data, error, refetch } = useAuthSessions();
   const currentDevice = data?.items.find(({ id }) => id === data.currentId);
   const otherDevices = data?.items.filter((device) => device !== currentDevice) ?? [];
 
@@ -60,7 +55,7 @@ interface DeviceCardProps {
 
 function DeviceCard({ device, onRevoked }: DeviceCardProps): ReactElement {
   const { t } = useTranslation();
-  const { apiClient } = useUserServices();
+  const { revokeAuthSession } = useProfileActions();
   const { confirm, showSuccess } = useFeedback();
   const { formatDayAndTime } = useTimeFormatter();
   const getErrorMessage = useErrorMessage();
@@ -77,9 +72,7 @@ function DeviceCard({ device, onRevoked }: DeviceCardProps): ReactElement {
     if (!isConfirmed) return;
     setErrorMessage(null);
     try {
-      await apiClient.request('delete', '/profile/auth-sessions/{auth_session_id}', {
-        path: { auth_session_id: device.id },
-      });
+      await revokeAuthSession(device.id);
     } catch (error) {
       return setErrorMessage(getErrorMessage(error));
     }

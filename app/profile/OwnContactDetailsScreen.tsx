@@ -13,9 +13,8 @@ import { Text } from '@/components/ui/Text';
 import { FormTextField } from '@/components/ui/TextField';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFeedback } from '@/hooks/useFeedback';
-import { useProfile } from '@/hooks/useProfile';
+import { useProfile, useProfileActions } from '@/hooks/useProfile';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
-import { useUserServices } from '@/hooks/useServices';
 import { ApiError, getErrorCode } from '@/lib/api/errors';
 import type { Schemas } from '@/lib/api/types';
 import {
@@ -40,7 +39,7 @@ export function OwnContactDetailsScreen(): ReactElement {
 function ContactDetailsForm({ profile }: { profile: Schemas['Profile'] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const { apiClient, syncEngine } = useUserServices();
+  const { saveContactDetails } = useProfileActions();
   const { confirm, showSuccess } = useFeedback();
   const getErrorMessage = useErrorMessage();
   const [initial] = useState(() => buildContactForm(profile));
@@ -81,11 +80,10 @@ function ContactDetailsForm({ profile }: { profile: Schemas['Profile'] }): React
   const save = handleSubmit(async (form) => {
     setErrorMessage(null);
     try {
-      await apiClient.request('patch', '/profile', { body: buildContactChanges(form, initial) });
+      await saveContactDetails(buildContactChanges(form, initial));
     } catch (error) {
       return showFailure(error);
     }
-    await syncEngine.sync();
     showSuccess(t('profile.contact.saved'));
     setIsSaved(true);
   });

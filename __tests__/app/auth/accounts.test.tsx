@@ -10,9 +10,11 @@ import {
   launchApp,
   press,
   renderApp,
+  restartApp,
   type TestOrganisation,
 } from '../../support/renderApp';
 import { choosePasscode, enterPasscode, openTabs } from '../../support/signInScreens';
+import { waitUntil } from '../../support/waitUntil';
 
 let organisation: TestOrganisation;
 
@@ -80,6 +82,26 @@ describe('the lock', () => {
     await press('Sign in with password');
 
     expect(await screen.findByText(/Sign in to choose a new passcode/)).toBeOnTheScreen();
+  });
+
+  test('a draft is back after the app is killed behind the camera', async () => {
+    const device = await renderApp(organisation);
+    device.mediaPicker.isKilledBehindCamera = true;
+    await press('Open shift');
+    await press('Clock in');
+    await press('Note');
+    await enterText('How did it go with Maggie?', 'Maggie chose two books');
+    await press('Add a photo or file');
+    await press(/Take a photo/);
+    await waitUntil(() => device.files.listTemporaryUris().length === 1);
+    // A killed app runs no cleanup.
+    jest.spyOn(device.files, 'deleteAllTemporaryFiles').mockResolvedValueOnce();
+
+    await restartApp(organisation, device);
+    await press(/Draft/);
+
+    expect(await screen.findByDisplayValue('Maggie chose two books')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Remove photo 1' })).toBeOnTheScreen();
   });
 
   test('an unreadable keychain offers sign-in', async () => {

@@ -16,7 +16,8 @@ function withFirebaseConfigureCall(config) {
 
 /** Turns on Crashlytics when both configuration files are named. Its plugins fail without them. */
 module.exports = function withFirebase(config) {
-  const { GOOGLE_SERVICES_JSON: androidFile, GOOGLE_SERVICE_INFO_PLIST: iosFile } = process.env;
+  const androidFile = process.env.GOOGLE_SERVICES_JSON;
+  const iosFile = process.env.GOOGLE_SERVICE_INFO_PLIST;
   if (!androidFile && !iosFile) return config;
   if (!androidFile || !iosFile) {
     throw new Error('Set both GOOGLE_SERVICES_JSON and GOOGLE_SERVICE_INFO_PLIST, or neither');

@@ -59,8 +59,8 @@ export function AcceptShiftReviewsScreen(): ReactElement {
         emptyState={
           <EmptyState
             icon="check-circle"
-            title={t('team.reviews.emptyTitle')}
-            message={t('team.reviews.emptyMessage')}
+            title={t('team.accept.emptyTitle')}
+            message={t('team.accept.emptyMessage')}
           />
         }
         header={

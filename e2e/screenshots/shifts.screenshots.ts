@@ -81,6 +81,6 @@ test('A client without a map location, and nothing to review', async ({
   await organisation.executeSql("UPDATE shift_reviews SET status = 'accepted'");
   await tick(page, /^Select all/);
   await getButton(page, 'Accept 3 shifts').click();
-  await expect(getText(page, 'Nothing to review')).toBeVisible();
+  await expect(getText(page, 'No shifts to accept')).toBeVisible();
   await capture(page, 'team-accept-already-decided');
 });

@@ -56,6 +56,8 @@ export const team = {
     action: 'Accept',
     actionCount_one: 'Accept 1 shift',
     actionCount_other: 'Accept {{count}} shifts',
+    emptyTitle: 'No shifts to accept',
+    emptyMessage: 'Every shift has been reviewed.',
     noneSelected: 'Tick the shifts to accept.',
     tooMany: 'Accept up to {{count}} shifts at a time.',
     done_one: 'Shift accepted',

@@ -11,7 +11,7 @@ import type { Conversation } from '@/lib/messages/types';
 import { getReadSequences } from '@/lib/messages/unread';
 
 import { useOutboxItems } from './useOutbox';
-import { useCurrentPerson, useRecord, useRecordList, useRecordsById } from './useRecords';
+import { useCurrentPerson, useRecordList, useRecordsById } from './useRecords';
 import { useUserServices } from './useServices';
 
 export function useConversationSummaries(): ConversationSummary[] {
@@ -37,9 +37,4 @@ export function useConversationSummaries(): ConversationSummary[] {
 export function useConversationTitle(conversation: Conversation): string {
   const { t } = useTranslation();
   return getConversationTitle(conversation, useCurrentPerson(), useRecordsById('people'), t);
-}
-
-/** Returns the id of a client's support conversation, if this phone holds it. */
-export function useClientConversationId(clientId: string | null | undefined): string | undefined {
-  return useRecord('conversations', clientId)?.id;
 }

@@ -9,7 +9,7 @@ export async function openTab(page: Page, name: string): Promise<void> {
 /** Opens the demo's "maggie+3", which is her first visit from Priya after tomorrow. */
 export async function openVisitIn3Days(page: Page): Promise<void> {
   await openTab(page, 'Visits');
-  await getButton(page, /day \d+ \w+.*with Priya/)
+  await getButton(page, /(?<!To)day \d+ \w+.*with Priya/)
     .first()
     .click();
 }

@@ -16,7 +16,7 @@ beforeEach(async () => {
 });
 
 async function openRequestSheet(): Promise<void> {
-  await press(/day \d+ \w+.*with Sam/);
+  await press(/(?<!To)day \d+ \w+.*with Sam/);
   await press('Request a change');
 }
 

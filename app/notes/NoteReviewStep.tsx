@@ -1,13 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { OfflineIncidentNotice } from '@/components/incidents/IncidentNotices';
 import { MediaGrid } from '@/components/media/MediaGrid';
 import { MediaThumbnail } from '@/components/media/MediaThumbnail';
 import { NoteContent } from '@/components/notes/NoteContent';
 import { Badge } from '@/components/ui/Badge';
-import { Button } from '@/components/ui/Button';
+import { ButtonPair } from '@/components/ui/ButtonPair';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
@@ -39,20 +38,10 @@ export function NoteReviewStep({ editor, onEdit, onSubmit }: NoteReviewStepProps
       footer={
         <>
           {error ? <Notice tone="danger" message={getErrorMessage(error)} /> : null}
-          <Row wrap>
-            <Button
-              style={styles.edit}
-              variant="secondary"
-              icon="edit-3"
-              label={t('common.edit')}
-              onPress={onEdit}
-            />
-            <Button
-              style={styles.submit}
-              label={t('notes.review.submit')}
-              onPress={() => onSubmit().catch(setError)}
-            />
-          </Row>
+          <ButtonPair
+            secondary={{ icon: 'edit-3', label: t('common.edit'), onPress: onEdit }}
+            primary={{ label: t('notes.review.submit'), onPress: () => onSubmit().catch(setError) }}
+          />
         </>
       }
     >
@@ -79,5 +68,3 @@ export function NoteReviewStep({ editor, onEdit, onSubmit }: NoteReviewStepProps
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({ edit: { flexGrow: 1 }, submit: { flexGrow: 8 } });

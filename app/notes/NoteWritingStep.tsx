@@ -98,7 +98,12 @@ export function NoteWritingStep({
         />
       )}
       {saveState !== 'unsaved' && (
-        <Button variant="link" label={t('notes.editor.discard')} onPress={() => void onDiscard()} />
+        <Button
+          variant="link"
+          icon="trash-2"
+          label={t('notes.editor.discard')}
+          onPress={() => void onDiscard()}
+        />
       )}
     </StackScreen>
   );

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/types';
 import { ClientDocuments } from '@/components/clients/ClientDocuments';
@@ -12,9 +11,8 @@ import { UnfinishedCaptureNotice } from '@/components/media/UnfinishedCaptureNot
 import { ClientNotes } from '@/components/notes/ClientNotes';
 import { ClientAlerts } from '@/components/shifts/ClientAlerts';
 import { SyncNotice } from '@/components/sync/SyncNotice';
-import { Button } from '@/components/ui/Button';
+import { ButtonPair } from '@/components/ui/ButtonPair';
 import { ErrorState } from '@/components/ui/EmptyState';
-import { Row } from '@/components/ui/Layout';
 import { StackScreen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -47,27 +45,25 @@ export function ClientRecordScreen({
 
   // Each button opens its section first, so that the new item is in view on return.
   const footer = (
-    <Row wrap>
-      <Button
-        variant="secondary"
-        icon="camera"
-        label={t('media.kinds.photo')}
-        accessibilityLabel={t('clients.addPhoto')}
-        onPress={() => {
+    <ButtonPair
+      secondary={{
+        icon: 'camera',
+        label: t('media.kinds.photo'),
+        accessibilityLabel: t('clients.addPhoto'),
+        onPress() {
           setSection('media');
           navigation.navigate('MediaCapture', { clientId });
-        }}
-      />
-      <Button
-        icon="edit-3"
-        label={t('clients.addNote')}
-        onPress={() => {
+        },
+      }}
+      primary={{
+        icon: 'edit-3',
+        label: t('clients.addNote'),
+        onPress() {
           setSection('notes');
           navigation.navigate('NoteEditor', { clientId });
-        }}
-        style={styles.action}
-      />
-    </Row>
+        },
+      }}
+    />
   );
 
   return (
@@ -90,7 +86,3 @@ export function ClientRecordScreen({
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  action: { flexGrow: 1 },
-});

@@ -2,17 +2,19 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useMemo, useRef, type ComponentRef, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { DraftStatus } from '@/components/sync/DraftStatus';
 import { Button } from '@/components/ui/Button';
+import { ButtonPair } from '@/components/ui/ButtonPair';
 import { FieldError } from '@/components/ui/Field';
-import { Column, Row } from '@/components/ui/Layout';
+import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { StackScreen } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/theme';
 import { useFormDraftActions } from '@/hooks/forms/useFormDraftActions';
 import { useFormSteps } from '@/hooks/forms/useFormSteps';
+import { useIsTextLarge } from '@/hooks/useFontScale';
 import type { FormDraft } from '@/lib/forms/draft';
 import type { FormInputs } from '@/lib/forms/inputs';
 import { createInputSchema, evaluateInputs } from '@/lib/forms/inputSchema';
@@ -20,9 +22,6 @@ import { createInputSchema, evaluateInputs } from '@/lib/forms/inputSchema';
 import { AnswerField } from './AnswerField';
 import { AnswerList } from './AnswerList';
 import { FormProgress } from './FormProgress';
-
-// With larger text, the whole footer and the keyboard would leave no room for the field.
-const MAX_FULL_FOOTER_FONT_SCALE = 1.4;
 
 type ViewInstance = ComponentRef<typeof View>;
 
@@ -36,7 +35,7 @@ export function FormRunner({ draft }: { draft: FormDraft }): ReactElement {
   const { section } = steps;
   const sectionId = section?.id ?? null;
   const actions = useFormDraftActions(draft, form, sectionId);
-  const isTextLarge = useWindowDimensions().fontScale > MAX_FULL_FOOTER_FONT_SCALE;
+  const isTextLarge = useIsTextLarge();
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
   const content = useRef<ViewInstance>(null);
   const fieldViews = useRef(new Map<string, ViewInstance | null>());
@@ -55,42 +54,29 @@ export function FormRunner({ draft }: { draft: FormDraft }): ReactElement {
       );
   }
 
-  const draftStatus = <DraftStatus state={actions.saveState} />;
-  const previousButton = steps.stepNumber > 1 && (
-    <Button
-      variant="secondary"
-      label={t('forms.runner.previous')}
-      style={styles.previousButton}
-      onPress={steps.goBack}
-    />
-  );
-  const isStatusPinned = !isTextLarge || actions.saveState === 'failed';
+  const previousButton =
+    steps.stepNumber > 1 ? { label: t('forms.runner.previous'), onPress: steps.goBack } : undefined;
   const footer = (
     <>
       {actions.errorMessage ? (
         <FieldError message={actions.errorMessage} />
       ) : (
-        isStatusPinned && draftStatus
+        <DraftStatus state={actions.saveState} />
       )}
-      <Row wrap>
-        {!isTextLarge && previousButton}
-        {section ? (
-          <Button
-            key="forward"
-            label={t(steps.isReviewNext ? 'forms.runner.review' : 'forms.runner.next')}
-            trailingIcon="arrow-right"
-            style={styles.mainButton}
-            onPress={goForward}
-          />
-        ) : (
-          <Button
-            key="submit"
-            label={t('forms.runner.submit')}
-            style={styles.mainButton}
-            onPress={actions.submit}
-          />
-        )}
-      </Row>
+      <ButtonPair
+        key={section ? 'forward' : 'submit'}
+        // With large text, both buttons and the keyboard would leave no room for the field.
+        secondary={isTextLarge ? undefined : previousButton}
+        primary={
+          section
+            ? {
+                label: t(steps.isReviewNext ? 'forms.runner.review' : 'forms.runner.next'),
+                trailingIcon: 'arrow-right',
+                onPress: goForward,
+              }
+            : { label: t('forms.runner.submit'), onPress: actions.submit }
+        }
+      />
     </>
   );
 
@@ -125,8 +111,7 @@ export function FormRunner({ draft }: { draft: FormDraft }): ReactElement {
         )}
       </View>
       <Column style={styles.discard}>
-        {!isStatusPinned && draftStatus}
-        {isTextLarge && previousButton}
+        {isTextLarge && previousButton && <Button variant="secondary" {...previousButton} />}
         <Button
           variant="link"
           icon="trash-2"
@@ -141,7 +126,5 @@ export function FormRunner({ draft }: { draft: FormDraft }): ReactElement {
 const styles = StyleSheet.create({
   fields: { gap: SPACING.gutter },
   review: { gap: SPACING.md },
-  previousButton: { flexGrow: 1 },
-  mainButton: { flexGrow: 100, maxWidth: '100%' },
   discard: { marginTop: 'auto' },
 });

@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Column } from '@/components/ui/Layout';
 import { SPACING } from '@/constants/theme';
-
-const LARGE_FONT_SCALE = 1.4;
+import { useIsTextLarge } from '@/hooks/useFontScale';
 
 interface MediaGridProps<Item> {
   items: readonly Item[];
@@ -18,8 +17,8 @@ export function MediaGrid<Item extends { id: string }>({
   columnCount,
   renderItem,
 }: MediaGridProps<Item>): ReactElement {
-  const hasLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
-  const width = `${100 / (hasLargeText ? columnCount - 1 : columnCount)}%` as const;
+  const isTextLarge = useIsTextLarge();
+  const width = `${100 / (isTextLarge ? columnCount - 1 : columnCount)}%` as const;
   return (
     <View style={styles.grid}>
       {items.map((item, index) => (

@@ -18,13 +18,19 @@ import { NoteCard } from './NoteCard';
 
 const SHOWN_NOTE_COUNT = 3;
 
-/** What is new since the worker last saw the client, to read before clocking in. */
-export function Handover({ shift }: { shift: Pick<Shift, 'clientId'> }): ReactElement | null {
+/** What is new since the worker last saw the client. */
+export function Handover({ shift }: { shift: Shift }): ReactElement | null {
   const client = useRecord('clients', shift.clientId);
-  return client ? <ClientHandover client={client} /> : null;
+  return client ? <ClientHandover client={client} shiftId={shift.id} /> : null;
 }
 
-function ClientHandover({ client }: { client: Client }): ReactElement | null {
+function ClientHandover({
+  client,
+  shiftId,
+}: {
+  client: Client;
+  shiftId: string;
+}): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const formatter = useTimeFormatter();
@@ -32,8 +38,9 @@ function ClientHandover({ client }: { client: Client }): ReactElement | null {
   const handover = buildHandover({
     userId: useUserServices().user.id,
     client,
-    shifts: useShifts(),
-    threads: useClientThreads(client.id),
+    // The shift's own clock-in and notes do not count as the last visit.
+    shifts: useShifts().filter(({ id }) => id !== shiftId),
+    threads: useClientThreads(client.id).filter(({ note }) => note.shiftId !== shiftId),
     incidentHandovers: useRecordList('incidentHandovers'),
     documents: useRecordList('documents'),
   });

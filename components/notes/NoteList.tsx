@@ -1,15 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { CardList } from '@/components/ui/CardList';
 import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
-import { useListPadding } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { SPACING } from '@/constants/theme';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import type { NotePagesQuery } from '@/hooks/useNotes';
 import { useTimeFormatter } from '@/hooks/useTime';
@@ -34,34 +31,19 @@ export function NoteList({
   emptyState,
   onRefresh,
 }: NoteListProps): ReactElement {
-  const padding = useListPadding();
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const isComplete = query.isSuccess && !query.hasNextPage;
   const isSearchPaused = Boolean(query.data?.pages.at(-1)?.searchedUntil);
 
   return (
-    <FlashList
+    <CardList
       data={rows}
       keyExtractor={(row) => row.thread.note.id}
-      renderItem={({ item }) => (
-        <View style={styles.row}>
-          <NoteCard {...item} />
-        </View>
-      )}
+      renderItem={({ item }) => <NoteCard {...item} />}
       ListHeaderComponent={header}
       ListFooterComponent={
         isComplete && rows.length === 0 ? emptyState : <NoteListFooter query={query} />
       }
-      // A new note belongs at the top, in view.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={padding}
-      refreshing={isRefreshing}
-      onRefresh={() => {
-        setIsRefreshing(true);
-        void onRefresh().finally(() => setIsRefreshing(false));
-      }}
+      onRefresh={onRefresh}
       onEndReached={() => {
         if (query.hasNextPage && !query.isFetching && !query.isError && !isSearchPaused) {
           void query.fetchNextPage();
@@ -107,5 +89,3 @@ function NoteListFooter({ query }: { query: NotePagesQuery }): ReactElement | nu
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ row: { paddingBottom: SPACING.sm } });

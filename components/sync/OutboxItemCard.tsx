@@ -1,12 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { useFeedback } from '@/hooks/useFeedback';
 import { useRecord } from '@/hooks/useRecords';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useUserServices } from '@/hooks/useServices';
@@ -15,6 +12,7 @@ import { getClientName } from '@/lib/people/names';
 import { describeOutboxItem, getFailureKey } from '@/lib/sync/describeOutboxItem';
 import { getSyncState, type OutboxItem } from '@/lib/sync/outboxItem';
 
+import { FailureActions } from './FailureActions';
 import { SyncStateBadge } from './SyncStateBadge';
 
 export const OutboxItemCard = memo(function OutboxItemCard({
@@ -47,59 +45,25 @@ export const OutboxItemCard = memo(function OutboxItemCard({
           {text}
         </Text>
       ) : null}
-      {isFailed && <FailureActions item={item} />}
+      {isFailed && <OutboxFailure item={item} />}
     </Card>
   );
 });
 
-function FailureActions({ item }: { item: OutboxItem }): ReactElement {
+function OutboxFailure({ item }: { item: OutboxItem }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const feedback = useFeedback();
-  const getErrorMessage = useErrorMessage();
   const { outbox, syncEngine } = useUserServices();
-  const showError = (error: unknown): void => feedback.showError(getErrorMessage(error));
-
-  async function retry(): Promise<void> {
-    await outbox.getState().retry(item.id).then(syncEngine.resume, showError);
-  }
-
-  async function discard(): Promise<void> {
-    const isConfirmed = await feedback.confirm({
-      title: t('sync.discardTitle'),
-      body: t('sync.discardBody'),
-      confirmLabel: t('sync.discardConfirm'),
-      cancelLabel: t('sync.keep'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await outbox.getState().remove([item.id]).then(syncEngine.sync, showError);
-  }
-
+  const openers: Partial<Record<OutboxItem['entity'], () => void>> = {
+    note: () => navigation.navigate('NoteDetail', { noteId: item.recordId }),
+    form_response: () => navigation.navigate('FormResponse', { responseId: item.recordId }),
+  };
   return (
-    <>
-      <Text variant="label" color="danger">
-        {t(`sync.failures.${getFailureKey(item.lastError)}`)}
-      </Text>
-      <Row wrap>
-        <Button isCompact label={t('common.tryAgain')} onPress={retry} />
-        {item.entity === 'note' && (
-          <Button
-            isCompact
-            variant="secondary"
-            label={t('sync.open')}
-            onPress={() => navigation.navigate('NoteDetail', { noteId: item.recordId })}
-          />
-        )}
-        {item.entity === 'form_response' && (
-          <Button
-            isCompact
-            variant="secondary"
-            label={t('sync.open')}
-            onPress={() => navigation.navigate('FormResponse', { responseId: item.recordId })}
-          />
-        )}
-        <Button isCompact variant="secondary" label={t('common.delete')} onPress={discard} />
-      </Row>
-    </>
+    <FailureActions
+      message={t(`sync.failures.${getFailureKey(item.lastError)}`)}
+      onRetry={() => outbox.getState().retry(item.id).then(syncEngine.resume)}
+      onOpen={openers[item.entity]}
+      onDiscard={() => outbox.getState().remove([item.id]).then(syncEngine.sync)}
+    />
   );
 }

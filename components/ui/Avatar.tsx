@@ -3,12 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { FONTS, RADII } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
+import { useIsTextLarge } from '@/hooks/useFontScale';
 import { getInitials } from '@/lib/people/names';
 
 import { Text } from './Text';
 
-export function Avatar({ name, size = 44 }: { name: string; size?: number }): ReactElement {
+/** Decorative, so it is left out when the text is large. */
+export function Avatar({ name, size = 44 }: { name: string; size?: number }): ReactElement | null {
   const backgroundColor = useColors().inset;
+  if (useIsTextLarge()) return null;
   return (
     <View
       aria-hidden

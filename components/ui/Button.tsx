@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 
 import { RADII, SIZES, SPACING, type Colors } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
+import { useIsTextLarge } from '@/hooks/useFontScale';
 
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
@@ -50,6 +51,8 @@ export function Button({
   const [isBusy, setIsBusy] = useState(false);
   // A second tap can arrive before the state above has rendered.
   const isRunning = useRef(false);
+  const isTextLarge = useIsTextLarge();
+  const hasIcons = !isBusy && !isTextLarge;
   const isDisabled = Boolean(disabledReason);
   const labelColor = isDisabled ? 'secondary' : LABEL_COLORS[variant];
   const surfaces: Record<ButtonVariant, StyleProp<ViewStyle>> = {
@@ -72,7 +75,7 @@ export function Button({
   }
 
   return (
-    <Column style={style}>
+    <Column style={[styles.container, style]}>
       {isDisabled && (
         <Text variant="supporting" isCentered>
           {disabledReason}
@@ -88,11 +91,12 @@ export function Button({
         style={[
           styles.button,
           isCompact && styles.compact,
+          isTextLarge && styles.largeText,
           isDisabled ? { backgroundColor: colors.inset } : surfaces[variant],
         ]}
       >
         {isBusy && <ActivityIndicator color={colors[labelColor]} aria-hidden />}
-        {icon && !isBusy && <Icon name={icon} color={labelColor} />}
+        {icon && hasIcons && <Icon name={icon} color={labelColor} />}
         <Text
           variant={variant === 'link' ? 'label' : 'rowTitle'}
           color={labelColor}
@@ -101,13 +105,14 @@ export function Button({
         >
           {isBusy ? busyLabel : label}
         </Text>
-        {trailingIcon && !isBusy && <Icon name={trailingIcon} color={labelColor} />}
+        {trailingIcon && hasIcons && <Icon name={trailingIcon} color={labelColor} />}
       </Pressable>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { maxWidth: '100%' },
   button: {
     minHeight: SIZES.button,
     flexDirection: 'row',
@@ -121,6 +126,7 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
   },
   compact: { minHeight: SIZES.target, paddingHorizontal: SPACING.lg },
+  largeText: { paddingHorizontal: SPACING.md },
   link: { minHeight: SIZES.target, paddingHorizontal: 0, alignSelf: 'flex-start' },
   linkLabel: { textDecorationLine: 'underline' },
 });

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useFontScale } from '@/hooks/useFontScale';
 import { useTimeFormatter, useToday } from '@/hooks/useTime';
 import { formatPlainDate, listDays, type PlainDate } from '@/lib/time/plainDate';
 import {
@@ -37,7 +38,7 @@ interface DigitsProps {
 }
 
 function Digits({ fieldLabel, label, onChange, ...props }: DigitsProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { flexGrow, flexBasis } = props.maxLength > 2 ? styles.wideDigits : styles.digits;
   return (
     // The width follows the text size, so the row wraps before a label breaks.

@@ -29,7 +29,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
       <Text variant="heading" role="heading" isCentered>
         {title}
       </Text>
-      <Text variant="supporting" isCentered>
+      <Text variant="supporting" isCentered style={styles.message}>
         {message}
       </Text>
       {action && <Button variant="secondary" isCompact style={styles.action} {...action} />}
@@ -58,7 +58,7 @@ export function ErrorState({
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', paddingVertical: SPACING.xl, paddingHorizontal: SPACING.lg },
+  container: { alignItems: 'center', paddingVertical: SPACING.xl },
   circle: {
     width: 64,
     height: 64,
@@ -67,5 +67,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  action: { marginTop: SPACING.sm, maxWidth: '100%' },
+  message: { paddingHorizontal: SPACING.lg },
+  action: { marginTop: SPACING.sm },
 });

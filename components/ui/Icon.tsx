@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Colors } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
+import { useIsTextLarge } from '@/hooks/useFontScale';
 
 export type IconName = ComponentProps<typeof Feather>['name'];
 
@@ -18,10 +19,12 @@ export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactEleme
   return <Feather name={name} size={size} color={useColors()[color]} aria-hidden />;
 }
 
-/** An icon on a small tile, at the start of a row. */
-export function IconTile({ name, color }: Omit<IconProps, 'size'>): ReactElement {
+/** An icon on a small tile, at the start of a row. It is left out when the text is large. */
+export function IconTile({ name, color }: Omit<IconProps, 'size'>): ReactElement | null {
+  const backgroundColor = useColors().inset;
+  if (useIsTextLarge()) return null;
   return (
-    <View style={[styles.tile, { backgroundColor: useColors().inset }]}>
+    <View style={[styles.tile, { backgroundColor }]}>
       <Icon name={name} size={18} color={color} />
     </View>
   );

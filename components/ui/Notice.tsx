@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getTint, getToneColor, RADII, SPACING, type Tone } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
+import { useIsTextLarge } from '@/hooks/useFontScale';
 
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -38,14 +39,20 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const backgroundColor = getTint(getToneColor(useColors(), tone));
+  const isTextLarge = useIsTextLarge();
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
       aria-live="polite"
-      style={[styles.notice, { backgroundColor }, action && styles.noticeWithAction]}
+      style={[
+        styles.notice,
+        !isTextLarge && styles.row,
+        { backgroundColor },
+        action && styles.noticeWithAction,
+      ]}
     >
       <Icon name={icon} color={tone === 'neutral' ? 'secondary' : tone} />
-      <Column gap="none" fill>
+      <Column gap="none" fill={!isTextLarge}>
         {title || message ? (
           <Text variant="supporting" color="text">
             {title ? <Strong>{title}</Strong> : null}
@@ -62,11 +69,12 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: {
-    flexDirection: 'row',
-    gap: SPACING.md,
+    columnGap: SPACING.md,
+    rowGap: SPACING.xs,
     paddingHorizontal: 14,
     paddingVertical: SPACING.md,
     borderRadius: RADII.input,
   },
+  row: { flexDirection: 'row' },
   noticeWithAction: { paddingBottom: 0 },
 });

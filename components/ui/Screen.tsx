@@ -1,23 +1,18 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import {
-  useContext,
-  useState,
-  type ComponentRef,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { useContext, type ComponentRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SIZES, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
+import { useIsTextLarge } from '@/hooks/useFontScale';
 
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+import { useRefreshControl } from './useRefreshControl';
 
 interface ScreenProps {
   children: ReactNode;
@@ -49,12 +44,7 @@ export function Screen({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const padding = useListPadding();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  function refresh(): void {
-    setIsRefreshing(true);
-    void onRefresh?.().finally(() => setIsRefreshing(false));
-  }
+  const refreshControl = useRefreshControl(onRefresh);
 
   return (
     <KeyboardAvoidingView
@@ -71,15 +61,7 @@ export function Screen({
         <ScrollView
           ref={scrollRef}
           keyboardShouldPersistTaps="handled"
-          refreshControl={
-            onRefresh && (
-              <RefreshControl
-                refreshing={isRefreshing}
-                onRefresh={refresh}
-                tintColor={colors.text}
-              />
-            )
-          }
+          refreshControl={refreshControl}
           contentContainerStyle={[styles.centered, styles.content, padding]}
         >
           {children}
@@ -145,6 +127,7 @@ export function StackScreen({
 }: ScreenProps & { title: string; onBack?(): void }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   const header = (
     <Row>
       <IconButton
@@ -152,7 +135,11 @@ export function StackScreen({
         label={t('common.back')}
         onPress={onBack ?? (() => navigation.goBack())}
       />
-      <Text variant="amount" role="heading" isCentered style={styles.stackTitle}>
+      <Text
+        variant="amount"
+        role="heading"
+        style={isTextLarge ? styles.largeStackTitle : styles.stackTitle}
+      >
         {title}
       </Text>
     </Row>
@@ -167,7 +154,15 @@ const styles = StyleSheet.create({
   header: { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.md },
   scrollingHeader: { paddingTop: SPACING.md },
   tabHeader: { paddingTop: SPACING.sm },
-  stackTitle: { flex: 1, marginRight: SIZES.target + SPACING.sm, fontSize: 28, lineHeight: 32 },
+  stackTitle: {
+    flex: 1,
+    marginRight: SIZES.target + SPACING.sm,
+    fontSize: 28,
+    lineHeight: 32,
+    textAlign: 'center',
+  },
+  // The header is pinned, so its title grows more slowly: from 28 at 140% text to 40 at 200%.
+  largeStackTitle: { flex: 1, fontSize: 20, lineHeight: 22 },
   content: { flexGrow: 1, gap: SPACING.md },
   footer: { borderTopWidth: 1 },
   footerContent: { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.md },

@@ -6,7 +6,8 @@ import { expect, type Page } from '@playwright/test';
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const PHONE_SIZE = { width: 390, height: 844 };
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
-const LAYOUT_DELAY_MS = 350;
+const RENDER_DELAY_MS = 100;
+const LAYOUT_DELAY_MS = 300;
 
 const VARIANTS = [
   { name: 'dark', size: PHONE_SIZE, colorScheme: 'dark', textScale: 1 },
@@ -25,6 +26,8 @@ export async function capture(page: Page, name: string): Promise<void> {
   for (const variant of VARIANTS) {
     await page.setViewportSize(variant.size);
     await page.emulateMedia({ colorScheme: variant.colorScheme });
+    await page.evaluate((scale) => window.setFontScale(scale), variant.textScale);
+    await page.waitForTimeout(RENDER_DELAY_MS);
     await page.evaluate(scaleText, variant.textScale);
     await page.waitForTimeout(LAYOUT_DELAY_MS);
     images[variant.name] = await page.screenshot({

@@ -1,7 +1,7 @@
 export const incidents = {
   emergency: 'If someone is in danger, call Triple Zero (000) first.',
   callEmergency: 'Call 000',
-  callOnCall: 'Call on-call: {{number}}',
+  callOnCall: 'Call the on-call number, {{number}}',
   severities: { low: 'Low', medium: 'Medium', high: 'High', critical: 'Critical' },
   severityBadge: '{{severity}} severity',
   severityHints: {
@@ -60,10 +60,10 @@ export const incidents = {
   handoverHint: 'Other workers see only this, never the rest of your report.',
 
   status: {
-    offlineDraft: 'You’re not connected. Nobody will be told until this phone syncs.',
+    offlineDraft: 'You are offline. Nobody will be told until this phone syncs.',
     addendumUnsent: 'Nobody has been told about your addendum yet. It is saved on this phone.',
     pending: 'Nobody has been told yet. This is saved on your phone and sends when it can connect.',
-    failed: 'Nobody has been told yet, because this was not accepted.',
+    failed: 'This was not sent, so nobody has been told yet.',
     alerted: 'Sent, and your coordinator has been alerted. Nobody has acknowledged it yet.',
     sent: 'Sent to your coordinator for review.',
     acknowledged: 'Acknowledged by {{name}}.',
@@ -102,7 +102,7 @@ export const incidents = {
     callAuthor: 'Call {{name}}',
     report: 'Worker’s report',
     awareness: 'Provider became aware',
-    awarenessUnset: 'Not recorded. Counting from submission.',
+    awarenessUnset: 'Not set, so deadlines count from the report',
     awarenessQuestion: 'When did the provider become aware?',
     awarenessHint: 'Deadlines count from this time. A phone call before the report counts.',
     reporting: 'Reporting',

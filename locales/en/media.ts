@@ -55,7 +55,7 @@ export const media = {
       unsupported_file_type: 'This kind of file is not accepted.',
       damaged_file: 'The file is damaged. Add it again.',
       unreadable_file: 'This phone could not open its saved copy. Try again, or add it again.',
-      other: 'Your provider’s server did not accept this. Try again, or ask your coordinator.',
+      other: 'This was not accepted. Try again, or ask your coordinator.',
     },
   },
   viewer: {

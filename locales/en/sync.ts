@@ -33,8 +33,9 @@ export const sync = {
   emptyTitle: 'Everything is sent',
   emptyMessage: 'Anything that you record offline waits here until it is sent.',
   notDownloadedTitle: 'Not downloaded yet',
-  notDownloadedMessage: 'Connect to the internet to bring this onto your phone.',
+  notDownloadedMessage: 'Connect to the internet to see this.',
   draftSaved: 'Draft saved on this phone',
+  draftSavedShort: 'Draft saved',
   draftNotSaved: 'Draft not saved. Your phone may be full.',
   open: 'Open',
   keep: 'Keep it',
@@ -62,6 +63,6 @@ export const sync = {
     validation_failed: 'Something in it was not accepted.',
     clock_in_required: 'There is no clock-in for this shift. Ask for a time correction instead.',
     record_conflict: 'A different version of this has already been sent.',
-    other: 'Your provider’s server did not accept this. Try again, or ask your coordinator.',
+    other: 'This was not accepted. Try again, or ask your coordinator.',
   },
 } as const;

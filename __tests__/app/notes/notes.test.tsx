@@ -108,8 +108,8 @@ describe('a worker', () => {
   test('a discarded draft leaves Today', async () => {
     await writeNote();
 
-    await press('Discard draft');
-    await press('Discard');
+    await press('Delete this draft');
+    await press('Delete draft');
 
     await screen.findByRole('button', { name: 'Open shift' });
     expect(screen.queryByText('Drafts')).toBeNull();
@@ -134,7 +134,7 @@ describe('a worker', () => {
     await submit();
     await screen.findByText(/^Nobody has been told yet/);
 
-    await press('Call on-call: 0491 570 006');
+    await press('Call the on-call number, 0491 570 006');
 
     expect(device.device.openedTargets).toEqual(['call +61491570006']);
   });

@@ -7,7 +7,6 @@ from verandah.change_requests import routes as change_requests_routes
 from verandah.clients import routes as clients_routes
 from verandah.documents import routes as documents_routes
 from verandah.forms import routes as forms_routes
-from verandah.funding import routes as funding_routes
 from verandah.incidents import routes as incidents_routes
 from verandah.incidents import tasks as incidents_tasks
 from verandah.media import routes as media_routes
@@ -36,7 +35,6 @@ BLUEPRINTS = [
     forms_routes.blueprint,
     media_routes.blueprint,
     documents_routes.blueprint,
-    funding_routes.blueprint,
     messages_routes.blueprint,
     notifications_routes.blueprint,
     change_requests_routes.blueprint,

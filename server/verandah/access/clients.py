@@ -5,7 +5,7 @@ from sqlalchemy import ColumnElement, CompoundSelect, Select, exists, or_, selec
 
 from verandah.access.shifts import select_working_set_shifts
 from verandah.access.teams import select_coordinated_team_ids
-from verandah.access.viewer import Viewer
+from verandah.access.viewer import Viewer, share_in_manifest
 from verandah.errors import ForbiddenError, NotFoundError
 from verandah.extensions import db
 from verandah.models.clients import Client, ClientLink, Permission
@@ -13,11 +13,13 @@ from verandah.models.shifts import Shift, ShiftAssignment
 from verandah.models.users import PORTAL_ROLES, Role
 
 
+@share_in_manifest
 def select_working_set_client_ids(viewer: Viewer) -> Select[UUID]:
     """Select the clients of a staff member's own cached shifts."""
     return select_working_set_shifts(viewer).with_only_columns(Shift.client_id).correlate(None)
 
 
+@share_in_manifest
 def select_coordinated_client_ids(viewer: Viewer) -> Select[UUID]:
     """Select the clients of a coordinator's teams. The caller checks the role."""
     return (

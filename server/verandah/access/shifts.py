@@ -3,7 +3,7 @@ from uuid import UUID
 
 from sqlalchemy import Select, Text, and_, literal_column, or_, select
 
-from verandah.access.viewer import Viewer
+from verandah.access.viewer import Viewer, share_in_manifest
 from verandah.extensions import db
 from verandah.models.shifts import Shift, ShiftAssignment, ShiftStatus
 
@@ -22,6 +22,7 @@ def select_working_set_shifts(viewer: Viewer) -> Select[Shift]:
     )
 
 
+@share_in_manifest
 def select_working_set_shift_ids(viewer: Viewer) -> Select[UUID]:
     return select_working_set_shifts(viewer).with_only_columns(Shift.id).correlate(None)
 

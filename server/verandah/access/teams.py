@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, exists, or_, select
 from sqlalchemy.orm import aliased
 
-from verandah.access.viewer import Viewer
+from verandah.access.viewer import Viewer, share_in_manifest
 from verandah.extensions import db
 from verandah.models.teams import Team, TeamMembership
 from verandah.models.users import Role, User, UserStatus
@@ -32,6 +32,7 @@ def has_active_coordinator() -> ColumnElement[bool]:
     )
 
 
+@share_in_manifest
 def select_coordinated_team_ids(viewer: Viewer) -> Select[UUID]:
     """Select a coordinator's own teams, and every team without an active coordinator."""
     return select(Team.id).where(

@@ -1,11 +1,13 @@
 """The values that access rules depend on."""
 
-from dataclasses import dataclass, fields
+from collections.abc import Callable
+from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
+from functools import wraps
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BindParameter, Date, DateTime, Uuid, bindparam
+from sqlalchemy import CTE, BindParameter, Date, DateTime, Select, Uuid, bindparam, select
 
 from verandah.models.organisations import Organisation
 from verandah.models.users import Role, User
@@ -24,10 +26,12 @@ class Viewer:
     today: date | BindParameter[date]
     window_start: datetime | BindParameter[datetime]
     window_end: datetime | BindParameter[datetime]
+    # The common table expressions of the one statement that a parameter viewer builds.
+    shared_queries: dict[str, CTE] | None = None
 
     def get_parameter_values(self) -> dict[str, Any]:
         """Return the values for a statement that was built with `build_parameter_viewer`."""
-        return {f"viewer_{field.name}": getattr(self, field.name) for field in fields(self)}
+        return {f"viewer_{name}": value for name, value in vars(self).items()}
 
 
 def build_viewer(user: User, organisation: Organisation, now: datetime) -> Viewer:
@@ -51,4 +55,22 @@ def build_parameter_viewer(role: Role) -> Viewer:
         today=bindparam("viewer_today", type_=Date()),
         window_start=bindparam("viewer_window_start", type_=DateTime(timezone=True)),
         window_end=bindparam("viewer_window_end", type_=DateTime(timezone=True)),
+        shared_queries={},
     )
+
+
+def share_in_manifest(
+    select_ids: Callable[[Viewer], Select[UUID]],
+) -> Callable[[Viewer], Select[UUID]]:
+    """Evaluate `select_ids` once in the manifest query, however many collections use it."""
+
+    @wraps(select_ids)
+    def select_shared_ids(viewer: Viewer) -> Select[UUID]:
+        if viewer.shared_queries is None:
+            return select_ids(viewer)
+        name = select_ids.__name__.removeprefix("select_")
+        if name not in viewer.shared_queries:
+            viewer.shared_queries[name] = select_ids(viewer).cte(name)
+        return select(viewer.shared_queries[name].c[0]).correlate(None)
+
+    return select_shared_ids

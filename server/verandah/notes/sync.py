@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, Select, select, true, union, union_all
+from sqlalchemy import CompoundSelect, Select, any_, func, select, true, union, union_all
 from sqlalchemy.orm import aliased
 
 from verandah.access.clients import select_working_set_client_ids
@@ -10,7 +10,6 @@ from verandah.access.viewer import Viewer
 from verandah.models.notes import Note
 from verandah.models.users import STAFF_ROLES
 from verandah.notes.schemas import NoteSchema
-from verandah.push import PushHandler
 from verandah.working_set import SyncedCollection
 
 RECENT_NOTE_COUNT = 20
@@ -32,11 +31,13 @@ def select_working_set_note_ids(viewer: Viewer) -> CompoundSelect[UUID]:
         .correlate(clients)
         .lateral()
     )
+    shift_ids = select_working_set_shift_ids(viewer).scalar_subquery()
     originals = union(
         select(latest_notes.c.id).select_from(clients).join(latest_notes, true()),
         readable_originals.where(
             Note.author_id == viewer.user_id,
-            Note.shift_id.in_(select_working_set_shift_ids(viewer)),
+            # As a join, stale statistics can make PostgreSQL scan the shifts for each note.
+            Note.shift_id == any_(func.array(shift_ids)),
         ).correlate(None),
     ).cte()
     addendum = aliased(Note)
@@ -59,6 +60,3 @@ COLLECTIONS = [
         "notes", STAFF_ROLES, Note, NoteSchema(), select_notes, person_id_column=Note.author_id
     ),
 ]
-
-# A note can open an incident review, so its handler is in `incidents.sync`.
-PUSH_HANDLERS: list[PushHandler] = []

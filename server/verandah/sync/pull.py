@@ -1,9 +1,9 @@
 import json
 from datetime import timedelta
+from functools import cache
 from typing import Any
-from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, literal, select
+from sqlalchemy import ARRAY, Select, Text, Uuid, any_, bindparam, cast, select
 
 from verandah.access.caller import Caller
 from verandah.audit import record_audit_event
@@ -80,12 +80,14 @@ def _load_records(caller: Caller, collection: SyncedCollection, ids: list[str]) 
     model = collection.model
     if model is Organisation:
         return [caller.organisation]
-    id_array = literal([UUID(record_id) for record_id in ids], ARRAY(Uuid))
-    return list(
-        db.session.scalars(
-            select(model).where(model.org_id == caller.user.org_id, model.id == any_(id_array))
-        )
-    )
+    parameters = {"org_id": caller.user.org_id, "ids": ids}
+    return list(db.session.scalars(_build_record_query(model), parameters))
+
+
+@cache
+def _build_record_query(model: type[Any]) -> Select[Any]:
+    ids = cast(bindparam("ids", type_=ARRAY(Text)), ARRAY(Uuid))
+    return select(model).where(model.org_id == bindparam("org_id"), model.id == any_(ids))
 
 
 def _audit_first_downloads(clients: list[Client], cached_versions: dict[str, int]) -> None:

@@ -36,7 +36,7 @@ COLLECTIONS = [
 # Handlers run in this order, so an entity comes after those that it refers to.
 PUSH_HANDLERS = [
     *shifts.PUSH_HANDLERS,
-    *notes.PUSH_HANDLERS,
+    # A note can open an incident review, so `incidents` has the handler for every note.
     *incidents.PUSH_HANDLERS,
     *forms.PUSH_HANDLERS,
     *messages.PUSH_HANDLERS,

@@ -1,3 +1,0 @@
-from verandah.openapi import Blueprint
-
-blueprint = Blueprint("funding", __name__)

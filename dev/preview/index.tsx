@@ -4,6 +4,7 @@ import { App } from '@/app/App';
 
 import { createBrowserDevice } from './browserDevice';
 import { ControlPanel } from './ControlPanel';
+import { FontScaleProvider } from './FontScaleProvider';
 import { createBrowserMediaAdapters } from './mediaAdapters';
 
 // The browser tests name their own server, and control the device without the panel.
@@ -13,8 +14,8 @@ const device = createBrowserDevice();
 const adapters = { ...device, ...createBrowserMediaAdapters(device) };
 
 registerRootComponent(() => (
-  <>
+  <FontScaleProvider>
     <App adapters={adapters} apiUrl={apiUrl} />
     {!testApiUrl && <ControlPanel device={device} />}
-  </>
+  </FontScaleProvider>
 ));

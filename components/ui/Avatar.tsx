@@ -13,11 +13,7 @@ export function Avatar({ name, size = 44 }: { name: string; size?: number }): Re
   const backgroundColor = useColors().inset;
   if (useIsTextLarge()) return null;
   return (
-    <View
-      aria-hidden
-      testID="avatar"
-      style={[styles.avatar, { width: size, height: size, backgroundColor }]}
-    >
+    <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundColor }]}>
       <Text
         allowFontScaling={false}
         style={{ fontFamily: FONTS.bold, fontSize: size * 0.36, lineHeight: size * 0.5 }}

@@ -30,6 +30,10 @@ export async function capture(page: Page, name: string): Promise<void> {
     await page.waitForTimeout(RENDER_DELAY_MS);
     await page.evaluate(scaleText, variant.textScale);
     await page.waitForTimeout(LAYOUT_DELAY_MS);
+    // Only a warning, because an email address or a long name may have to break.
+    const brokenWords = await page.evaluate(listBrokenWords);
+    if (brokenWords.length > 0)
+      console.warn(`Broken words in ${variant.name}/${name}:`, brokenWords);
     images[variant.name] = await page.screenshot({
       path: path.join(OUTPUT_DIRECTORY, variant.name, `${name}.png`),
     });
@@ -53,8 +57,8 @@ function scaleText(scale: number): void {
   document.getElementById('text-scale')?.remove();
   if (scale === 1) return;
   const fixedText = '[role="tablist"] *, [role="tablist"] ~ * *, [style*="feather"]';
-  const rules = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')]
-    .filter((element) => !element.matches(fixedText) && !element.closest('[data-testid="avatar"]'))
+  const rules = Array.from(document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea'))
+    .filter((element) => !element.matches(fixedText))
     .map((element, index) => {
       const { fontSize, lineHeight } = getComputedStyle(element);
       element.dataset.textIndex = String(index);
@@ -66,6 +70,22 @@ function scaleText(scale: number): void {
   const style = Object.assign(document.createElement('style'), { id: 'text-scale' });
   style.textContent = rules.join('\n');
   document.head.append(style);
+}
+
+/** Runs in the page. Lists the words that wrap onto a second line. */
+function listBrokenWords(): string[] {
+  const brokenWords: string[] = [];
+  const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  for (let node = walker.nextNode(); node; node = walker.nextNode()) {
+    if (node.parentElement?.closest('[aria-hidden="true"]')) continue;
+    for (const { 0: word, index } of (node.textContent ?? '').matchAll(/[\w$,.]+\w/g)) {
+      const range = document.createRange();
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      if (range.getClientRects().length > 1) brokenWords.push(word);
+    }
+  }
+  return [...new Set(brokenWords)];
 }
 
 async function saveContactSheet(

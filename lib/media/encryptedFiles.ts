@@ -1,5 +1,6 @@
 import type { Cipher } from '@/lib/adapters/crypto';
 import type { FileAdapter } from '@/lib/adapters/files';
+import { createSerialQueue } from '@/lib/serialQueue';
 import { StorageError } from '@/lib/storage/encryptedStorage';
 
 /** `cache` can be downloaded again, and a lockout deletes it. `uploads` holds unsent work. */
@@ -28,7 +29,7 @@ export function createEncryptedFiles(
 ): EncryptedFiles {
   const directory = getDirectory(userId, area);
   const getPath = (name: string): string => `${directory}/${name}`;
-  let lastWrite: Promise<unknown> = Promise.resolve();
+  const writeQueue = createSerialQueue();
   let isClosed = false;
 
   return {
@@ -37,20 +38,18 @@ export function createEncryptedFiles(
     async write(name, bytes) {
       if (isClosed) throw new StorageError(`Files are closed: directory=${directory}`);
       const path = getPath(name);
-      const write = lastWrite
-        .then(async () => adapter.writeFile(path, await cipher.encryptBytes(bytes, path)))
+      await writeQueue
+        .run(async () => adapter.writeFile(path, await cipher.encryptBytes(bytes, path)))
         .catch((cause: unknown) => {
           throw new StorageError(`File write failed: path=${path}`, { cause });
         });
-      lastWrite = write.catch(() => undefined);
-      await write;
     },
     async remove(names) {
       await Promise.all(names.map((name) => adapter.deleteFile(getPath(name))));
     },
     async close() {
       isClosed = true;
-      await lastWrite;
+      await writeQueue.waitUntilIdle();
     },
   };
 }

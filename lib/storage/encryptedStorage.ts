@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { Cipher } from '@/lib/adapters/crypto';
 import type { StorageAdapter } from '@/lib/adapters/storage';
+import { createSerialQueue } from '@/lib/serialQueue';
 
 const FORMAT_VERSION = 1;
 
@@ -42,16 +43,14 @@ export function createEncryptedStorage(
   userId: string,
 ): EncryptedStorage {
   const namespace = getNamespace(userId);
-  let lastWrite: Promise<unknown> = Promise.resolve();
+  const writeQueue = createSerialQueue();
   let isClosed = false;
 
   function enqueueWrite(operation: () => Promise<void>): Promise<void> {
     if (isClosed) return Promise.reject(new StorageError(`Storage is closed: userId=${userId}`));
-    const result = lastWrite.then(operation).catch((cause: unknown) => {
+    return writeQueue.run(operation).catch((cause: unknown) => {
       throw new StorageError('Storage write failed', { cause });
     });
-    lastWrite = result.catch(() => undefined);
-    return result;
   }
 
   async function getItems(keys: readonly string[]): Promise<readonly (string | null)[]> {
@@ -104,7 +103,7 @@ export function createEncryptedStorage(
     remove: (keys) => enqueueWrite(() => adapter.removeItems(keys.map((key) => namespace + key))),
     async close() {
       isClosed = true;
-      await lastWrite;
+      await writeQueue.waitUntilIdle();
     },
   };
 }

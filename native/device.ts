@@ -6,7 +6,7 @@ import type { DeviceAdapter } from '@/lib/adapters/device';
 export function createNativeDeviceAdapter(): DeviceAdapter {
   const isIos = Platform.OS === 'ios';
   return {
-    name: Constants.deviceName ?? (isIos ? 'iPhone' : 'Android phone'),
+    name: Constants.deviceName || (isIos ? 'iPhone' : 'Android phone'),
     appVersion: Constants.expoConfig?.version ?? '',
     async openDirections(address) {
       const query = encodeURIComponent(address);

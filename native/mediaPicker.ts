@@ -31,7 +31,7 @@ export function createNativeMediaPickerAdapter(): MediaPickerAdapter {
         }),
       ),
     async pickFile(mimePatterns) {
-      const { assets } = await getDocumentAsync({ type: mimePatterns, base64: false });
+      const { assets } = await getDocumentAsync({ type: mimePatterns });
       return (assets ?? []).map((asset) => ({
         uri: asset.uri,
         name: asset.name,

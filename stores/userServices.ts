@@ -1,14 +1,16 @@
 import { createCoreServices, type CoreServices, type CoreServicesOptions } from './coreServices';
-import { createMediaServices } from './media/services';
-import { createMessageServices } from './messages/services';
-import { createPortalServices } from './portal/services';
-import { createReminderServices } from './reminders/services';
+import { createMediaServices, type MediaServices } from './media/services';
+import { createMessageServices, type MessageServices } from './messages/services';
+import { createPortalServices, type PortalServices } from './portal/services';
+import { createReminderServices, type ReminderServices } from './reminders/services';
+import { createShiftServices, type ShiftServices } from './shifts/services';
 
 export interface UserServices extends CoreServices {
-  media: Awaited<ReturnType<typeof createMediaServices>>;
-  messages: Awaited<ReturnType<typeof createMessageServices>>;
-  reminders: Awaited<ReturnType<typeof createReminderServices>>;
-  portal: Awaited<ReturnType<typeof createPortalServices>>;
+  media: MediaServices;
+  messages: MessageServices;
+  reminders: ReminderServices;
+  shifts: ShiftServices;
+  portal: PortalServices;
 }
 
 /** Builds everything that belongs to one signed-in user. Nothing runs until `start`. */
@@ -17,7 +19,8 @@ export async function createUserServices(options: CoreServicesOptions): Promise<
   const features = {
     media: await createMediaServices(core),
     messages: await createMessageServices(core),
-    reminders: await createReminderServices(core),
+    reminders: createReminderServices(core),
+    shifts: createShiftServices(core),
     portal: await createPortalServices(core),
   };
   const allServices = [...Object.values(features), core];

@@ -34,9 +34,9 @@ export function isFinished(shift: Shift): boolean {
 
 /** An outing replaces the client's home; one without coordinates has no site. */
 export function getSite(shift: Shift, client: Client | undefined): Coordinates | null {
-  const place = shift.address !== null || shift.siteLat !== null ? shift : client;
-  if (place?.siteLat == null || place.siteLng === null) return null;
-  return { lat: place.siteLat, lng: place.siteLng };
+  const source = shift.address !== null || shift.siteLat !== null ? shift : client;
+  if (source?.siteLat == null || source.siteLng === null) return null;
+  return { lat: source.siteLat, lng: source.siteLng };
 }
 
 export function getAddress(shift: Shift, client: Client | undefined): string {

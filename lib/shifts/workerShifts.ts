@@ -1,7 +1,7 @@
 import type { Schemas } from '@/lib/api/types';
 import { findLatest, overlayEvidence } from '@/lib/clockOut/evidence';
-import type { OutboxItem } from '@/lib/sync/outboxItem';
-import type { RecordsById } from '@/lib/sync/records';
+import { filterByEntity, type OutboxItem } from '@/lib/sync/outboxItem';
+import { getCollection, type CachedRecords, type RecordsById } from '@/lib/sync/records';
 
 import { applyClockEvents, type Shift } from './shift';
 
@@ -26,4 +26,17 @@ export function listWorkerShifts(sources: ShiftSources): Shift[] {
         : shift;
     })
     .sort((first, second) => Date.parse(first.startAt) - Date.parse(second.startAt));
+}
+
+export function listCachedWorkerShifts(
+  records: CachedRecords,
+  outboxItems: readonly OutboxItem[],
+): Shift[] {
+  return listWorkerShifts({
+    shifts: Object.values(getCollection(records, 'shifts')),
+    clients: getCollection(records, 'clients'),
+    clockItems: filterByEntity(outboxItems, 'clock_event'),
+    requests: Object.values(getCollection(records, 'timeCorrectionRequests')),
+    requestItems: filterByEntity(outboxItems, 'time_correction_request'),
+  });
 }

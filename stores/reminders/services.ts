@@ -1,9 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { planReminders, START_LEAD_TIME_MINUTES, type PlannedReminder } from '@/lib/reminders/plan';
-import { listWorkerShifts } from '@/lib/shifts/workerShifts';
-import { filterByEntity } from '@/lib/sync/outboxItem';
-import { getCollection } from '@/lib/sync/records';
+import { createSerialQueue } from '@/lib/serialQueue';
+import { listCachedWorkerShifts } from '@/lib/shifts/workerShifts';
 import type { CoreServices, FeatureServices } from '@/stores/coreServices';
 
 export interface ReminderServices extends FeatureServices {
@@ -13,24 +12,16 @@ export interface ReminderServices extends FeatureServices {
 }
 
 /** Keeps the phone's scheduled notifications in step with the worker's shifts. */
-export async function createReminderServices(core: CoreServices): Promise<ReminderServices> {
+export function createReminderServices(core: CoreServices): ReminderServices {
   const { adapters, records, outbox, preferences, serverClock, t } = core;
   const status = createStore(() => ({ isPermissionDenied: false }));
   let subscriptions: (() => void)[] = [];
   let scheduledSignature: string | null = null;
-  let lastUpdate = Promise.resolve();
+  const updateQueue = createSerialQueue();
 
   function getPlan(): PlannedReminder[] {
     if (!preferences.getState().areRemindersEnabled) return [];
-    const cached = records.getState().records;
-    const { items } = outbox.getState();
-    const shifts = listWorkerShifts({
-      shifts: Object.values(getCollection(cached, 'shifts')),
-      clients: getCollection(cached, 'clients'),
-      clockItems: filterByEntity(items, 'clock_event'),
-      requests: Object.values(getCollection(cached, 'timeCorrectionRequests')),
-      requestItems: filterByEntity(items, 'time_correction_request'),
-    });
+    const shifts = listCachedWorkerShifts(records.getState().records, outbox.getState().items);
     return planReminders(shifts, serverClock.getNow());
   }
 
@@ -60,8 +51,7 @@ export async function createReminderServices(core: CoreServices): Promise<Remind
 
   function updateSchedule(): Promise<void> {
     // A failed update leaves no signature, so the next change or sync repeats it.
-    lastUpdate = lastUpdate.then(applyPlan).catch(() => undefined);
-    return lastUpdate;
+    return updateQueue.run(applyPlan).catch(() => undefined);
   }
 
   return {
@@ -80,7 +70,7 @@ export async function createReminderServices(core: CoreServices): Promise<Remind
     },
     async dispose() {
       subscriptions.splice(0).forEach((unsubscribe) => unsubscribe());
-      await lastUpdate;
+      await updateQueue.waitUntilIdle();
     },
   };
 }

@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
 import type { ApiClient } from '@/lib/api/apiClient';
-import { getErrorKind } from '@/lib/api/errors';
 import type { Schemas } from '@/lib/api/types';
 import { sortDocuments, type ClientDocument } from '@/lib/documents/documents';
 
@@ -61,6 +60,5 @@ export function useClientRecord(clientId: string): ClientRecordResult {
     queryFn: () => fetchClientRecord(apiClient, clientId),
   });
   if (client) return { record: { client, contacts, documents }, error: null, refetch };
-  // An earlier answer must not stay on screen once access has ended.
-  return { record: getErrorKind(error) === 'refused' ? undefined : data, error, refetch };
+  return { record: data, error, refetch };
 }

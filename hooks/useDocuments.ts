@@ -2,7 +2,6 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { getErrorKind } from '@/lib/api/errors';
 import { sortDocuments, type ClientDocument } from '@/lib/documents/documents';
 import { getCacheName } from '@/stores/media/fileCache';
 
@@ -53,8 +52,8 @@ export function useDocument(documentId: string): DocumentResult {
     queryFn: () =>
       apiClient.request('get', '/documents/{document_id}', { path: { document_id: documentId } }),
   });
-  const isWithdrawn = getErrorKind(error) === 'refused';
-  return { document: cachedDocument ?? (isWithdrawn ? undefined : data), error, refetch };
+
+  return { document: cachedDocument ?? data, error, refetch };
 }
 
 /** Records that the user has opened the document, once `isOpen` is true. */

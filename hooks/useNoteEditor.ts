@@ -45,7 +45,7 @@ export interface NoteEditor {
 export function useNoteEditor(params: NoteRoutes['NoteEditor']): NoteEditor {
   const { t } = useTranslation();
   const services = useUserServices();
-  const { adapters, drafts, serverClock } = services;
+  const { adapters, drafts, media, serverClock } = services;
   const [noteId] = useState(() => params.noteId ?? adapters.crypto.createUuid());
   const draft = useInitialDraft(noteId, params);
   const isAddendum = draft.parentNoteId !== null;
@@ -72,6 +72,15 @@ export function useNoteEditor(params: NoteRoutes['NoteEditor']): NoteEditor {
     });
   }, [drafts, form, isAddendum, noteId, saveDraft]);
 
+  // Android can kill the app behind the camera, and the photo then needs a draft to return to.
+  useEffect(
+    () =>
+      media.onPickerOpen(({ draftId }) => {
+        if (draftId === noteId) saveDraft();
+      }),
+    [media, noteId, saveDraft],
+  );
+
   return {
     noteId,
     draft,
@@ -88,7 +97,7 @@ export function useNoteEditor(params: NoteRoutes['NoteEditor']): NoteEditor {
       }),
     async discard() {
       await deleteDraft();
-      await services.media.uploads.getState().discardDraft(noteId);
+      await media.uploads.getState().discardDraft(noteId);
     },
   };
 }

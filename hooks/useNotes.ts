@@ -7,7 +7,6 @@ import type {
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorCode } from '@/lib/api/errors';
 import type { Schemas } from '@/lib/api/types';
 import { NOTE_DRAFT_KIND, noteDraftSchema, type NoteDraft } from '@/lib/notes/draft';
 import type { NoteFilters } from '@/lib/notes/filters';
@@ -87,8 +86,7 @@ export function useNoteThread(noteId: string | undefined): NoteThreadResult {
         : skipToken,
   });
 
-  // A refusal means that access has ended, so an earlier response must not be shown.
-  const fetched = getErrorCode(query.error) === 'not_found' ? undefined : query.data;
+  const fetched = query.data;
   const threadId = fetched?.note.id ?? originalId;
   const isInThread = (note: Note): boolean => (note.parentNoteId ?? note.id) === threadId;
   const [storedThread] = buildThreads(

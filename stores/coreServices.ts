@@ -1,10 +1,11 @@
-import { QueryClient } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 import type { TFunction } from 'i18next';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Adapters } from '@/lib/adapters';
 import type { Cipher } from '@/lib/adapters/crypto';
 import type { ApiClient } from '@/lib/api/apiClient';
+import { createQueryClient } from '@/lib/api/queryClient';
 import type { Schemas } from '@/lib/api/types';
 import { createEncryptedStorage, type EncryptedStorage } from '@/lib/storage/encryptedStorage';
 import { createSyncEngine, type SyncEngine, type SyncStatus } from '@/lib/sync/engine';
@@ -43,8 +44,9 @@ export interface CoreServices extends FeatureServices, Omit<CoreServicesOptions,
   drafts: DraftsStore;
   syncStatus: StoreApi<SyncStatus>;
   syncEngine: SyncEngine;
-  /** Holds, in memory, what screens read over REST. */
   queryClient: QueryClient;
+  /** Returns whether the record is in the outbox or has come back from the server. */
+  isSubmitted(recordId: string): boolean;
   /** Stores a record in the outbox, deletes its draft and starts a sync. */
   submit(item: NewOutboxItem): Promise<void>;
 }
@@ -59,20 +61,12 @@ export async function createCoreServices({
   const records = await createRecordsStore(storage);
   const serverClock = createServerClock(adapters.clock, () => records.getState().syncTime);
   const outbox = await createOutboxStore(storage, adapters.crypto, serverClock);
-  const drafts = await createDraftsStore(
-    storage,
-    (id) =>
-      outbox.getState().items.some((item) => item.recordId === id) ||
-      Object.values(records.getState().records).some((collection) => id in collection),
-  );
+  const isSubmitted = (recordId: string): boolean =>
+    outbox.getState().items.some((item) => item.recordId === recordId) ||
+    Object.values(records.getState().records).some((collection) => recordId in collection);
+  const drafts = await createDraftsStore(storage, isSubmitted);
   const syncStatus = createStore<SyncStatus>(() => ({ isSyncing: false, problem: null }));
-  const queryClient = new QueryClient({
-    defaultOptions: {
-      // The screens offer a retry, and the cache lasts until sign-out.
-      queries: { retry: false, networkMode: 'always', gcTime: Infinity },
-      mutations: { networkMode: 'always', gcTime: Infinity },
-    },
-  });
+  const queryClient = createQueryClient();
   const syncEngine = createSyncEngine({
     apiClient,
     clock: adapters.clock,
@@ -85,6 +79,9 @@ export async function createCoreServices({
       getCursor: () => records.getState().cursor,
       storePull(pull, deviceTime) {
         serverClock.markSynced();
+        // A closed screen's data can belong to a client whom the user may no longer see.
+        if (pull.reset || pull.removed.clients?.length)
+          queryClient.removeQueries({ type: 'inactive' });
         void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
         return records.getState().storePull(pull, deviceTime);
       },
@@ -104,6 +101,8 @@ export async function createCoreServices({
     syncStatus,
     syncEngine,
     queryClient,
+    isSubmitted,
+
     async submit(item) {
       await outbox.getState().enqueue(item);
       void syncEngine.sync();

@@ -91,6 +91,10 @@ export async function createOutboxStore(
         if (ids.length === 0) return;
         await storage.remove(ids.map(getKey));
         const removedIds = new Set(ids);
+        for (const { id, recordId, state } of get().items) {
+          // The server does not hold a discarded record, so it can be submitted again.
+          if (removedIds.has(id) && state !== 'acknowledged') writesByRecordId.delete(recordId);
+        }
         set({ items: get().items.filter((item) => !removedIds.has(item.id)) });
       },
     };

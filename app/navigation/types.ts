@@ -7,5 +7,5 @@ export type ScreenProps<Name extends keyof RootRoutes> = StackScreenProps<RootRo
 
 /** The screen of each of a feature's routes. */
 export type ScreenMap<Routes> = {
-  [Name in keyof Routes & keyof RootRoutes]?: ComponentType<ScreenProps<Name>>;
+  [Name in keyof Routes & keyof RootRoutes]: ComponentType<ScreenProps<Name>>;
 };

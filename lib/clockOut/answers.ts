@@ -4,7 +4,7 @@ import type { Schemas } from '@/lib/api/types';
 
 import type { ShiftTask } from './tasks';
 
-export const MAX_TRAVEL_KM = 2_000;
+const MAX_TRAVEL_KM = 2_000;
 export const MAX_CONFIRMER_NAME_LENGTH = 200;
 
 /** The clock-out questions as typed, valid or not. */

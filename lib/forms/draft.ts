@@ -5,7 +5,7 @@ import type { FormTemplateVersion } from './types';
 export const FORM_DRAFT_KIND = 'form';
 export const ADDENDUM_DRAFT_KIND = 'form_addendum';
 
-export const formDraftSchema = z.object({
+const formDraftSchema = z.object({
   /** A copy, because the cache drops a version as soon as it is replaced. */
   templateVersion: z.custom<FormTemplateVersion>(
     (value) => typeof value === 'object' && value !== null && 'schema' in value,

@@ -1,5 +1,5 @@
 export const JPEG = { mime: 'image/jpeg', extension: 'jpg', signature: '\xff\xd8\xff' } as const;
-export const PNG = { mime: 'image/png', extension: 'png', signature: '\x89PNG' } as const;
+const PNG = { mime: 'image/png', extension: 'png', signature: '\x89PNG' } as const;
 export const PDF = { mime: 'application/pdf', extension: 'pdf', signature: '%PDF' } as const;
 
 const FILE_TYPES = [JPEG, PNG, PDF];

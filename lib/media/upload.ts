@@ -35,7 +35,6 @@ export const uploadSchema = uploadDraftSchema.extend({
   lastError: z.string().optional(),
 });
 
-export type UploadTarget = z.infer<typeof uploadTargetSchema>;
 export type UploadDraft = z.infer<typeof uploadDraftSchema>;
 export type Upload = z.infer<typeof uploadSchema>;
 export type MediaItem = Schemas['MediaItem'];

@@ -4,6 +4,12 @@ import type { Schemas } from '@/lib/api/types';
 
 export type OutboxEntity = keyof Schemas['PushPayloads'];
 
+const READ_MARK_ENTITIES: readonly OutboxEntity[] = [
+  'read_cursor',
+  'notification_read',
+  'document_read',
+];
+
 export const storedOutboxItemSchema = z.object({
   id: z.string(),
   /** Orders items without relying on the phone's clock. */
@@ -34,7 +40,7 @@ export type NewOutboxItem = {
   [Name in OutboxEntity]: Pick<OutboxItem<Name>, 'entity' | 'recordId' | 'payload' | 'dependsOn'>;
 }[OutboxEntity];
 
-/** How far a record that the user made has travelled. */
+/** Whether the server has accepted a record that the user made. */
 export type SyncState = 'pending' | 'failed' | 'synced';
 
 export function getSyncState(item: Pick<OutboxItem, 'state'> | undefined): SyncState {
@@ -53,7 +59,7 @@ export function isUnsent(items: readonly OutboxItem[], recordId: string): boolea
   return items.some((item) => item.recordId === recordId && item.state !== 'acknowledged');
 }
 
-/** False for a read mark, such as `read_cursor`, which users do not think of as unsent work. */
+/** False for a read mark, which users do not think of as unsent work. */
 export function isUserRecord(item: Pick<OutboxItem, 'entity'>): boolean {
-  return !/(^|_)read(_|$)/.test(item.entity);
+  return !READ_MARK_ENTITIES.includes(item.entity);
 }

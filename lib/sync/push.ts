@@ -82,8 +82,13 @@ export function createPusher(
         const isTooLarge = error.status === 413;
         if (isTooLarge || error.kind === 'timeout') batchSize = Math.ceil(batch.length / 2);
         if (isTooLarge && batch.length > 1) continue;
-        if (error.kind !== 'refused') throw error;
-        outcomes = new Map(batch.map(({ id }) => [id, { state: 'failed', lastError: error.code }]));
+        if (error.kind !== 'refused' && !isTooLarge) throw error;
+        // An item that only a proxy refuses stays pending, and must not block those after it.
+        const outcome: ItemOutcome =
+          error.kind === 'refused'
+            ? { state: 'failed', lastError: error.code }
+            : { state: 'pending' };
+        outcomes = new Map(batch.map(({ id }) => [id, outcome]));
       }
       for (const item of batch) sentIds.add(item.id);
       await queue.recordOutcomes(outcomes);

@@ -1,5 +1,7 @@
+import type { Unsubscribe } from '@/lib/adapters/clock';
 import type { PickedFile } from '@/lib/adapters/mediaPicker';
 import { reportError } from '@/lib/crashes/reportError';
+import { createEmitter } from '@/lib/emitter';
 import { PDF } from '@/lib/media/fileTypes';
 import { prepareFile, type FileProblem } from '@/lib/media/prepareFile';
 import {
@@ -33,6 +35,8 @@ export interface CaptureResult {
 export interface Capture {
   /** Opens a picker, and stages what the user chooses in `draft`. It never rejects. */
   pick(source: MediaSource, draft: UploadDraft, options: CaptureOptions): Promise<CaptureResult>;
+  /** A draft that `listener` saves is stored before the picker opens. */
+  onPickerOpen(listener: (draft: UploadDraft) => void): Unsubscribe;
   /** Stages the photos of a picker that was open when the app was killed. */
   recoverInterruptedPhotos(): Promise<void>;
 }
@@ -42,6 +46,7 @@ export function createCapture(
   store: UploadsStore,
 ): Capture {
   const { mediaPicker, files } = adapters;
+  const pickerOpenings = createEmitter<UploadDraft>();
 
   function openPicker(source: MediaSource, options: CaptureOptions): Promise<PickedFile[]> {
     if (source === 'camera') return mediaPicker.takePhoto();
@@ -70,7 +75,7 @@ export function createCapture(
     return result;
   }
 
-  /** A blank note or form was never saved, so its photo is offered in Media Capture instead. */
+  /** A photo whose draft was not stored is offered in Media Capture instead. */
   function findReachableDraft(draft: UploadDraft): UploadDraft {
     const { clientId } = draft.target;
     const isReachable = isCaptureDraft(draft) || draft.draftId in drafts.getState().drafts;
@@ -78,11 +83,14 @@ export function createCapture(
   }
 
   return {
+    onPickerOpen: pickerOpenings.subscribe,
+
     async pick(source, draft, options) {
       try {
         if (source === 'camera' && !(await mediaPicker.requestCameraPermission())) {
           return { stagedCount: 0, problem: 'cameraDenied' };
         }
+        pickerOpenings.emit(draft);
         await storage.write({ [OPEN_PICKER_KEY]: draft });
         const pickedFiles = await openPicker(source, options);
         await storage.remove([OPEN_PICKER_KEY]);

@@ -21,6 +21,7 @@ export interface MediaServices extends FeatureServices {
   uploadProgress: StoreApi<UploadProgress>;
   fileCache: FileCacheStore;
   pick: Capture['pick'];
+  onPickerOpen: Capture['onPickerOpen'];
   /** Retries the uploads that are waiting after a failure. */
   resumeUploads(): void;
   /** Returns a file's content from the upload queue, the cache or the server. */
@@ -32,7 +33,7 @@ const ignoreError = (): void => undefined;
 
 export async function createMediaServices(core: CoreServices): Promise<MediaServices> {
   const { adapters, cipher, user, outbox, records, syncEngine, syncStatus } = core;
-  const report = (error: unknown): void => reportError(adapters.crashReporter, error);
+  const reportFailure = (error: unknown): void => reportError(adapters.crashReporter, error);
   const uploadFiles = createEncryptedFiles(adapters.files, cipher, user.id, 'uploads');
   const cachedFiles = createEncryptedFiles(adapters.files, cipher, user.id, 'cache');
   const uploads = await createUploadsStore(core, uploadFiles);
@@ -43,14 +44,9 @@ export async function createMediaServices(core: CoreServices): Promise<MediaServ
 
   /** The record's own entry decides, so a kill during Submit cannot strand its files. */
   function queueSubmittedDrafts(): Promise<void> {
-    const collections = Object.values(records.getState().records);
-    const isSubmitted = (id: string): boolean =>
-      outbox.getState().items.some((item) => item.recordId === id) ||
-      collections.some((collection) => id in collection);
     const stagedUploads = uploads.getState().uploads.filter(({ state }) => state === 'staged');
-    return uploads
-      .getState()
-      .queueDrafts(stagedUploads.map(({ draftId }) => draftId).filter(isSubmitted));
+    const draftIds = stagedUploads.map(({ draftId }) => draftId).filter(core.isSubmitted);
+    return uploads.getState().queueDrafts(draftIds);
   }
 
   /** Makes a message wait in the outbox until its attachment has arrived. */
@@ -90,8 +86,8 @@ export async function createMediaServices(core: CoreServices): Promise<MediaServ
   }
 
   // The interrupted photo is among the temporary files.
-  await capture.recoverInterruptedPhotos().catch(report);
-  await adapters.files.deleteAllTemporaryFiles().catch(report);
+  await capture.recoverInterruptedPhotos().catch(reportFailure);
+  await adapters.files.deleteAllTemporaryFiles().catch(reportFailure);
   await queueSubmittedDrafts().catch(ignoreError);
   holdDependentRecords();
 
@@ -100,6 +96,7 @@ export async function createMediaServices(core: CoreServices): Promise<MediaServ
     uploadProgress: uploader.progress,
     fileCache,
     pick: capture.pick,
+    onPickerOpen: capture.onPickerOpen,
     resumeUploads: uploader.resume,
     async readFile(file) {
       const isUpload = uploads.getState().uploads.some(({ id }) => id === file.id);
@@ -116,6 +113,8 @@ export async function createMediaServices(core: CoreServices): Promise<MediaServ
       subscriptions = [
         uploads.subscribe(holdDependentRecords),
         uploads.subscribe(uploader.run),
+        // A photo can finish converting after its note was submitted.
+        uploads.subscribe(() => void queueSubmittedDrafts().catch(ignoreError)),
         outbox.subscribe((state, previousState) => {
           if (state.items === previousState.items) return;
           queueSubmittedDrafts().catch(ignoreError);

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { EncryptedFiles } from '@/lib/media/encryptedFiles';
 import type { PreparedFile } from '@/lib/media/prepareFile';
 import { getParentRecordId, uploadSchema, type Upload, type UploadDraft } from '@/lib/media/upload';
+import { createSerialQueue } from '@/lib/serialQueue';
 import type { StorageKey } from '@/lib/storage/encryptedStorage';
 import type { CoreServices } from '@/stores/coreServices';
 
@@ -42,20 +43,16 @@ export async function createUploadsStore(
 
   // A file is written before its entry and deleted after it, so a kill can leave one behind.
   const storedKeys = new Set([...stored.values.keys(), ...stored.unreadableKeys]);
-  await files.remove((await files.listNames()).filter((name) => !storedKeys.has(getKey(name))));
+  const orphanNames = (await files.listNames()).filter((name) => !storedKeys.has(getKey(name)));
+  // A failure must not keep the user from their unsent work, and the next launch tries again.
+  await files.remove(orphanNames).catch(() => undefined);
 
-  let lastAction: Promise<unknown> = Promise.resolve();
-
-  /** Each action reads the state that the previous one stored. */
-  function runInOrder(action: () => Promise<void>): Promise<void> {
-    const result = lastAction.then(action);
-    lastAction = result.catch(() => undefined);
-    return result;
-  }
+  // Each action reads the state that the previous one stored.
+  const actionQueue = createSerialQueue();
 
   return createStore<UploadsState>((set, get) => {
     function update(isMatch: (upload: Upload) => boolean, change: (upload: Upload) => Upload) {
-      return runInOrder(async () => {
+      return actionQueue.run(async () => {
         const changedUploads = get().uploads.filter(isMatch).map(change);
         if (changedUploads.length === 0) return;
         const entries = Object.fromEntries(changedUploads.map((item) => [getKey(item.id), item]));
@@ -65,7 +62,7 @@ export async function createUploadsStore(
     }
 
     function remove(isMatch: (upload: Upload) => boolean) {
-      return runInOrder(async () => {
+      return actionQueue.run(async () => {
         const { uploads } = get();
         const ids = uploads.filter(isMatch).map(({ id }) => id);
         if (ids.length === 0) return;
@@ -82,7 +79,7 @@ export async function createUploadsStore(
       uploads: storedUploads,
       unreadableCount: stored.unreadableKeys.length,
       stage: (draft, { bytes, ...file }) =>
-        runInOrder(async () => {
+        actionQueue.run(async () => {
           const upload: Upload = {
             ...draft,
             ...file,

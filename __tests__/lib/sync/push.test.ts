@@ -164,6 +164,26 @@ test('a batch that is too large is halved until it fits', async () => {
   expect(await listStoredBodies()).toEqual(['A', 'B', 'C']);
 });
 
+test('a note that a proxy finds too large stays pending, and the next one is stored', async () => {
+  interceptUrl(phone.device, '/sync/push', async (config, send) =>
+    config.data.includes('Very long') ? buildResponse(config, 413, '') : send(config),
+  );
+
+  await enqueueAndSync(buildNote('Very long'), buildNote('B'));
+
+  expect([await listStoredBodies(), getStates()]).toEqual([['B'], ['pending']]);
+});
+
+test('a record that failed and was deleted can be submitted again', async () => {
+  const note = buildNoteItem(organisation, { body: ' ' });
+  await enqueueAndSync(note);
+  await phone.services.outbox.getState().remove(getItems().map(({ id }) => id));
+
+  await enqueueAndSync({ ...note, payload: { ...note.payload, body: 'A' } });
+
+  expect(await listStoredBodies()).toEqual(['A']);
+});
+
 test('a push without progress for 15 seconds times out and stays pending', async () => {
   interceptUrl(phone.device, '/sync/push', (config) => {
     const aborted = new Promise<never>((_resolve, reject) => {

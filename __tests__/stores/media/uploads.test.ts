@@ -97,10 +97,31 @@ describe('staging', () => {
     expect(getStore().uploads).toMatchObject([{ draftId: 'note-1', state: 'staged' }]);
   });
 
-  test('a photo for a blank note, taken while the app was killed, is offered for the record', async () => {
+  test('a recovered photo whose draft was not stored is offered for the client’s record', async () => {
     await killAppBehindCamera(getNoteDraft('note-1'));
 
     expect(getStore().uploads).toMatchObject([{ draftId: captureDraft.draftId, state: 'staged' }]);
+  });
+
+  test('a photo that finishes converting after its note was submitted is queued', async () => {
+    const note = buildNoteItem(organisation);
+    phone.device.network.setConnected(false);
+    await phone.services.submit(note);
+
+    await phone.services.media.pick('library', getNoteDraft(note.recordId), OPTIONS);
+    await waitUntil(() => !listStates().includes('staged'));
+
+    expect(listStates()).toEqual(['queued']);
+  });
+
+  test('a leftover file that cannot be deleted does not stop the app from opening', async () => {
+    const { files } = phone.device;
+    await files.writeFile(`users/${phone.services.user.id}/uploads/leftover`, new Uint8Array(1));
+    jest.spyOn(files, 'deleteFile').mockRejectedValue(new Error('Disk I/O error'));
+
+    await phone.restart();
+
+    expect(phone.app.session.getState().session.status).toBe('signedIn');
   });
 
   test('an unreadable entry is counted, and its file is kept', async () => {

@@ -32,7 +32,16 @@ const matchSource = (directories) => directories.map((directory) => `${directory
 
 module.exports = defineConfig([
   expoConfig,
-  { ignores: ['**/dist/', 'server/', 'android/', 'ios/', 'lib/api/generated.ts'] },
+  {
+    ignores: [
+      '**/dist/',
+      'dev/preview/public/',
+      'server/',
+      'android/',
+      'ios/',
+      'lib/api/generated.ts',
+    ],
+  },
   {
     files: ['**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },

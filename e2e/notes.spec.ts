@@ -74,7 +74,9 @@ test('older notes load as the worker scrolls, and open in full', async ({
   await getRadio(page, 'Notes').click();
   await getButton(page, 'See all notes').click();
 
-  await getButton(page, /^Progress note/).first().hover();
+  await getButton(page, /^Progress note/)
+    .first()
+    .hover();
   await expect(async () => {
     await page.mouse.wheel(0, 3000);
     await expect(getButton(page, /Old note 60$/)).toBeVisible({ timeout: 250 });

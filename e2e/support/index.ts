@@ -20,6 +20,8 @@ interface Fixtures {
 }
 
 export const test = baseTest.extend<Fixtures>({
+  // Playwright requires a destructuring pattern here.
+  // eslint-disable-next-line no-empty-pattern
   organisation: async ({}, provide) => provide(await createTestOrganisation()),
 
   async installApp({ browser }, provide) {

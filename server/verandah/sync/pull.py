@@ -77,7 +77,7 @@ def _have_permissions_changed(
 def _load_records(caller: Caller, collection: SyncedCollection, ids: list[str]) -> list[Any]:
     if not ids:
         return []
-    model = collection.model
+    model: Any = collection.model
     if model is Organisation:
         return [caller.organisation]
     parameters = {"org_id": caller.user.org_id, "ids": ids}
@@ -85,7 +85,7 @@ def _load_records(caller: Caller, collection: SyncedCollection, ids: list[str]) 
 
 
 @cache
-def _build_record_query(model: type[Any]) -> Select[Any]:
+def _build_record_query(model: Any) -> Select[Any]:
     ids = cast(bindparam("ids", type_=ARRAY(Text)), ARRAY(Uuid))
     return select(model).where(model.org_id == bindparam("org_id"), model.id == any_(ids))
 

@@ -3,9 +3,11 @@
 from typing import Any
 
 import flask_smorest
-from marshmallow import EXCLUDE
+from flask import Request
+from marshmallow import EXCLUDE, Schema
 from webargs.flaskparser import FlaskParser
 
+from verandah.errors import ApiError
 from verandah.schemas import ErrorSchema, convert_to_camel_case
 
 OPENAPI_SETTINGS = {
@@ -28,10 +30,19 @@ class Api(flask_smorest.Api):  # type: ignore[misc]
     ERROR_SCHEMA = ErrorSchema
 
 
+class _ArgumentsParser(FlaskParser):
+    def load_json(self, req: Request, schema: Schema) -> Any:
+        try:
+            return super().load_json(req, schema)
+        # webargs handles syntax errors, but not Python's limit on the digits of an integer.
+        except ValueError as error:
+            raise ApiError("JSON body has an integer that exceeds the digit limit") from error
+
+
 class Blueprint(flask_smorest.Blueprint):  # type: ignore[misc]
     """Uses each view function's name as its operationId."""
 
-    ARGUMENTS_PARSER = FlaskParser(unknown=EXCLUDE)
+    ARGUMENTS_PARSER = _ArgumentsParser(unknown=EXCLUDE)
 
     def add_url_rule(
         self, rule: str, endpoint: str | None = None, view_func: Any = None, **options: Any

@@ -3,6 +3,7 @@
 import re
 from datetime import UTC, datetime
 from enum import StrEnum
+from functools import partial
 from typing import Any
 
 from marshmallow import EXCLUDE, Schema, ValidationError, fields, validate
@@ -24,6 +25,10 @@ def convert_to_camel_case(name: str) -> str:
     return first_word + "".join(word.capitalize() for word in other_words)
 
 
+def _check_length(validator: validate.Length, value: Any) -> Any:
+    return validator(value) if isinstance(value, list | dict) else value
+
+
 class RequestSchema(Schema):
     """Ignores unknown fields, so that a newer app's records are accepted."""
 
@@ -32,6 +37,14 @@ class RequestSchema(Schema):
 
     def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
         field_obj.data_key = field_obj.data_key or convert_to_camel_case(field_name)
+        # Marshmallow checks a collection's length only after loading every element, and a
+        # request has room for a million invalid ones.
+        if isinstance(field_obj, fields.List | fields.Dict):
+            field_obj.pre_load = [
+                partial(_check_length, validator)
+                for validator in field_obj.validators
+                if isinstance(validator, validate.Length)
+            ] + field_obj.pre_load
 
 
 class ResponseSchema(RequestSchema):

@@ -5,7 +5,6 @@ from typing import Any
 
 from verandah.forms.answer_formats import get_option_values, has_valid_format, is_number
 from verandah.forms.field_types import (
-    MAX_FIELD_COUNT,
     MAX_SCALE_POINT_COUNT,
     MAX_SIZE_BY_TYPE,
     ConditionOperator,
@@ -48,11 +47,6 @@ _TYPES_BY_OPERATOR = {
 
 def find_template_errors(definition: Mapping[str, Any]) -> Iterator[str]:
     """Yield a message, naming its section or field, for each broken rule."""
-    field_count = sum(len(section["fields"]) for section in definition["sections"])
-    if field_count > MAX_FIELD_COUNT:
-        yield f"The template has {field_count} fields; the limit is {MAX_FIELD_COUNT}."
-        return
-
     section_ids: set[str] = set()
     earlier_fields: dict[str, Mapping[str, Any]] = {}
     has_field_error = False

@@ -96,10 +96,24 @@ class FormSectionSchema(DefinitionPartSchema):
     )
 
 
+def _check_field_count(sections: Any) -> Any:
+    """Count the fields of unvalidated `sections`, so that an oversized template is not loaded."""
+    if not isinstance(sections, list):
+        return sections
+    field_lists = [section.get("fields") for section in sections if isinstance(section, dict)]
+    field_count = sum(len(items) for items in field_lists if isinstance(items, list))
+    if field_count > MAX_FIELD_COUNT:
+        raise ValidationError(
+            f"The template has {field_count} fields; the limit is {MAX_FIELD_COUNT}."
+        )
+    return sections
+
+
 class FormDefinitionSchema(DefinitionPartSchema):
     sections = fields.List(
         fields.Nested(FormSectionSchema),
         required=True,
+        pre_load=_check_field_count,
         validate=validate.Length(1, MAX_FIELD_COUNT),
     )
 

@@ -1,0 +1,269 @@
+"""Input past a limit gets an error that names it, for little processor time and memory."""
+
+import json
+import time
+import tracemalloc
+import zlib
+from contextlib import contextmanager
+from io import BytesIO
+from zipfile import ZIP_DEFLATED, ZipFile
+
+import pytest
+
+from tests.api import build_item, build_note_item, get_now
+from tests.forms.builders import build_definition, build_field, build_response_item, publish
+from tests.media.builders import PDF, build_image, upload
+from tests.messages.builders import build_message_item
+from tests.provider.builders import Office, build_workbook, save_workbook
+from tests.security.operations import OPENAPI, OPERATIONS
+from verandah.provider.imports.columns import Blank, Column
+from verandah.provider.imports.errors import InvalidFileError
+from verandah.provider.imports.table import read_table
+
+MEGABYTE = 1024 * 1024
+# Processor time, unlike elapsed time, hardly depends on the machine's load.
+MAX_PROCESSOR_SECONDS = 5
+MAX_ALLOCATED_BYTES = 100 * MEGABYTE
+# About 1 MB of JSON, and each element is invalid.
+LONG_LIST = [{}] * 300_000
+SHEET_PATH = "xl/worksheets/sheet1.xml"
+
+
+@contextmanager
+def limit_resources():
+    tracemalloc.start()
+    start_seconds = time.thread_time()
+    try:
+        yield
+        processor_seconds = time.thread_time() - start_seconds
+        _, peak_bytes = tracemalloc.get_traced_memory()
+    finally:
+        tracemalloc.stop()
+    assert processor_seconds < MAX_PROCESSOR_SECONDS
+    assert peak_bytes < MAX_ALLOCATED_BYTES
+
+
+@pytest.fixture
+def office(factory):
+    return Office(factory)
+
+
+def post_json(api, path, body):
+    content = body if isinstance(body, str) else json.dumps(body, separators=(",", ":"))
+    with limit_resources():
+        return api.post(path, data=content, content_type="application/json")
+
+
+def push_items(api, *items):
+    return post_json(api, "/sync/push", {"deviceSentAt": get_now().isoformat(), "items": items})
+
+
+def get_rejection_message(api, item):
+    [result] = push_items(api, item).json["results"]
+    assert (result["status"], result["code"]) == ("rejected", "validation_failed")
+    return result["message"]
+
+
+def get_import_message(office, content):
+    upload_response = office.upload_file("teams", content)
+    with limit_resources():
+        office.run_imports()
+    [error] = office.get_import(upload_response)["errors"]
+    return error["message"]
+
+
+def build_padded_workbook(member_path, closing_tag, padding, repeat_count):
+    """Return a valid workbook with `padding` repeated before one member's `closing_tag`."""
+    workbook = save_workbook(build_workbook([["external_id", "name"], ["T1", "North"]]))
+    content = BytesIO()
+    with ZipFile(BytesIO(workbook)) as source, ZipFile(content, "w", ZIP_DEFLATED) as target:
+        for name in source.namelist():
+            xml = source.read(name)
+            if name == member_path:
+                start, _, end = xml.rpartition(closing_tag)
+                xml = b"".join([start, padding * repeat_count, closing_tag, end])
+            target.writestr(name, xml)
+    return content.getvalue()
+
+
+def build_png_header(width, height):
+    """Return a PNG of one pixel whose header declares `width` by `height`."""
+    png = build_image((1, 1), "PNG")
+    header = b"IHDR" + width.to_bytes(4) + height.to_bytes(4) + png[24:29]
+    return png[:12] + header + zlib.crc32(header).to_bytes(4) + png[33:]
+
+
+def list_unbounded_arrays(schema, name):
+    if "$ref" in schema:
+        name = schema["$ref"].rpartition("/")[2]
+        return list_unbounded_arrays(OPENAPI["components"]["schemas"][name], name)
+    names = {name} if "items" in schema and "maxItems" not in schema else set()
+    for key, child in schema.get("properties", {}).items():
+        names |= list_unbounded_arrays(child, f"{name}.{key}")
+    for child in [*schema.get("anyOf", []), *schema.get("allOf", []), schema.get("items")]:
+        names |= list_unbounded_arrays(child, name) if child else set()
+    return names
+
+
+@pytest.mark.parametrize("length", [20_001, 4 * MEGABYTE])
+def test_note_past_20000_characters(worker_api, shift, length):
+    assert "20000" in get_rejection_message(worker_api, build_note_item(shift, body="a" * length))
+
+
+@pytest.mark.parametrize("length", [4001, 4 * MEGABYTE])
+def test_message_past_4000_characters(worker_api, factory, length):
+    item = build_message_item(factory.team.id, "a" * length)
+
+    assert "4000" in get_rejection_message(worker_api, item)
+
+
+def test_push_past_200_items(worker_api):
+    response = push_items(worker_api, *LONG_LIST)
+
+    assert response.status_code == 413
+    assert "200" in response.json["message"]
+
+
+@pytest.mark.parametrize("path", ["/sync/push", "/auth/login"])
+def test_json_past_5_mb(worker_api, path):
+    response = post_json(worker_api, path, {"padding": "a" * 5 * MEGABYTE})
+
+    assert response.status_code == 413
+    assert str(5 * MEGABYTE) in response.json["message"]
+
+
+@pytest.mark.parametrize("opening", ["[", '{"a":'])
+def test_deep_json(anonymous_api, opening):
+    response = post_json(anonymous_api, "/auth/login", opening * 500_000)
+
+    assert response.status_code == 422
+    assert "nesting limit" in response.json["message"]
+
+
+def test_deep_answer_is_rejected_alone(worker_api, factory, shift):
+    answer = json.loads("[" * 500 + "]" * 500)
+    item = build_response_item(shift, publish(factory).template, answers={"comment": answer})
+
+    results = push_items(worker_api, item, build_note_item(shift)).json["results"]
+
+    assert [result["status"] for result in results] == ["rejected", "ok"]
+
+
+def test_number_of_a_million_digits(anonymous_api):
+    response = post_json(anonymous_api, "/auth/login", '{"orgCode":' + "9" * 1_000_000 + "}")
+
+    assert response.status_code == 400
+
+
+def test_every_list_in_a_request_has_a_limit():
+    schemas = [OPENAPI["components"]["schemas"]["PushPayloads"]] + [
+        content["schema"]
+        for operation in OPERATIONS.values()
+        for content in operation.definition.get("requestBody", {}).get("content", {}).values()
+    ]
+
+    assert set().union(*(list_unbounded_arrays(schema, "") for schema in schemas)) == set()
+
+
+def test_note_with_a_long_list_of_goals(worker_api, shift):
+    message = get_rejection_message(worker_api, build_note_item(shift, goals=LONG_LIST))
+
+    assert "maximum length 50" in message
+
+
+def test_long_list_of_notification_ids(worker_api):
+    item = build_item("notification_read", {"notificationIds": LONG_LIST})
+
+    assert "maximum length 200" in get_rejection_message(worker_api, item)
+
+
+def test_form_response_past_500_answers(worker_api, factory, shift):
+    answers = {f"{'a' * 64}{index}": 1 for index in range(60_000)}
+    item = build_response_item(shift, publish(factory).template, answers=answers)
+
+    assert "maximum length 500" in get_rejection_message(worker_api, item)
+
+
+@pytest.mark.parametrize(
+    "sections",
+    [
+        build_definition(*(build_field(f"field{index}") for index in range(501)))["sections"],
+        build_definition(*LONG_LIST)["sections"],
+        build_definition(*LONG_LIST[:500])["sections"] * 500,
+        LONG_LIST,
+    ],
+    ids=["501 fields", "one long section", "500 full sections", "many sections"],
+)
+def test_form_template_past_500_fields(office, sections):
+    record = {
+        "externalId": "F1",
+        "name": "A",
+        "kind": "checklist",
+        "schema": {"sections": sections},
+    }
+
+    response = post_json(office.api, "/provider/form-templates", {"records": [record]})
+
+    assert response.status_code == 422
+    assert "500" in response.text
+
+
+def test_batch_past_1000_records(office):
+    response = post_json(office.api, "/provider/shifts", {"records": LONG_LIST})
+
+    assert response.status_code == 422
+    assert "1000" in response.text
+
+
+def test_media_past_25_mb(worker_api, client, shift):
+    content = PDF.ljust(25 * MEGABYTE + 1)
+
+    with limit_resources():
+        response = upload(worker_api, content, clientId=client.id)
+
+    assert response.status_code == 413
+    assert str(25 * MEGABYTE) in response.json["message"]
+
+
+@pytest.mark.parametrize("size", [(5001, 5000), (100_000, 100_000), (2**31 - 1, 1)])
+def test_huge_image_is_refused_from_its_header(worker_api, client, shift, size):
+    with limit_resources():
+        response = upload(worker_api, build_png_header(*size), clientId=client.id)
+
+    assert response.json["code"] == "image_too_large"
+
+
+def test_import_file_past_20_mb(office):
+    content = b"a" * (20 * MEGABYTE + 1)
+
+    with limit_resources():
+        response = office.upload_file("teams", content)
+
+    assert response.status_code == 413
+    assert str(20 * MEGABYTE) in response.json["message"]
+
+
+def test_import_file_past_100000_rows():
+    content = b"name\n" + b"North\n" * 100_001
+
+    with limit_resources(), pytest.raises(InvalidFileError) as raised:
+        list(
+            read_table(content, [Column("name", Blank.ERROR)], encoding="utf-8", sheet_name=None)[1]
+        )
+
+    assert "100000 rows" in raised.value.errors[0].message
+
+
+@pytest.mark.parametrize(
+    ("member_path", "closing_tag", "padding", "repeat_count"),
+    [
+        (SHEET_PATH, b"</sheetData>", b" " * 1024, 151 * 1024),
+        (SHEET_PATH, b"</row>", b"<c/>", 500_000),
+        ("xl/styles.xml", b"</cellXfs>", b"<xf/>", 400_000),
+    ],
+    ids=["151 MB", "one long row", "many styles"],
+)
+def test_compressed_workbook(office, member_path, closing_tag, padding, repeat_count):
+    content = build_padded_workbook(member_path, closing_tag, padding, repeat_count)
+
+    assert "limit" in get_import_message(office, content)

@@ -42,7 +42,7 @@ class _ArgumentsParser(FlaskParser):
 class Blueprint(flask_smorest.Blueprint):  # type: ignore[misc]
     """Uses each view function's name as its operationId."""
 
-    ARGUMENTS_PARSER = _ArgumentsParser(unknown=EXCLUDE)
+    ARGUMENTS_PARSER: FlaskParser = _ArgumentsParser(unknown=EXCLUDE)
 
     def add_url_rule(
         self, rule: str, endpoint: str | None = None, view_func: Any = None, **options: Any

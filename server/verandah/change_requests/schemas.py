@@ -1,7 +1,7 @@
 from datetime import timedelta
 from typing import Any
 
-from marshmallow import ValidationError, fields, validates_schema
+from marshmallow import ValidationError, fields, validate, validates_schema
 
 from verandah.change_requests.rules import ApprovalBlocker
 from verandah.models.change_requests import ChangeRequestKind, ChangeRequestStatus
@@ -9,6 +9,7 @@ from verandah.pagination import PageQuerySchema, PageSchema
 from verandah.schemas import Choice, RequestSchema, ResponseSchema, Text, Timestamp
 
 MAX_TEXT_LENGTH = 2000
+MAX_CLASH_COUNT = 1000
 MAX_PROPOSED_DURATION = timedelta(days=14)
 
 
@@ -90,6 +91,7 @@ class ApprovalSchema(RequestSchema):
     accepted_clash_ids = fields.List(
         fields.UUID(),
         load_default=list,
+        validate=validate.Length(max=MAX_CLASH_COUNT),
         metadata={"description": "The clashing shifts that the coordinator has seen."},
     )
 

@@ -12,6 +12,8 @@ from verandah.schemas import Choice, RequestSchema, ResponseSchema, Text, Timest
 MAX_NAME_LENGTH = 200
 MAX_EMAIL_LENGTH = 254
 MAX_FEEDBACK_LENGTH = 4000
+# Above the limit for adding a contact, because a provider can load more.
+MAX_ORDERED_CONTACT_COUNT = 1000
 
 
 class VisitSchema(ResponseSchema):
@@ -74,6 +76,7 @@ class EmergencyContactOrderSchema(RequestSchema):
     contact_ids = fields.List(
         fields.UUID(),
         required=True,
+        validate=validate.Length(max=MAX_ORDERED_CONTACT_COUNT),
         metadata={"description": "Every contact, first to call first."},
     )
 

@@ -24,6 +24,9 @@ from verandah.provider.imports.csv_reader import MAX_COLUMN_COUNT
 from verandah.provider.imports.errors import InvalidFileError, build_file_error
 
 MAX_EXPANDED_BYTES = 150 * 1024 * 1024
+# openpyxl builds an object for every tag of a row or style sheet, so a small file of repeated
+# tags must not reach it. A saved spreadsheet expands 10 to 20 times.
+MAX_EXPANSION_RATIO = 100
 
 # openpyxl's streaming mode reports neither merged ranges nor formulas that lack a result.
 _MERGED_RANGE = re.compile(rb'mergeCell ref="([A-Z]{1,3})(\d{1,7}):[A-Z]{1,3}(\d{1,7})"')
@@ -96,6 +99,11 @@ def _check_expanded_size(content: bytes) -> None:
         raise build_file_error(
             f"The workbook expands to {expanded_bytes} bytes, and the limit is "
             f"{MAX_EXPANDED_BYTES}; split it, or save the sheet as CSV."
+        )
+    if expanded_bytes > MAX_EXPANSION_RATIO * len(content):
+        raise build_file_error(
+            f"The workbook expands past the limit of {MAX_EXPANSION_RATIO} times its size; "
+            "save the sheet as CSV."
         )
 
 

@@ -110,7 +110,7 @@ class EmergencyContactRecordSchema(RecordSchema):
 class ClientLinkRecordSchema(RecordSchema):
     user_external_id = build_name_field(required=True)
     client_external_id = build_name_field(required=True)
-    permissions = fields.List(Choice(Permission))
+    permissions = fields.List(Choice(Permission), validate=validate.Length(max=MAX_LIST_LENGTH))
     end_date = fields.Date(allow_none=True, validate=_DATE_RANGE)
 
 

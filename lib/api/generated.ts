@@ -25,7 +25,7 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        /** Answer 503 without PostgreSQL. Without Redis, sync still works and status is `degraded`. */
+        /** Answer 503 without PostgreSQL. Sync works without Redis or Celery, which is `degraded`. */
         get: operations["checkReadiness"];
         put?: never;
         post?: never;
@@ -1430,6 +1430,12 @@ export interface components {
         Health: {
             /** @enum {string} */
             status: "ok" | "degraded";
+        };
+        Readiness: {
+            /** @enum {string} */
+            status: "ok" | "degraded";
+            /** @enum {string|null} */
+            cause: "redis_unavailable" | "jobs_stopped" | null;
         };
         LoginRequest: {
             orgCode: string;
@@ -3703,7 +3709,7 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content: {
-                    "application/json": components["schemas"]["Health"];
+                    "application/json": components["schemas"]["Readiness"];
                 };
             };
             default: components["responses"]["DEFAULT_ERROR"];

@@ -17,6 +17,7 @@ import { Text } from '@/components/ui/Text';
 import { FormTextField } from '@/components/ui/TextField';
 import { SPACING } from '@/constants/theme';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useIsTextLarge } from '@/hooks/useFontScale';
 import { useAppServices } from '@/hooks/useServices';
 import { getErrorKind } from '@/lib/api/errors';
 import { buildAccountFields } from '@/lib/auth/formSchemas';
@@ -29,6 +30,7 @@ export function SignInScreen({
   const { session, signIn } = useStore(useAppServices().session);
   const reason = session.status === 'signedOut' ? session.reason : undefined;
   const getErrorMessage = useErrorMessage();
+  const isTextLarge = useIsTextLarge();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const form = useForm({
     defaultValues: { orgCode: '', username: '', password: '' },
@@ -76,7 +78,11 @@ export function SignInScreen({
       </View>
       <Column gap="xs">
         <Text variant="section">{t('auth.welcome')}</Text>
-        <Text variant="hero" role="heading" style={styles.title}>
+        <Text
+          variant="title"
+          role="heading"
+          style={[styles.title, !isTextLarge && styles.heroTitle]}
+        >
           {t('auth.title')}
         </Text>
       </Column>
@@ -104,6 +110,7 @@ export function SignInScreen({
 
 const styles = StyleSheet.create({
   logo: { paddingTop: SPACING.xl, paddingBottom: SPACING.xl },
-  title: { fontSize: 48, lineHeight: 48, marginBottom: SPACING.sm },
+  title: { marginBottom: SPACING.sm },
+  heroTitle: { fontSize: 48, lineHeight: 48 },
   disclaimer: { marginTop: 'auto' },
 });

@@ -70,6 +70,7 @@ function ClientOverview({ client }: { client: LinkedClient }): ReactElement {
         <Notice icon="lock" message={t('portal.home.limitedAccess', { name: client.firstName })} />
       )}
       <HomeUpdates client={client} />
+      <NotificationsButton shownWhen="unread" />
       <FundingSnapshot client={client} />
       {laterVisits.length > 0 && (
         <Section title={t('portal.home.laterVisits')}>
@@ -78,7 +79,7 @@ function ClientOverview({ client }: { client: LinkedClient }): ReactElement {
           ))}
         </Section>
       )}
-      <NotificationsButton />
+      <NotificationsButton shownWhen="allRead" />
     </>
   );
 }

@@ -48,12 +48,16 @@ export function FormPickerScreen({ route }: ScreenProps<'FormPicker'>): ReactEle
   );
 }
 
-function TemplateList(target: { clientId: string; shiftId?: string }): ReactElement {
+function TemplateList(target: { clientId: string; shiftId?: string }): ReactElement | null {
   const { t } = useTranslation();
   const templates = useRecordList('formTemplates');
   const drafts = useFormDrafts();
   const [search, setSearch] = useState('');
-  const matches = templates
+  // A form with a draft is listed above, under Unfinished.
+  const unstarted = templates.filter(
+    ({ id }) => !drafts.some((draft) => isDraftFor(draft, { ...target, templateId: id })),
+  );
+  const matches = unstarted
     .filter(({ name }) => name.toLowerCase().includes(search.trim().toLowerCase()))
     .sort((first, second) => first.name.localeCompare(second.name));
 
@@ -66,6 +70,7 @@ function TemplateList(target: { clientId: string; shiftId?: string }): ReactElem
       />
     );
   }
+  if (unstarted.length === 0) return null;
   return (
     <Section title={t('forms.picker.start')}>
       {templates.length >= MIN_SEARCHABLE_COUNT && (
@@ -83,17 +88,7 @@ function TemplateList(target: { clientId: string; shiftId?: string }): ReactElem
       ) : (
         <ListGroup>
           {matches.map(({ id, name, kind }) => (
-            <NewFormRow
-              key={id}
-              name={name}
-              kind={kind}
-              target={{ ...target, templateId: id }}
-              subtitle={
-                drafts.some((draft) => isDraftFor(draft, { ...target, templateId: id }))
-                  ? t('forms.picker.continueDraft')
-                  : undefined
-              }
-            />
+            <NewFormRow key={id} name={name} kind={kind} target={{ ...target, templateId: id }} />
           ))}
         </ListGroup>
       )}

@@ -59,7 +59,7 @@ function ResponseAction({ detail }: { detail: FormResponseDetail }): ReactElemen
   return (
     <Button
       variant="secondary"
-      icon="edit-3"
+      icon="corner-down-right"
       label={t(hasAddendumDraft ? 'forms.addendum.continue' : 'forms.addendum.add')}
       onPress={() => navigation.navigate('FormAddendum', { responseId, clientId })}
     />

@@ -2,11 +2,11 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { CardList } from '@/components/messages/CardList';
 import { ConversationRow } from '@/components/messages/ConversationRow';
 import { DownloadGate } from '@/components/sync/DownloadGate';
 import { SyncNotice } from '@/components/sync/SyncNotice';
 import { Button } from '@/components/ui/Button';
+import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
@@ -15,11 +15,13 @@ import { SPACING } from '@/constants/theme';
 import { useConversationSummaries } from '@/hooks/useConversations';
 import { useCurrentPerson, useIsDownloaded } from '@/hooks/useRecords';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useUserServices } from '@/hooks/useServices';
 import { isStaff } from '@/lib/messages/conversations';
 
 export function ConversationsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const { syncEngine } = useUserServices();
   const isStaffMember = isStaff(useCurrentPerson());
   const isDownloaded = useIsDownloaded();
   const allSummaries = useConversationSummaries();
@@ -54,6 +56,7 @@ export function ConversationsScreen(): ReactElement {
       }
     >
       <CardList
+        onRefresh={syncEngine.resume}
         data={summaries}
         keyExtractor={({ conversation }) => conversation.id}
         renderItem={({ item }) => <ConversationRow {...item} />}
@@ -87,5 +90,5 @@ export function ConversationsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { paddingBottom: SPACING.sm },
-  footer: { paddingTop: SPACING.lg },
+  footer: { paddingTop: SPACING.sm },
 });

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { CardList } from '@/components/messages/CardList';
 import { NotificationRow } from '@/components/notifications/NotificationRow';
 import { DownloadGate } from '@/components/sync/DownloadGate';
 import { SyncNotice } from '@/components/sync/SyncNotice';
 import { Button } from '@/components/ui/Button';
+import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
@@ -20,7 +20,7 @@ import { isStaff } from '@/lib/messages/conversations';
 
 export function NotificationsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { messages } = useUserServices();
+  const { messages, syncEngine } = useUserServices();
   const person = useCurrentPerson();
   const notifications = useNotifications();
   const unreadIds = notifications.filter(({ readAt }) => readAt === null).map(({ id }) => id);
@@ -41,6 +41,7 @@ export function NotificationsScreen(): ReactElement {
       }
     >
       <CardList
+        onRefresh={syncEngine.resume}
         data={notifications}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <NotificationRow notification={item} />}

@@ -43,6 +43,7 @@ export function NoteDetailScreen({ route, navigation }: ScreenProps<'NoteDetail'
       footer={
         canAdd && (
           <Button
+            variant="secondary"
             icon="corner-down-right"
             label={t('notes.detail.addAddendum')}
             onPress={() => navigation.navigate('NoteEditor', { clientId, parentNoteId: noteId })}

@@ -58,7 +58,7 @@ function ShiftDetail({ shift, client }: { shift: Shift; client: Client }): React
       {!hasStarted && (
         <>
           <Handover shift={shift} />
-          <Directions shift={shift} client={client} />
+          <Directions client={client} otherAddress={shift.address} />
         </>
       )}
       {confirmation && (
@@ -74,6 +74,7 @@ function ShiftDetail({ shift, client }: { shift: Shift; client: Client }): React
       ) : (
         <TaskSummary tasks={tasks} />
       )}
+      {isClockedIn(shift) && <Handover shift={shift} />}
       <KeyNeeds client={client} />
       <ShiftForms shift={shift} />
       <ShiftNotes shift={shift} />
@@ -84,7 +85,7 @@ function ShiftDetail({ shift, client }: { shift: Shift; client: Client }): React
           onPress={() => navigation.navigate('MediaCapture', { clientId: client.id })}
         />
       </ListGroup>
-      {hasStarted && <Directions shift={shift} client={client} />}
+      {hasStarted && <Directions client={client} otherAddress={shift.address} />}
       <TimesSection shift={shift} evidence={evidence} />
     </StackScreen>
   );

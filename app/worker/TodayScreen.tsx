@@ -39,8 +39,9 @@ export function TodayScreen(): ReactElement {
       <DownloadGate skeletonHeights={[250, 64, 76, 76]}>
         <CurrentShiftCard />
         <UnfinishedShiftNotice />
+        <NotificationsButton shownWhen="unread" />
         <Agenda />
-        <NotificationsButton />
+        <NotificationsButton shownWhen="allRead" />
       </DownloadGate>
       <DraftsSection />
     </TabScreen>

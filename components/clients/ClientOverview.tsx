@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DocumentRow } from '@/components/documents/DocumentRow';
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { Directions, KeyNeeds } from '@/components/shifts/VisitDetails';
+import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { DetailRow, ListGroup, ListRow } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
@@ -18,11 +19,10 @@ import { formatDateWithYear } from '@/lib/time/plainDate';
 /** What a worker needs to know, most urgent first. */
 export function ClientOverview({ client, contacts, documents }: ClientRecord): ReactElement {
   const { t } = useTranslation();
-  const { openDirections } = useDeviceLinks();
   const carePlan = documents.find(({ kind }) => kind === 'care_plan');
   return (
     <>
-      <TextList title={t('clients.keyNeeds')} icon="star" texts={client.keyNeeds} />
+      <KeyNeeds client={client} />
       <Section title={t('clients.emergencyContacts')}>
         {contacts.length === 0 ? (
           <Notice message={t('clients.noEmergencyContacts')} />
@@ -44,20 +44,16 @@ export function ClientOverview({ client, contacts, documents }: ClientRecord): R
           </ListGroup>
         </Section>
       ) : null}
-      <TextList title={t('clients.goals')} icon="target" texts={client.goals} />
-      <Section title={t('clients.gettingThere')}>
-        <ListGroup>
-          <ListRow
-            icon="navigation"
-            title={t('clients.directions')}
-            subtitle={client.address}
-            onPress={() => void openDirections(client.address)}
-          />
-          {client.entryInstructions ? (
-            <DetailRow label={t('clients.entryInstructions')} value={client.entryInstructions} />
-          ) : null}
-        </ListGroup>
-      </Section>
+      {client.goals.length > 0 && (
+        <Section title={t('clients.goals')}>
+          <ListGroup>
+            {client.goals.map((goal, index) => (
+              <ListRow key={index} icon="target" title={goal} />
+            ))}
+          </ListGroup>
+        </Section>
+      )}
+      <Directions client={client} />
       <Section title={t('clients.details')}>
         <ListGroup>
           {client.phone ? <CallRow name={getClientFirstName(client)} phone={client.phone} /> : null}
@@ -72,25 +68,6 @@ export function ClientOverview({ client, contacts, documents }: ClientRecord): R
         </ListGroup>
       </Section>
     </>
-  );
-}
-
-interface TextListProps {
-  title: string;
-  icon: IconName;
-  texts: readonly string[];
-}
-
-function TextList({ title, icon, texts }: TextListProps): ReactElement | null {
-  if (texts.length === 0) return null;
-  return (
-    <Section title={title}>
-      <ListGroup>
-        {texts.map((text, index) => (
-          <ListRow key={index} icon={icon} title={text} />
-        ))}
-      </ListGroup>
-    </Section>
   );
 }
 

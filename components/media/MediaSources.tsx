@@ -1,7 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { useDeviceLinks } from '@/hooks/useDeviceLinks';
@@ -59,11 +58,10 @@ export function MediaSources({
           tone={isCameraDenied ? 'warning' : 'danger'}
           icon={isCameraDenied ? 'camera-off' : undefined}
           message={t(`media.problems.${problem}`)}
-        >
-          {isCameraDenied && (
-            <Button variant="link" label={t('common.openSettings')} onPress={openSettings} />
-          )}
-        </Notice>
+          action={
+            isCameraDenied ? { label: t('common.openSettings'), onPress: openSettings } : undefined
+          }
+        />
       )}
       <ListGroup>
         <ListRow

@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
+import { useIsTextLarge } from '@/hooks/useFontScale';
 import { useSyncState } from '@/hooks/useOutbox';
 import { useRecord } from '@/hooks/useRecords';
 import { useUserServices } from '@/hooks/useServices';
@@ -25,10 +26,13 @@ export function UploadCard({ upload }: { upload: Upload }): ReactElement {
   const { t } = useTranslation();
   const client = useRecord('clients', upload.target.clientId);
   const details = [client && getClientName(client), formatFileSize(upload.sizeBytes)];
+  const isTextLarge = useIsTextLarge();
+  const thumbnail = <MediaThumbnail media={upload} size={THUMBNAIL_SIZE} hasStatus={false} />;
   return (
     <Card>
+      {isTextLarge && thumbnail}
       <Row gap="md">
-        <MediaThumbnail media={upload} size={THUMBNAIL_SIZE} hasStatus={false} />
+        {!isTextLarge && thumbnail}
         <Column gap="none" fill>
           <Row spread>
             <Text variant="rowTitle">{t(`media.kinds.${upload.kind}`)}</Text>

@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { SIZES, SPACING, TEXT_STYLES } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 import { useComposer } from '@/hooks/useComposer';
+import { useIsTextLarge } from '@/hooks/useFontScale';
 import { useCurrentPerson } from '@/hooks/useRecords';
 import { isStaff } from '@/lib/messages/conversations';
 import type { Conversation } from '@/lib/messages/types';
@@ -32,6 +33,7 @@ export function Composer({ conversation, onSent }: ComposerProps): ReactElement 
   );
   const isWritingToClient = isStaff(useCurrentPerson()) && conversation.kind === 'client';
   const label = t(`messages.composer.${isWritingToClient ? 'clientLabel' : 'label'}`);
+  const isTextLarge = useIsTextLarge();
   const borderColor = isWritingToClient ? colors.info : colors.outline;
 
   return (
@@ -63,7 +65,7 @@ export function Composer({ conversation, onSent }: ComposerProps): ReactElement 
         <TextInput
           multiline
           aria-label={label}
-          placeholder={label}
+          placeholder={isTextLarge ? t('messages.composer.shortLabel') : label}
           placeholderTextColor={colors.secondary}
           value={body}
           onChangeText={setBody}

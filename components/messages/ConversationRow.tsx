@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { FONTS, getTint, RADII } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 import { useConversationTitle } from '@/hooks/useConversations';
+import { useIsTextLarge } from '@/hooks/useFontScale';
 import { useCurrentPerson, useRecordsById } from '@/hooks/useRecords';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useTimeFormatter, useToday } from '@/hooks/useTime';
@@ -34,6 +35,7 @@ export const ConversationRow = memo(function ConversationRow({
   const preview = latest
     ? formatPreview(latest, person.id, people, t)
     : t('messages.list.noMessages');
+  const isTextLarge = useIsTextLarge();
   const isUnread = unreadCount > 0;
 
   const badges: BadgeProps[] = [];
@@ -51,7 +53,7 @@ export const ConversationRow = memo(function ConversationRow({
   return (
     <Card onPress={() => navigation.navigate('Thread', { conversationId: conversation.id })}>
       <Row gap="md" align="flex-start">
-        <ConversationAvatar conversation={conversation} title={title} />
+        {!isTextLarge && <ConversationAvatar conversation={conversation} title={title} />}
         <Column gap="xs" fill>
           <Row spread align="baseline">
             <Text variant="rowTitle" style={isUnread && styles.unread}>

@@ -5,12 +5,10 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { Sheet } from '@/components/ui/Sheet';
+import { useDefaultShift } from '@/hooks/useDefaultShift';
 import { useRecordList } from '@/hooks/useRecords';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
-import { useUserServices } from '@/hooks/useServices';
-import { useCurrentShift } from '@/hooks/useShifts';
 import { getClientName } from '@/lib/people/names';
-import { getClockInWindow } from '@/lib/shifts/shift';
 
 import { SearchableOptions } from './ChoiceSheet';
 
@@ -36,14 +34,8 @@ export function AddSheet({ isOpen, onClose }: AddSheetProps): ReactElement | nul
 function OpenAddSheet({ onClose }: Pick<AddSheetProps, 'onClose'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const { serverClock } = useUserServices();
   const clients = useRecordList('clients');
-  const nearestShift = useCurrentShift();
-  // A record made hours before the next shift is rarely about that shift's client.
-  const shift =
-    nearestShift && getClockInWindow(nearestShift, serverClock.getNow()) !== 'early'
-      ? nearestShift
-      : undefined;
+  const shift = useDefaultShift();
   const [clientId, setClientId] = useState(shift?.clientId);
   const client = clients.find(({ id }) => id === clientId);
 

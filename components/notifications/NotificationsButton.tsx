@@ -7,10 +7,16 @@ import { useNotifications } from '@/hooks/useNotifications';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { isUrgent } from '@/lib/notifications/notification';
 
-export function NotificationsButton(): ReactElement {
+interface NotificationsButtonProps {
+  /** A screen has one of each, so that unread notifications are in view without scrolling. */
+  shownWhen: 'unread' | 'allRead';
+}
+
+export function NotificationsButton({ shownWhen }: NotificationsButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const unread = useNotifications().filter(({ readAt }) => readAt === null);
+  if (shownWhen !== (unread.length > 0 ? 'unread' : 'allRead')) return null;
   return (
     <ListGroup>
       <ListRow

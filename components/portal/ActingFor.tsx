@@ -10,7 +10,6 @@ import { Row } from '@/components/ui/Layout';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { SIZES, SPACING } from '@/constants/theme';
-import { useIsNarrowLayout } from '@/hooks/portal/useIsNarrowLayout';
 import { useLinkedClients } from '@/hooks/portal/useLinkedClients';
 import { useColors } from '@/hooks/useColors';
 import { useCurrentPerson } from '@/hooks/useRecords';
@@ -28,7 +27,6 @@ export function ActingFor({ client, canSwitch, children }: ActingForProps): Reac
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const isNarrow = useIsNarrowLayout();
   const isNominee = useCurrentPerson().role === 'nominee';
   const hasBar = isNominee && client !== undefined;
   const barStyle = {
@@ -44,7 +42,7 @@ export function ActingFor({ client, canSwitch, children }: ActingForProps): Reac
       {hasBar && (
         <View style={[styles.bar, barStyle]}>
           <Row style={styles.content}>
-            {!isNarrow && <Avatar name={client.name} size={32} />}
+            <Avatar name={client.name} size={32} />
             <Text variant="label" aria-live="polite" style={styles.fill}>
               {t('portal.actingFor', { name: client.name })}
             </Text>

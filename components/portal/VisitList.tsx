@@ -1,14 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SyncNotice } from '@/components/sync/SyncNotice';
 import { Button } from '@/components/ui/Button';
+import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
-import { useListPadding } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
@@ -25,10 +24,8 @@ const PERIODS = ['upcoming', 'past'] as const;
 export function VisitList({ clientId }: { clientId: string }): ReactElement {
   const { t } = useTranslation();
   const { syncEngine } = useUserServices();
-  const padding = useListPadding();
   const now = useCurrentMinute();
   const [period, setPeriod] = useState<(typeof PERIODS)[number]>('upcoming');
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const isPast = period === 'past';
   const cachedVisits = useCachedVisits(clientId);
   const history = useVisitHistory(clientId, isPast);
@@ -39,24 +36,12 @@ export function VisitList({ clientId }: { clientId: string }): ReactElement {
     ? listPastVisits(cachedVisits, historyVisits, now)
     : listUpcomingVisits(cachedVisits, now);
 
-  function refresh(): void {
-    setIsRefreshing(true);
-    void syncEngine.resume().finally(() => setIsRefreshing(false));
-  }
-
   return (
-    <FlashList
+    <CardList
       data={visits}
       keyExtractor={(visit) => visit.id}
-      renderItem={({ item }) => (
-        <View style={styles.item}>
-          <VisitRow visit={item} workerName={workerNames.get(item.id)} />
-        </View>
-      )}
-      contentContainerStyle={padding}
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshing={isRefreshing}
-      onRefresh={refresh}
+      renderItem={({ item }) => <VisitRow visit={item} workerName={workerNames.get(item.id)} />}
+      onRefresh={syncEngine.resume}
       ListHeaderComponent={
         <Column gap="md" style={styles.header}>
           <SyncNotice />
@@ -116,5 +101,4 @@ function HistoryFooter(props: {
 
 const styles = StyleSheet.create({
   header: { paddingBottom: SPACING.md },
-  item: { paddingBottom: SPACING.sm },
 });

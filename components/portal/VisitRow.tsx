@@ -8,9 +8,9 @@ import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { RADII, SPACING } from '@/constants/theme';
-import { useIsNarrowLayout } from '@/hooks/portal/useIsNarrowLayout';
 import { useVisitRequests } from '@/hooks/portal/useVisits';
 import { useColors } from '@/hooks/useColors';
+import { useIsTextLarge } from '@/hooks/useFontScale';
 import { useRecord } from '@/hooks/useRecords';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useClockValue, useTimeFormatter } from '@/hooks/useTime';
@@ -30,7 +30,7 @@ export const VisitRow = memo(function VisitRow({ visit, workerName }: VisitRowPr
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const formatter = useTimeFormatter();
-  const isNarrow = useIsNarrowLayout();
+  const isTextLarge = useIsTextLarge();
   const state = useClockValue((now) => getVisitState(visit, now));
   const day = useClockValue(() => formatter.formatDay(visit.startAt));
   const name = useRecord('people', visit.workerId)?.displayName ?? workerName;
@@ -42,7 +42,7 @@ export const VisitRow = memo(function VisitRow({ visit, workerName }: VisitRowPr
       style={styles.card}
       onPress={() => navigation.navigate('VisitDetail', { shiftId: visit.id })}
     >
-      {!isNarrow && <DateTile date={formatter.getDate(visit.startAt)} />}
+      {!isTextLarge && <DateTile date={formatter.getDate(visit.startAt)} />}
       <Column gap="none" fill>
         <Text variant="rowTitle">{day}</Text>
         <Text variant="supporting">

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Layout';
+import { ButtonPair } from '@/components/ui/ButtonPair';
 import { Notice } from '@/components/ui/Notice';
 import { useClocking } from '@/hooks/useClocking';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
@@ -49,29 +48,19 @@ export function ShiftFooter({ shift, client }: { shift: Shift; client: Client })
         />
       )}
       {(isClockedIn(shift) || (isFinished(shift) && !confirmation)) && (
-        <Row wrap>
-          <Button
-            variant="secondary"
-            icon="edit-3"
-            label={t('shifts.actions.note')}
-            onPress={openNoteEditor}
-            style={styles.secondaryAction}
-          />
-          {isFinished(shift) ? (
-            <Button
-              label={t('shifts.actions.finish')}
-              onPress={openQuestions}
-              style={styles.mainAction}
-            />
-          ) : (
-            <Button
-              label={t('shifts.actions.clock_out')}
-              busyLabel={t('shifts.location.checking')}
-              onPress={() => clocking.start('clock_out')}
-              style={styles.mainAction}
-            />
-          )}
-        </Row>
+        <ButtonPair
+          secondary={{ icon: 'edit-3', label: t('shifts.actions.note'), onPress: openNoteEditor }}
+          key={isFinished(shift) ? 'finish' : 'clock_out'}
+          primary={
+            isFinished(shift)
+              ? { label: t('shifts.actions.finish'), onPress: openQuestions }
+              : {
+                  label: t('shifts.actions.clock_out'),
+                  busyLabel: t('shifts.location.checking'),
+                  onPress: () => clocking.start('clock_out'),
+                }
+          }
+        />
       )}
       {isFinished(shift) && confirmation && (
         <Button icon="edit-3" label={t('shifts.actions.writeNote')} onPress={openNoteEditor} />
@@ -106,8 +95,3 @@ function useClockInDisabledReason(shift: Shift): string | null {
     ? t('shifts.window.earlyToday', { time })
     : t('shifts.window.early', { time, day: formatPlainDate(date) });
 }
-
-const styles = StyleSheet.create({
-  secondaryAction: { flexGrow: 1 },
-  mainAction: { flexGrow: 6, maxWidth: '100%' },
-});

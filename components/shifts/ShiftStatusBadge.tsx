@@ -12,7 +12,13 @@ const APPEARANCES: Record<Shift['status'], Omit<BadgeProps, 'label'>> = {
   cancelled: { tone: 'neutral', icon: 'slash' },
 };
 
-export function ShiftStatusBadge({ status }: { status: Shift['status'] }): ReactElement {
+interface ShiftStatusBadgeProps {
+  shift: Pick<Shift, 'status' | 'isFinishRequested'>;
+}
+
+export function ShiftStatusBadge({ shift }: ShiftStatusBadgeProps): ReactElement {
   const { t } = useTranslation();
+  const { status, isFinishRequested } = shift;
+  if (isFinishRequested) return <Badge tone="info" icon="clock" label={t('shifts.inReview')} />;
   return <Badge {...APPEARANCES[status]} label={t(`shifts.status.${status}`)} />;
 }

@@ -21,9 +21,9 @@ export function ShiftCountdownBadge({ shift }: { shift: Shift }): ReactElement {
   const isToday = useClockValue(
     (now) => formatter.getDate(now) === formatter.getDate(shift.startAt),
   );
-  if (shift.isFinishRequested)
-    return <Badge tone="info" icon="clock" label={t('shifts.inReview')} />;
-  if (shift.status !== 'scheduled') return <ShiftStatusBadge status={shift.status} />;
+  if (shift.isFinishRequested || shift.status !== 'scheduled') {
+    return <ShiftStatusBadge shift={shift} />;
+  }
   if (minutesToStart <= 0)
     return <Badge tone="warning" icon="clock" label={t('shifts.notStarted')} />;
 

@@ -4,12 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { DetailRow, ListGroup, ListRow } from '@/components/ui/List';
 import { Section } from '@/components/ui/Section';
 import { useDeviceLinks } from '@/hooks/useDeviceLinks';
-import { getAddress, type Client, type Shift } from '@/lib/shifts/shift';
+import type { Client } from '@/lib/shifts/shift';
 
-export function Directions({ shift, client }: { shift: Shift; client: Client }): ReactElement {
+interface DirectionsProps {
+  client: Client;
+  /** A shift's own address, if it is not at the client's home. */
+  otherAddress?: string | null;
+}
+
+export function Directions({ client, otherAddress }: DirectionsProps): ReactElement {
   const { t } = useTranslation();
   const { openDirections } = useDeviceLinks();
-  const address = getAddress(shift, client);
+  const address = otherAddress ?? client.address;
   return (
     <Section title={t('shifts.gettingThere')}>
       <ListGroup>
@@ -19,7 +25,7 @@ export function Directions({ shift, client }: { shift: Shift; client: Client }):
           subtitle={address}
           onPress={() => void openDirections(address)}
         />
-        {client.entryInstructions && !shift.address ? (
+        {client.entryInstructions && !otherAddress ? (
           <DetailRow label={t('shifts.entryInstructions')} value={client.entryInstructions} />
         ) : null}
       </ListGroup>
@@ -34,7 +40,7 @@ export function KeyNeeds({ client }: { client: Client }): ReactElement | null {
     <Section title={t('shifts.keyNeeds')}>
       <ListGroup>
         {client.keyNeeds.map((need, index) => (
-          <ListRow key={index} title={need} />
+          <ListRow key={index} icon="star" title={need} />
         ))}
       </ListGroup>
     </Section>

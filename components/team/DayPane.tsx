@@ -87,7 +87,7 @@ const TeamShiftRow = memo(function TeamShiftRow({
           isLate ? (
             <Badge tone="danger" icon="clock" label={t('team.day.progress.late')} />
           ) : (
-            <ShiftStatusBadge status={shift.status} />
+            <ShiftStatusBadge shift={shift} />
           )
         }
         trailing={null}

@@ -1,17 +1,15 @@
-import { FlashList } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { CardList } from '@/components/ui/CardList';
 import { ErrorState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
-import { useListPadding } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SPACING } from '@/constants/theme';
-import { useColors } from '@/hooks/useColors';
 import { useUserServices } from '@/hooks/useServices';
 
 interface PagedListProps<Item> {
@@ -32,14 +30,7 @@ export function PagedList<Item extends { shift: { id: string } }>({
   renderItem,
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
   const { syncEngine } = useUserServices();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  function refresh(): void {
-    setIsRefreshing(true);
-    void Promise.all([syncEngine.resume(), query.refetch()]).finally(() => setIsRefreshing(false));
-  }
 
   function renderEmptyList(): ReactElement | null {
     if (query.data) return emptyState;
@@ -64,10 +55,10 @@ export function PagedList<Item extends { shift: { id: string } }>({
   }
 
   return (
-    <FlashList
+    <CardList
       data={query.data?.pages.flatMap((page) => page.items)}
       keyExtractor={(item) => item.shift.id}
-      renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+      renderItem={({ item }) => renderItem(item)}
       ListHeaderComponent={
         <Column gap="md" style={styles.header}>
           {header}
@@ -85,17 +76,11 @@ export function PagedList<Item extends { shift: { id: string } }>({
           void query.fetchNextPage({ cancelRefetch: false });
         }
       }}
-      // Otherwise a section that loads into the header is pushed out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={
-        <RefreshControl refreshing={isRefreshing} onRefresh={refresh} tintColor={colors.text} />
-      }
-      contentContainerStyle={useListPadding()}
+      onRefresh={() => Promise.all([syncEngine.resume(), query.refetch()])}
     />
   );
 }
 
 const styles = StyleSheet.create({
   header: { paddingBottom: SPACING.sm },
-  item: { paddingBottom: SPACING.sm },
 });

@@ -20,7 +20,7 @@ export function TeamShiftCard({ detail }: { detail: TeamShift }): ReactElement {
   return (
     <HeroCard>
       <Row spread>
-        <ShiftStatusBadge status={shift.status} />
+        <ShiftStatusBadge shift={shift} />
         <Text variant="supporting">{formatter.formatDay(shift.startAt)}</Text>
       </Row>
       <ShiftHeadline shift={shift} />

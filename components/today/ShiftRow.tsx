@@ -36,7 +36,7 @@ export const ShiftRow = memo(function ShiftRow({ shift }: { shift: Shift }): Rea
         <Card style={styles.card}>
           <Row spread>
             <Text variant="rowTitle">{name}</Text>
-            <ShiftStatusBadge status={shift.status} />
+            <ShiftStatusBadge shift={shift} />
           </Row>
           <Text variant="supporting">
             {t('today.untilAt', { end: formatter.formatTime(shift.endAt), address })}

@@ -127,6 +127,6 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: SIZES.target, paddingHorizontal: SPACING.lg },
   largeText: { paddingHorizontal: SPACING.md },
-  link: { minHeight: SIZES.target, paddingHorizontal: 0, alignSelf: 'flex-start' },
+  link: { minHeight: SIZES.target, paddingHorizontal: 0, borderWidth: 0, alignSelf: 'flex-start' },
   linkLabel: { textDecorationLine: 'underline' },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { RADII, SPACING, type Colors } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
+import { useIsTextLarge } from '@/hooks/useFontScale';
 
 import { Icon, IconTile, type IconName } from './Icon';
 import { Column, Divider, Row } from './Layout';
@@ -55,6 +56,7 @@ export function ListRow({
   color,
   accessibility,
 }: ListRowProps): ReactElement {
+  const rowStyle = [styles.row, useIsTextLarge() && styles.largeTextRow];
   const content = (
     <>
       {leading}
@@ -70,9 +72,9 @@ export function ListRow({
       {trailing}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
-    <Pressable role="button" {...accessibility} onPress={onPress} style={styles.row}>
+    <Pressable role="button" {...accessibility} onPress={onPress} style={rowStyle}>
       {content}
     </Pressable>
   );
@@ -98,5 +100,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: SPACING.md,
   },
+  largeTextRow: { gap: SPACING.xs, paddingHorizontal: SPACING.md },
   detail: { paddingHorizontal: 14, paddingVertical: SPACING.md },
 });

@@ -12,9 +12,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SIZES, SPACING, SPRINGS } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
+import { useIsTextLarge } from '@/hooks/useFontScale';
 
 import { IconButton } from './IconButton';
-import { Column, Row } from './Layout';
+import { Column } from './Layout';
 import { IsInSheetContext, SetOpenSheetIdsContext, TopSheetIdContext } from './SheetHost';
 import { Text } from './Text';
 
@@ -90,6 +91,7 @@ function SheetContent({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isTopSheet = useContext(TopSheetIdContext) === id;
+  const isTextLarge = useIsTextLarge();
   return (
     <BottomSheetScrollView keyboardShouldPersistTaps="handled">
       <Column
@@ -101,12 +103,16 @@ function SheetContent({
         style={[styles.content, { paddingBottom: insets.bottom + SPACING.gutter }]}
       >
         <Column gap="xs">
-          <Row align="flex-start">
-            <Text variant="heading" role="heading" style={styles.heading}>
+          <View style={isTextLarge ? styles.stackedHeader : styles.header}>
+            <Text
+              variant="heading"
+              role="heading"
+              style={isTextLarge ? styles.stackedHeading : styles.heading}
+            >
               {title}
             </Text>
             <IconButton icon="x" label={t('common.close')} onPress={onClose} />
-          </Row>
+          </View>
           {description ? <Text variant="supporting">{description}</Text> : null}
         </Column>
         <IsInSheetContext value>{children}</IsInSheetContext>
@@ -149,7 +155,10 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   handle: { alignSelf: 'center', width: 36, height: 4, borderRadius: 2, marginVertical: 10 },
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
   heading: { flex: 1, paddingTop: 10 },
+  stackedHeader: { flexDirection: 'column-reverse', alignItems: 'flex-end' },
+  stackedHeading: { alignSelf: 'stretch' },
   content: {
     width: '100%',
     maxWidth: SIZES.content,

@@ -82,7 +82,8 @@ function listBrokenWords(): string[] {
       const range = document.createRange();
       range.setStart(node, index);
       range.setEnd(node, index + word.length);
-      if (range.getClientRects().length > 1) brokenWords.push(word);
+      const lineTops = new Set(Array.from(range.getClientRects(), ({ top }) => top));
+      if (lineTops.size > 1) brokenWords.push(word);
     }
   }
   return [...new Set(brokenWords)];

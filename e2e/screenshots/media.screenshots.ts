@@ -15,7 +15,7 @@ test('Client Record and documents', async ({ openApp }) => {
   const page = await openApp();
   await openClientRecord(page);
   await capture(page, 'client-about');
-  await getButton(page, /Directions/).scrollIntoViewIfNeeded();
+  await getButton(page, /Get directions/).scrollIntoViewIfNeeded();
   await capture(page, 'client-about-end');
   await selectSection(page, 'Notes');
   await capture(page, 'client-notes');

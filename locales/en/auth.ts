@@ -9,7 +9,7 @@ export const auth = {
   usernameRequired: 'Enter your username.',
   passwordRequired: 'Enter your password.',
   wrongCredentials: 'The organisation code, username or password is not right.',
-  throttled: 'That was too many tries. Wait a while, or reset your password to get in now.',
+  throttled: 'Too many tries. Wait a while, or reset your password to get in now.',
   offline: 'You are offline. Connect to the internet to sign in.',
   offlineWarning: 'You are offline. You will not be able to sign in until you have internet.',
   unreadableTitle: 'Verandah could not open',

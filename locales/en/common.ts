@@ -55,7 +55,7 @@ export const common = {
     offline: 'This needs the internet. Check your connection and try again.',
     timeout: 'The connection is too slow right now. Try again in a moment.',
     unavailable: 'Verandah is not answering right now. Try again in a few minutes.',
-    rateLimited: 'That was too many tries. Wait a few minutes, then try again.',
+    rateLimited: 'Too many tries. Wait a few minutes, then try again.',
     unauthorized: 'You need to sign in again.',
     refused: 'That was not accepted. Check what you entered and try again.',
     notFound: 'This is no longer available to you.',

@@ -14,7 +14,6 @@ export const forms = {
     start: 'Start a form',
     submitted: 'Submitted forms',
     noHistory: 'Forms that you submit for this client appear here.',
-    continueDraft: 'Continue your draft',
     search: 'Search forms',
     noMatches: 'No form has that name.',
     emptyTitle: 'No forms yet',

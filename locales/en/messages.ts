@@ -40,7 +40,7 @@ export const messages = {
     staffDescription: 'Clients and their families cannot see this conversation.',
     clientDescription:
       'Everyone here sees every message. Support workers are not in this conversation.',
-    upToDate: 'Up to date',
+    upToDate: 'Has read it all',
   },
 
   thread: {
@@ -74,6 +74,7 @@ export const messages = {
 
   composer: {
     label: 'Write a message',
+    shortLabel: 'Write',
     clientLabel: 'Write to the client',
     send: 'Send',
     attach: 'Attach a photo or file',

@@ -12,7 +12,7 @@ export const shifts = {
   notStarted: 'Not clocked in',
   endsAt: 'ends {{end}}',
   clockedIn: 'Clocked in {{time}}',
-  clockedInAway: 'Clocked in {{time}}, {{distance}}',
+  clockedInAway: 'Clocked in {{time}}, {{distance}} away',
   worked: 'Worked {{span}}',
   preferredName: 'Likes to be called {{name}}',
   clientRecord: 'Client record',
@@ -22,7 +22,7 @@ export const shifts = {
   taskDone: 'Done',
   taskNotDone: 'Not done',
   cancelledWhileClockedIn:
-    'This shift was cancelled after you clocked in. Clock out as usual; your coordinator will see your work.',
+    'This shift was cancelled after you clocked in. Clock out as usual. Your coordinator will see your work.',
   reminders: {
     channel: 'Shift reminders',
     start: { title: 'Your shift starts soon', body: 'It starts in {{minutes}} minutes.' },
@@ -61,10 +61,10 @@ export const shifts = {
     failures: {
       denied: 'Verandah is not allowed to use your location',
       off: 'Location is turned off on this phone',
-      timeout: 'We could not find your location',
+      timeout: 'Your phone could not find your location',
       stale: 'Your phone only has an old location',
       mocked: 'Another app is setting your location',
-      inaccurate: 'Your location is too rough to check',
+      inaccurate: 'Your phone is not sure where you are',
       noSite: 'This address has no map location',
     },
     explain: {

@@ -4,7 +4,7 @@ export const sync = {
   syncNow: 'Sync now',
   syncing: 'Syncing',
   syncedAt: 'Synced {{time}}',
-  lastSynced: 'Last synced: {{time}}.',
+  lastSynced: 'Last updated: {{time}}.',
   notSynced: 'Not synced',
   offline: 'Offline',
   pending: 'Pending',
@@ -16,7 +16,7 @@ export const sync = {
   problems: {
     offline: 'Offline.',
     serverUnavailable: 'Verandah is not answering.',
-    signInRequired: 'Your sign-in has run out.',
+    signInRequired: 'You need to sign in again.',
     storageFull: 'Your phone is full.',
   },
   signInMessage: 'Your work is saved on this phone, and will send once you sign in.',

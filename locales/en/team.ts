@@ -10,7 +10,7 @@ export const team = {
   pair: '{{worker}} with {{client}}',
   call: 'Call {{name}}',
   lastSync: 'Phone last synced: {{time}}',
-  neverSynced: 'No sync from their phone on record',
+  neverSynced: 'Their phone has not synced yet',
   loadMoreFailed: 'The rest of the list did not load.',
   reviews: {
     section: 'Shifts',
@@ -51,7 +51,7 @@ export const team = {
   accept: {
     open: 'Accept several',
     title: 'Accept shifts',
-    hint: 'Accepting closes the review. Requested times are recorded; other times stay as they are.',
+    hint: 'Accepting closes the review. If the worker asked for new times, those are recorded.',
     selectAll: 'Select all {{count}} shown',
     action: 'Accept',
     actionCount_one: 'Accept 1 shift',
@@ -62,7 +62,7 @@ export const team = {
     tooMany: 'Accept up to {{count}} shifts at a time.',
     done_one: 'Shift accepted',
     done_other: '{{count}} shifts accepted',
-    records: 'Accepting records {{times}}',
+    records: 'If you accept: {{times}}',
   },
   day: {
     label: 'Day',
@@ -80,7 +80,7 @@ export const team = {
   },
   shift: {
     title: 'Shift',
-    counted: 'Counted: {{times}}',
+    counted: 'Time worked: {{times}}',
     decided: { accepted: 'Reviewed and accepted.', corrected: 'Reviewed, with corrected times.' },
     previousWorker: 'No longer on this shift',
     history: 'What happened',

@@ -10,7 +10,7 @@ import { SyncNotice } from '@/components/sync/SyncNotice';
 import { Agenda } from '@/components/today/Agenda';
 import { CurrentShiftCard } from '@/components/today/CurrentShiftCard';
 import { TabScreen } from '@/components/ui/Screen';
-import { useCurrentPerson } from '@/hooks/useRecords';
+import { useCurrentPerson, useIsDownloaded } from '@/hooks/useRecords';
 import { useUserServices } from '@/hooks/useServices';
 import { useClockValue, useTimeFormatter, useToday } from '@/hooks/useTime';
 import { getFirstName } from '@/lib/people/names';
@@ -24,6 +24,7 @@ function getPartOfDay(timeOfDay: string): 'morning' | 'afternoon' | 'evening' {
 export function TodayScreen(): ReactElement {
   const { t } = useTranslation();
   const { syncEngine } = useUserServices();
+  const isDownloaded = useIsDownloaded();
   const formatter = useTimeFormatter();
   const partOfDay = useClockValue((now) => getPartOfDay(formatter.getTimeOfDay(now)));
   const name = getFirstName(useCurrentPerson().displayName);
@@ -40,10 +41,12 @@ export function TodayScreen(): ReactElement {
         <CurrentShiftCard />
         <UnfinishedShiftNotice />
         <NotificationsButton shownWhen="unread" />
+        <DraftsSection />
         <Agenda />
         <NotificationsButton shownWhen="allRead" />
       </DownloadGate>
-      <DraftsSection />
+      {/* Drafts outlive a cleared cache, so they show before the download too. */}
+      {!isDownloaded && <DraftsSection />}
     </TabScreen>
   );
 }

@@ -40,28 +40,32 @@ export function NoteFilterBar({ filters, onChange }: NoteFilterBarProps): ReactE
 
   return (
     <Row wrap gap="xs">
-      <OptionFilter
-        label={t('notes.team.client')}
-        allLabel={t('notes.team.allClients')}
-        options={listOptions(data?.clients)}
-        value={filters.clientId}
-        onChange={(clientId) => onChange({ clientId })}
-      />
-      <OptionFilter
-        label={t('notes.team.author')}
-        allLabel={t('notes.team.allAuthors')}
-        options={listOptions(data?.authors)}
-        value={filters.authorId}
-        onChange={(authorId) => onChange({ authorId })}
-      />
-      <OptionFilter
-        label={t('notes.team.type')}
-        allLabel={t('notes.team.allTypes')}
-        options={NOTE_TYPES.map((value) => ({ value, label: t(`notes.types.${value}`) }))}
-        value={filters.type}
-        onChange={(type) => onChange({ type })}
-      />
-      <DateFilter range={filters} onChange={onChange} />
+      <Row gap="xs" style={styles.pair}>
+        <OptionFilter
+          label={t('notes.team.client')}
+          allLabel={t('notes.team.allClients')}
+          options={listOptions(data?.clients)}
+          value={filters.clientId}
+          onChange={(clientId) => onChange({ clientId })}
+        />
+        <OptionFilter
+          label={t('notes.team.author')}
+          allLabel={t('notes.team.allAuthors')}
+          options={listOptions(data?.authors)}
+          value={filters.authorId}
+          onChange={(authorId) => onChange({ authorId })}
+        />
+      </Row>
+      <Row gap="xs" style={styles.pair}>
+        <OptionFilter
+          label={t('notes.team.type')}
+          allLabel={t('notes.team.allTypes')}
+          options={NOTE_TYPES.map((value) => ({ value, label: t(`notes.types.${value}`) }))}
+          value={filters.type}
+          onChange={(type) => onChange({ type })}
+        />
+        <DateFilter range={filters} onChange={onChange} />
+      </Row>
     </Row>
   );
 }
@@ -161,9 +165,11 @@ function FilterChip(props: { label: string; selection?: string; onPress(): void 
 }
 
 const styles = StyleSheet.create({
+  // The chips wrap in pairs, so that none is left alone on a line.
+  pair: { flexGrow: 1, maxWidth: '100%', alignItems: 'stretch' },
   chip: {
     flexGrow: 1,
-    maxWidth: '49%',
+    flexShrink: 1,
     minHeight: SIZES.target,
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { CardList } from '@/components/ui/CardList';
+import { ErrorState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -34,15 +35,21 @@ export function NoteList({
   const isComplete = query.isSuccess && !query.hasNextPage;
   const isSearchPaused = Boolean(query.data?.pages.at(-1)?.searchedUntil);
 
+  function renderFooter(): ReactElement {
+    if (rows.length === 0 && isComplete) return emptyState;
+    if (rows.length === 0 && query.isLoadingError) {
+      return <ErrorState error={query.error} onRetry={query.refetch} />;
+    }
+    return <NoteListFooter query={query} />;
+  }
+
   return (
     <CardList
       data={rows}
       keyExtractor={(row) => row.thread.note.id}
       renderItem={({ item }) => <NoteCard {...item} />}
       ListHeaderComponent={header}
-      ListFooterComponent={
-        isComplete && rows.length === 0 ? emptyState : <NoteListFooter query={query} />
-      }
+      ListFooterComponent={renderFooter()}
       onRefresh={onRefresh}
       onEndReached={() => {
         if (query.hasNextPage && !query.isFetching && !query.isError && !isSearchPaused) {

@@ -214,6 +214,6 @@ export function DateTimeField({
 }
 
 const styles = StyleSheet.create({
-  digits: { flexGrow: 1, flexBasis: 76 },
+  digits: { flexGrow: 1, flexBasis: 66 },
   wideDigits: { flexGrow: 1.5, flexBasis: 112 },
 });

@@ -13,6 +13,7 @@ const VARIANTS = [
   { name: 'dark', size: PHONE_SIZE, colorScheme: 'dark', textScale: 1 },
   { name: 'narrow', size: { width: 320, height: 844 }, colorScheme: 'light', textScale: 1 },
   { name: 'large-text', size: { width: 320, height: 844 }, colorScheme: 'light', textScale: 2 },
+  // Last, so that the test continues at the usual size.
   { name: 'light', size: PHONE_SIZE, colorScheme: 'light', textScale: 1 },
 ] as const;
 
@@ -21,7 +22,7 @@ const VARIANTS = [
  * An accessibility violation fails the test, after the pictures are saved.
  */
 export async function capture(page: Page, name: string): Promise<void> {
-  const images: Record<string, Buffer> = {};
+  const images: Buffer[] = [];
   await page.addStyleTag({ content: '[data-testid="toast-container"] { display: none }' });
   for (const variant of VARIANTS) {
     await page.setViewportSize(variant.size);
@@ -34,11 +35,13 @@ export async function capture(page: Page, name: string): Promise<void> {
     const brokenWords = await page.evaluate(listBrokenWords);
     if (brokenWords.length > 0)
       console.warn(`Broken words in ${variant.name}/${name}:`, brokenWords);
-    images[variant.name] = await page.screenshot({
-      path: path.join(OUTPUT_DIRECTORY, variant.name, `${name}.png`),
-    });
+    images.push(
+      await page.screenshot({
+        path: path.join(OUTPUT_DIRECTORY, variant.name, `${name}.png`),
+      }),
+    );
   }
-  await saveContactSheet(page, name, images);
+  await saveSideBySide(page, name, images);
 
   const { violations } = await new AxeBuilder({ page })
     .withTags(WCAG_TAGS)
@@ -89,19 +92,16 @@ function listBrokenWords(): string[] {
   return [...new Set(brokenWords)];
 }
 
-async function saveContactSheet(
-  page: Page,
-  name: string,
-  images: Record<string, Buffer>,
-): Promise<void> {
+export async function saveSideBySide(page: Page, name: string, images: Buffer[]): Promise<void> {
   const sheet = await page.context().newPage();
-  await sheet.setViewportSize({ width: 1450, height: PHONE_SIZE.height });
-  const tags = ['light', 'dark', 'narrow', 'large-text'].map(
-    (variant) => `<img src="data:image/png;base64,${images[variant]?.toString('base64')}">`,
+  const tags = images.map(
+    (image) => `<img src="data:image/png;base64,${image.toString('base64')}">`,
   );
   await sheet.setContent(
-    `<body style="margin:0;display:flex;gap:10px;background:#888">${tags.join('')}</body>`,
+    `<body style="margin:0;width:max-content;display:flex;gap:20px;padding:20px;background:#D9D8D2">
+      <style>img { border-radius: 24px }</style>${tags.join('')}
+    </body>`,
   );
-  await sheet.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`) });
+  await sheet.locator('body').screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`) });
   await sheet.close();
 }

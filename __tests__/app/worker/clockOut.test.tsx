@@ -131,3 +131,22 @@ test('a worker who forgot to clock can send times offline and answer the questio
   await act(() => device.network.setConnected(true));
   await expectRows('pending_reasons', 'shift_reviews', [{ pending_reasons: ['time_correction'] }]);
 });
+
+test('Today marks a shift whose requested times are in review', async () => {
+  const device = await renderApp(organisation);
+  await press('Open shift');
+  await act(() => {
+    device.network.setConnected(false);
+    device.clock.advance(3 * 60 * 60_000);
+  });
+  await press(/Fix my times/);
+  await enterText('Reason', 'My phone was flat');
+  await press('Send to coordinator');
+  await screen.findByText('Was Maggie there?');
+
+  await press('Back');
+  await press('Back');
+
+  const row = await screen.findByRole('button', { name: /Maggie Chen.*Until/ });
+  expect(row).toHaveTextContent(/Times in review/);
+});

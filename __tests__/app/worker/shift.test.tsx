@@ -107,3 +107,21 @@ test('Get directions opens the maps app', async () => {
     'directions 14 Wattle Street, Marrickville NSW 2204',
   ]);
 });
+
+test('the handover can still be read after clocking in', async () => {
+  await press('Open shift');
+
+  await press('Clock in');
+
+  await screen.findByRole('button', { name: 'Clock out' });
+  expect(screen.getByText(/The back door mat is in the laundry/)).toBeOnTheScreen();
+});
+
+test('a note started from the client’s record belongs to the current shift', async () => {
+  await press('Open shift');
+  await press(/Margaret Chen/);
+
+  await press('Add note');
+
+  expect(await screen.findByRole('button', { name: /^Shift ?Today/ })).toBeOnTheScreen();
+});

@@ -102,5 +102,7 @@ def test_generated_requests_get_documented_answers(app, records, expectation):
 
         # A push reports an item's unhandled exception inside a 200.
         assert b'"internal_error"' not in response.content
+        # A run that outlasts its access tokens would test nothing.
+        assert b'"token_expired"' not in response.content
 
     check_case()

@@ -189,11 +189,11 @@ def test_form_response_past_500_answers(worker_api, factory, shift):
     "sections",
     [
         build_definition(*(build_field(f"field{index}") for index in range(501)))["sections"],
-        build_definition(*LONG_LIST)["sections"],
-        build_definition(*LONG_LIST[:500])["sections"] * 500,
-        LONG_LIST,
+        build_definition(*LONG_LIST[:90_000])["sections"],
+        build_definition(*LONG_LIST[:500])["sections"] * 180,
+        LONG_LIST[:90_000],
     ],
-    ids=["501 fields", "one long section", "500 full sections", "many sections"],
+    ids=["501 fields", "one long section", "full sections", "many sections"],
 )
 def test_form_template_past_500_fields(office, sections):
     record = {
@@ -214,6 +214,17 @@ def test_batch_past_1000_records(office):
 
     assert response.status_code == 422
     assert "1000" in response.text
+
+
+def test_batch_past_100000_nested_list_entries(office):
+    definition = build_definition(*[build_field(options=[{}] * 100)] * 500)
+
+    response = post_json(
+        office.api, "/provider/form-templates", {"records": [{"schema": definition}] * 10}
+    )
+
+    assert response.status_code == 422
+    assert "100000 list entries" in response.text
 
 
 def test_media_past_25_mb(worker_api, client, shift):

@@ -10,6 +10,8 @@ from verandah.provider.records.schemas import RecordSchema
 from verandah.schemas import RequestSchema, ResponseSchema
 
 MAX_BATCH_SIZE = 1000
+# The limits of nested lists multiply, and validating every entry that fits a request takes minutes.
+MAX_LIST_ENTRY_COUNT = 100_000
 
 
 class WriteOptionsSchema(RequestSchema):
@@ -26,12 +28,29 @@ class WriteOptionsSchema(RequestSchema):
     )
 
 
+def _has_too_many_list_entries(body: Any) -> bool:
+    entry_count = 0
+    pending_values = [body]
+    while pending_values and entry_count <= MAX_LIST_ENTRY_COUNT:
+        value = pending_values.pop()
+        if isinstance(value, dict):
+            pending_values += value.values()
+        elif isinstance(value, list):
+            entry_count += len(value)
+            pending_values += value
+    return entry_count > MAX_LIST_ENTRY_COUNT
+
+
 class BatchSchema(WriteOptionsSchema):
     @pre_load
     def check_batch_size(self, body: Any, **_: Any) -> Any:
         records = body.get("records") if isinstance(body, dict) else None
         if isinstance(records, list) and len(records) > MAX_BATCH_SIZE:
             raise ValidationError(f"Must not have more than {MAX_BATCH_SIZE} records.", "records")
+        if _has_too_many_list_entries(records):
+            raise ValidationError(
+                f"Must not have more than {MAX_LIST_ENTRY_COUNT} list entries in all.", "records"
+            )
         return body
 
 

@@ -12,6 +12,7 @@ import { createNativeImageAdapter } from './images';
 import { createNativeLocationAdapter } from './location';
 import { createNativeMediaPickerAdapter } from './mediaPicker';
 import { createNativeNetworkAdapter } from './network';
+import { createNotificationPermissionRequest } from './notificationPermission';
 import { createNativePushService } from './push';
 import { createNativeReminderAdapter } from './reminders';
 import { createNativeScreenPrivacyAdapter } from './screenPrivacy';
@@ -20,6 +21,8 @@ import { createNativeStorageAdapter } from './storage';
 import { PdfViewer } from './PdfViewer';
 
 export function createNativeAdapters(apiUrl: string): Adapters {
+  const requestNotificationPermission = createNotificationPermissionRequest();
+
   return {
     storage: createNativeStorageAdapter(),
     secureStorage: createNativeSecureStorageAdapter(),
@@ -36,8 +39,8 @@ export function createNativeAdapters(apiUrl: string): Adapters {
     biometrics: createNativeBiometricsAdapter(),
     screenPrivacy: createNativeScreenPrivacyAdapter(),
     crashReporter: createNativeCrashReporter(),
-    reminders: createNativeReminderAdapter(),
-    push: createNativePushService(),
+    reminders: createNativeReminderAdapter(requestNotificationPermission),
+    push: createNativePushService(requestNotificationPermission),
     PdfViewer,
   };
 }

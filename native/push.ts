@@ -3,9 +3,13 @@ import * as Notifications from 'expo-notifications';
 import { notificationTargetSchema, type PushService } from '@/lib/adapters/push';
 import { ENGLISH } from '@/locales';
 
+import type { NotificationPermissionRequest } from './notificationPermission';
+
 const ANDROID_CHANNEL_ID = 'alerts';
 
-export function createNativePushService(): PushService {
+export function createNativePushService(
+  requestPermission: NotificationPermissionRequest,
+): PushService {
   const shownIds = new Set<string>();
 
   // Without a handler, the system hides notifications while the app is in the foreground.
@@ -25,9 +29,7 @@ export function createNativePushService(): PushService {
         name: ENGLISH.notifications.channelName,
         importance: Notifications.AndroidImportance.HIGH,
       });
-      const current = await Notifications.getPermissionsAsync();
-      // Android 13 reports `denied` before the first request, so `status` cannot decide this.
-      if (!current.granted && current.canAskAgain) await Notifications.requestPermissionsAsync();
+      await requestPermission();
     },
 
     getPermission: async () =>

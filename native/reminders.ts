@@ -2,17 +2,15 @@ import * as Notifications from 'expo-notifications';
 
 import type { ReminderAdapter } from '@/lib/adapters/reminders';
 
+import type { NotificationPermissionRequest } from './notificationPermission';
+
 const CHANNEL_ID = 'reminders';
 
-export function createNativeReminderAdapter(): ReminderAdapter {
+export function createNativeReminderAdapter(
+  requestPermission: NotificationPermissionRequest,
+): ReminderAdapter {
   return {
-    async requestPermission() {
-      const permission = await Notifications.getPermissionsAsync();
-      if (permission.status !== Notifications.PermissionStatus.UNDETERMINED) {
-        return permission.granted;
-      }
-      return (await Notifications.requestPermissionsAsync()).granted;
-    },
+    requestPermission,
 
     // Every other notification is shown at once, so only reminders are ever scheduled.
     cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),

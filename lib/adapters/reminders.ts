@@ -9,7 +9,7 @@ export interface Reminder {
 
 /** Local notifications that the phone shows even while the app is closed. */
 export interface ReminderAdapter {
-  /** Shows the system dialog only if the user has not answered it yet. */
+  /** Shows the system dialog at most once per launch, and only if the system still allows it. */
   requestPermission(): Promise<boolean>;
   /** `channelName` is what Android's settings call these notifications. */
   schedule(reminders: readonly Reminder[], channelName: string): Promise<void>;

@@ -1,6 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { CURSOR_PAGING } from '@/lib/api/paging';
 import { convertToMediaItem, type MediaItem } from '@/lib/media/upload';
 
 import { useRecordList } from './useRecords';
@@ -42,13 +43,12 @@ export function useClientMedia({ clientId, noteId, formResponseId }: MediaFilter
   const query = useInfiniteQuery({
     queryKey: ['clientMedia', clientId, noteId, formResponseId],
     enabled: isServerNeeded,
-    initialPageParam: undefined as string | undefined,
     queryFn: ({ pageParam: cursor }) =>
       apiClient.request('get', '/clients/{client_id}/media', {
         path: { client_id: clientId },
         query: { noteId, formResponseId, cursor, limit: PAGE_SIZE },
       }),
-    getNextPageParam: (page) => page.nextCursor ?? undefined,
+    ...CURSOR_PAGING,
   });
 
   const allItems = [

@@ -4,8 +4,9 @@ import type { ApiClient } from '@/lib/api/apiClient';
 import type { Schemas } from '@/lib/api/types';
 import { sortDocuments, type ClientDocument } from '@/lib/documents/documents';
 
+import { useEmergencyContacts } from './portal/useContacts';
 import { useCachedDocuments } from './useDocuments';
-import { useRecord, useRecordList } from './useRecords';
+import { useRecord } from './useRecords';
 import { useUserServices } from './useServices';
 
 export interface ClientRecord {
@@ -51,9 +52,7 @@ export function useClientRecord(clientId: string): ClientRecordResult {
   const { apiClient } = useUserServices();
   const client = useRecord('clients', clientId);
   const documents = useCachedDocuments(clientId);
-  const contacts = useRecordList('emergencyContacts')
-    .filter((contact) => contact.clientId === clientId)
-    .sort((first, second) => first.priority - second.priority);
+  const contacts = useEmergencyContacts(clientId);
   const { data, error, refetch } = useQuery({
     queryKey: ['clientRecord', clientId],
     enabled: !client,

@@ -42,7 +42,7 @@ export function useClocking(
   const [attempt, setAttempt] = useState<ClockAttempt | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
-  async function record({ recordId, kind, time, check }: ClockAttempt, reason?: string) {
+  async function submitEvent({ recordId, kind, time, check }: ClockAttempt, reason?: string) {
     try {
       const payload = { shiftId: shift.id, kind, ...time, ...check.position, reason };
       await submit({ entity: 'clock_event', recordId, payload });
@@ -55,14 +55,14 @@ export function useClocking(
     onRecorded?.(kind);
   }
 
-  async function locate(event: Omit<ClockAttempt, 'check'>): Promise<void> {
+  async function checkLocationAndSubmit(event: Omit<ClockAttempt, 'check'>): Promise<void> {
     setErrorMessage(null);
     const check = await checkLocation(adapters, getSite(shift, client));
     const nextAttempt = { ...event, check };
     if (check.flag === 'ok') {
-      await record(nextAttempt);
+      await submitEvent(nextAttempt);
     } else if (check.flag === 'unavailable' && check.cause === 'noSite') {
-      await record(nextAttempt, t('shifts.location.noSiteReason'));
+      await submitEvent(nextAttempt, t('shifts.location.noSiteReason'));
     } else {
       setAttempt(nextAttempt);
     }
@@ -72,13 +72,17 @@ export function useClocking(
     attempt,
     errorMessage,
     start: (kind) =>
-      locate({ recordId: adapters.crypto.createUuid(), kind, time: serverClock.getEventTime() }),
+      checkLocationAndSubmit({
+        recordId: adapters.crypto.createUuid(),
+        kind,
+        time: serverClock.getEventTime(),
+      }),
     async checkAgain() {
       // A new position proves where the worker is now, not where they were at the first tap.
-      if (attempt) await locate({ ...attempt, time: serverClock.getEventTime() });
+      if (attempt) await checkLocationAndSubmit({ ...attempt, time: serverClock.getEventTime() });
     },
     async submitReason(reason) {
-      if (attempt) await record(attempt, reason);
+      if (attempt) await submitEvent(attempt, reason);
     },
     cancel: () => setAttempt(null),
   };

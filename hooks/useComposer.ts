@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { MAX_MESSAGE_LENGTH } from '@/constants/limits';
 import type { Upload, UploadDraft } from '@/lib/media/upload';
-import { countCharacters, findMessageDraft, MESSAGE_DRAFT_KIND } from '@/lib/messages/drafts';
+import { findMessageDraft, MESSAGE_DRAFT_KIND } from '@/lib/messages/drafts';
+import { countCodePoints } from '@/lib/text';
 
 import { useDraftSaver } from './useDrafts';
 import { useErrorMessage } from './useErrorMessage';
@@ -37,7 +38,7 @@ export function useComposer(conversationId: string, isAttaching: boolean): Compo
   const uploadDraft = { draftId: id, target: { conversationId } };
   const [attachment] = useStagedUploads(uploadDraft);
   const isEmpty = body.trim() === '' && !attachment;
-  const excessCount = countCharacters(body.trim()) - MAX_MESSAGE_LENGTH;
+  const excessCount = countCodePoints(body.trim()) - MAX_MESSAGE_LENGTH;
 
   useEffect(() => {
     if (isEmpty && !isAttaching) deleteDraft().catch(() => undefined);

@@ -1,11 +1,10 @@
-import { createContext, useContext, useEffect, useSyncExternalStore } from 'react';
+import { createContext, useContext, useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import type { AppState } from '@/lib/adapters/appState';
 import type { BiometricKind } from '@/lib/adapters/biometrics';
 import type { LockState, LockStore } from '@/stores/lock';
 
-import { useAppServices } from './useServices';
+import { useAppState } from './useAppState';
 
 export const LockContext = createContext<LockStore | null>(null);
 
@@ -13,11 +12,6 @@ export function useLock(): LockState {
   const lock = useContext(LockContext);
   if (!lock) throw new Error('useLock was called while signed out');
   return useStore(lock);
-}
-
-export function useAppState(): AppState {
-  const { appState } = useAppServices().adapters;
-  return useSyncExternalStore(appState.subscribe, appState.getState);
 }
 
 /** Reads it again on return to the app, because enrolment is changed in the phone's settings. */

@@ -7,6 +7,7 @@ import type {
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CURSOR_PAGING } from '@/lib/api/paging';
 import type { Schemas } from '@/lib/api/types';
 import { NOTE_DRAFT_KIND, noteDraftSchema, type NoteDraft } from '@/lib/notes/draft';
 import type { NoteFilters } from '@/lib/notes/filters';
@@ -114,8 +115,7 @@ export function useNotePages(filters: NoteFilters): NotePagesQuery {
     queryKey: [NOTES_QUERY_KEY, 'pages', filters],
     queryFn: ({ pageParam: cursor }) =>
       apiClient.request('get', '/notes', { query: { ...filters, cursor } }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_PAGING,
   });
 }
 

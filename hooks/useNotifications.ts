@@ -5,6 +5,7 @@ import type { NotificationTarget, PushPermission } from '@/lib/adapters/push';
 import { getDestination } from '@/lib/notifications/destinations';
 import { listNotifications, type AppNotification } from '@/lib/notifications/notification';
 
+import { useAppState } from './useAppState';
 import { useOutboxItems } from './useOutbox';
 import { useRecordList } from './useRecords';
 import { useRootNavigation } from './useRootNavigation';
@@ -37,12 +38,11 @@ export function useOpenNotification(): (target: NotificationTarget) => void {
 
 /** Checks again on return from the phone's settings. Null until the first answer. */
 export function usePushPermission(): PushPermission | null {
-  const { push, appState } = useUserServices().adapters;
+  const { push } = useUserServices().adapters;
+  const appState = useAppState();
   const [permission, setPermission] = useState<PushPermission | null>(null);
   useEffect(() => {
-    const checkPermission = (): void => void push.getPermission().then(setPermission, () => null);
-    checkPermission();
-    return appState.subscribe((state) => state === 'active' && checkPermission());
+    if (appState === 'active') push.getPermission().then(setPermission, () => undefined);
   }, [push, appState]);
   return permission;
 }

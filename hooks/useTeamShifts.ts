@@ -6,6 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { CURSOR_PAGING } from '@/lib/api/paging';
 import type { Schemas } from '@/lib/api/types';
 import type { WorkedTimes } from '@/lib/clockOut/workedTimes';
 import { sortByUrgency } from '@/lib/team/shiftReviews';
@@ -16,10 +17,6 @@ import { useUserServices } from './useServices';
 
 const QUERY_KEY = 'teamShifts';
 const PAGE_SIZE = 20;
-const PAGING = {
-  initialPageParam: undefined as string | undefined,
-  getNextPageParam: (page: { nextCursor: string | null }) => page.nextCursor ?? undefined,
-};
 
 type PagedQuery<Page> = UseInfiniteQueryResult<InfiniteData<Page>>;
 
@@ -32,7 +29,7 @@ export function useShiftReviews(): PagedQuery<Schemas['ShiftReviewPage']> {
       const page = await apiClient.request('get', '/team/shift-reviews', { query });
       return { ...page, items: sortByUrgency(page.items) };
     },
-    ...PAGING,
+    ...CURSOR_PAGING,
   });
 }
 
@@ -47,7 +44,7 @@ export function useTeamDay(
       apiClient.request('get', '/team/shifts', {
         query: { day, progress, cursor, limit: PAGE_SIZE },
       }),
-    ...PAGING,
+    ...CURSOR_PAGING,
   });
 }
 

@@ -7,7 +7,7 @@ import { buildThreadRows, type ThreadRow } from '@/lib/messages/threadRows';
 import type { ParticipantsById } from '@/lib/messages/types';
 import type { ThreadState } from '@/stores/messages/thread';
 
-import { useAppState } from './useLock';
+import { useAppState } from './useAppState';
 import { useOutboxItems } from './useOutbox';
 import { useRecordList, useRecordsById } from './useRecords';
 import { useIsLocked, useUserServices } from './useServices';

@@ -1,13 +1,14 @@
 import { z } from 'zod';
 
+import { DAY_MS, HOUR_MS } from '@/constants/durations';
 import type { Unsubscribe } from '@/lib/adapters/clock';
 
 import type { CoreServices } from './coreServices';
 
 export const MAX_OFFLINE_DAYS = 14;
 
-const MAX_OFFLINE_MS = MAX_OFFLINE_DAYS * 24 * 3_600_000;
-const CHECK_INTERVAL_MS = 3_600_000;
+const MAX_OFFLINE_MS = MAX_OFFLINE_DAYS * DAY_MS;
+const CHECK_INTERVAL_MS = HOUR_MS;
 // Holds the `lastSyncAt` that expired, so that setting the clock back does not undo the expiry.
 const EXPIRED_SYNC_KEY = 'cache/expiredSyncAt';
 

@@ -10,6 +10,7 @@ import type { Schemas } from '@/lib/api/types';
 import { createEncryptedStorage, type EncryptedStorage } from '@/lib/storage/encryptedStorage';
 import { createSyncEngine, type SyncEngine, type SyncStatus } from '@/lib/sync/engine';
 import type { NewOutboxItem } from '@/lib/sync/outboxItem';
+import { watchRetryTriggers } from '@/lib/sync/retryTriggers';
 import { createServerClock, type ServerClock } from '@/lib/time/serverClock';
 
 import { createDraftsStore, type DraftsStore } from './drafts';
@@ -88,7 +89,7 @@ export async function createCoreServices({
     },
     onStatusChange: syncStatus.setState,
   });
-  let subscriptions: (() => void)[] = [];
+  let stopWatching = (): void => undefined;
 
   return {
     ...options,
@@ -113,19 +114,15 @@ export async function createCoreServices({
         .catch(() => undefined);
     },
     start() {
-      subscriptions = [
-        adapters.network.subscribe((isConnected) => {
-          if (isConnected) void syncEngine.resume();
-          else syncStatus.setState({ problem: 'offline' });
-        }),
-        adapters.appState.subscribe((state) => {
-          if (state === 'active') void syncEngine.resume();
-        }),
-      ];
+      stopWatching = watchRetryTriggers(
+        adapters,
+        () => void syncEngine.resume(),
+        () => syncStatus.setState({ problem: 'offline' }),
+      );
       void syncEngine.sync();
     },
     async dispose() {
-      subscriptions.forEach((unsubscribe) => unsubscribe());
+      stopWatching();
       syncEngine.dispose();
       apiClient.close();
       queryClient.clear();

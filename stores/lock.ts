@@ -10,6 +10,7 @@ import {
   savePasscodeRecord,
   type PasscodeRecord,
 } from '@/lib/auth/passcode';
+import { createSerialQueue } from '@/lib/serialQueue';
 
 export interface LockState {
   status: 'choosingPasscode' | 'offeringBiometrics' | 'locked' | 'unlocked';
@@ -46,6 +47,8 @@ export function createLockStore(options: LockOptions): LockStore {
   const { adapters, t, onSignInRequired } = options;
   let record = options.storedRecord;
   let isClosed = false;
+  // Concurrent attempts would read the same count, and be stored as one.
+  const attemptQueue = createSerialQueue();
 
   return createStore<LockState>((set, get) => {
     async function saveRecord(newRecord: PasscodeRecord): Promise<void> {
@@ -62,6 +65,19 @@ export function createLockStore(options: LockOptions): LockStore {
     function getRecord(): PasscodeRecord {
       if (!record) throw new Error('No passcode has been set');
       return record;
+    }
+
+    async function runAttempt(passcode: string): Promise<boolean> {
+      // Stored before the check, so that killing the app cannot undo a wrong attempt.
+      const failedAttemptCount = getRecord().failedAttemptCount + 1;
+      await saveRecord({ ...getRecord(), failedAttemptCount });
+      if (isPasscodeCorrect(passcode, getRecord())) {
+        await updateRecord({ failedAttemptCount: 0 });
+        return true;
+      }
+      set(describeRecord(record));
+      if (get().attemptsLeft <= 0) await onSignInRequired('too_many_attempts');
+      return false;
     }
 
     function authenticate(): Promise<BiometricResult> {
@@ -85,18 +101,7 @@ export function createLockStore(options: LockOptions): LockStore {
         set({ status: get().biometricKind ? 'offeringBiometrics' : 'unlocked' });
       },
 
-      async verifyPasscode(passcode) {
-        // Stored before the check, so that killing the app cannot undo a wrong attempt.
-        const failedAttemptCount = getRecord().failedAttemptCount + 1;
-        await saveRecord({ ...getRecord(), failedAttemptCount });
-        if (isPasscodeCorrect(passcode, getRecord())) {
-          await updateRecord({ failedAttemptCount: 0 });
-          return true;
-        }
-        set(describeRecord(record));
-        if (get().attemptsLeft <= 0) await onSignInRequired('too_many_attempts');
-        return false;
-      },
+      verifyPasscode: (passcode) => attemptQueue.run(() => runAttempt(passcode)),
 
       async unlockWithPasscode(passcode) {
         const isCorrect = await get().verifyPasscode(passcode);

@@ -18,7 +18,7 @@ export async function createUserServices(options: CoreServicesOptions): Promise<
   const core = await createCoreServices(options);
   const features = {
     media: await createMediaServices(core),
-    messages: await createMessageServices(core),
+    messages: createMessageServices(core),
     reminders: createReminderServices(core),
     shifts: createShiftServices(core),
     portal: await createPortalServices(core),

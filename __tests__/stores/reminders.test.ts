@@ -1,11 +1,11 @@
+import { MINUTE_MS } from '@/constants/durations';
+
 import {
   createTestOrganisation,
   startPhone,
   type Phone,
   type TestOrganisation,
 } from '../support/phone';
-
-const MINUTE_MS = 60_000;
 
 let organisation: TestOrganisation;
 let phone: Phone;

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@/constants/durations';
 import { TEST_PASSCODE } from '@/dev/testing/passcode';
 import { createAppServices } from '@/stores/appServices';
 
@@ -13,7 +14,6 @@ import { getLock } from '../support/signIn';
 import { waitUntil } from '../support/waitUntil';
 
 const WRONG_PASSCODE = '000000';
-const DAY_MS = 24 * 3_600_000;
 
 let organisation: TestOrganisation;
 let phone: Phone;
@@ -87,6 +87,15 @@ describe('the passcode', () => {
 
     expect(getState().session).toEqual({ status: 'signedOut', reason: 'too_many_attempts' });
     expect(await listUserKeys('cache/')).toEqual([]);
+  });
+
+  test('attempts that overlap are each counted', async () => {
+    await relaunch();
+    const { unlockWithPasscode } = getLock(phone.app);
+
+    await Promise.all([unlockWithPasscode(WRONG_PASSCODE), unlockWithPasscode(WRONG_PASSCODE)]);
+
+    expect(getLock(phone.app).attemptsLeft).toBe(3);
   });
 
   test('the correct one restores all five attempts', async () => {

@@ -4,8 +4,9 @@ import { Toast } from 'toastify-react-native';
 
 import { Logo } from '@/components/ui/Logo';
 import { SheetHost } from '@/components/ui/SheetHost';
+import { useAppState } from '@/hooks/useAppState';
 import { useColors } from '@/hooks/useColors';
-import { useAppState, useLock } from '@/hooks/useLock';
+import { useLock } from '@/hooks/useLock';
 import { useAppServices, useIsLocked } from '@/hooks/useServices';
 
 import { BiometricsOfferScreen } from './BiometricsOfferScreen';

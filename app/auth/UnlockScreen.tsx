@@ -11,7 +11,8 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useAppState, useBiometricKind, useLock } from '@/hooks/useLock';
+import { useAppState } from '@/hooks/useAppState';
+import { useBiometricKind, useLock } from '@/hooks/useLock';
 import { useAppServices } from '@/hooks/useServices';
 import { useSyncProblem } from '@/hooks/useSyncSummary';
 

@@ -5,6 +5,7 @@ import {
 } from '@tanstack/react-query';
 
 import { useUserServices } from '@/hooks/useServices';
+import { CURSOR_PAGING } from '@/lib/api/paging';
 import type { Schemas } from '@/lib/api/types';
 
 const PAGE_SIZE = 20;
@@ -21,7 +22,6 @@ export function useFormHistory(
         path: { client_id: clientId },
         query: { cursor: pageParam, limit: PAGE_SIZE },
       }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_PAGING,
   });
 }

@@ -10,6 +10,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useUserServices } from '@/hooks/useServices';
+import { CURSOR_PAGING } from '@/lib/api/paging';
 import type { Schemas } from '@/lib/api/types';
 import { createFeedbackSchema, type FeedbackValues } from '@/lib/portal/formSchemas';
 import { PORTAL_QUERY_KEY } from '@/stores/portal/services';
@@ -25,8 +26,7 @@ export function useFeedbackList(
     queryKey: [PORTAL_QUERY_KEY, 'feedbackList', filter],
     queryFn: ({ pageParam }) =>
       apiClient.request('get', '/feedback', { query: { ...filter, cursor: pageParam } }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_PAGING,
     select: (data) => data.pages.flatMap((page) => page.items),
     enabled: isEnabled,
   });

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCurrentPerson } from '@/hooks/useRecords';
 import { useUserServices } from '@/hooks/useServices';
+import { CURSOR_PAGING } from '@/lib/api/paging';
 import type { Schemas } from '@/lib/api/types';
 
 import { useOnlineAction, type OnlineForm } from './useOnlineAction';
@@ -31,8 +32,7 @@ export function useRequestsToReview(): RequestsToReview {
       apiClient.request('get', '/change-requests', {
         query: { status: 'pending', cursor: pageParam },
       }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_PAGING,
     select: (data) => data.pages.flatMap((page) => page.items),
     enabled: isCoordinator,
   });

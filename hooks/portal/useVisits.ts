@@ -1,15 +1,15 @@
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import { MINUTE_MS } from '@/constants/durations';
 import { useRecord, useRecordList } from '@/hooks/useRecords';
 import { useUserServices } from '@/hooks/useServices';
 import { useClockValue } from '@/hooks/useTime';
+import { CURSOR_PAGING } from '@/lib/api/paging';
 import type { Schemas } from '@/lib/api/types';
 import { listVisitRequests, type ChangeRequest } from '@/lib/portal/changeRequests';
 import type { Visit } from '@/lib/portal/visits';
 import { PORTAL_QUERY_KEY } from '@/stores/portal/services';
-
-const MINUTE_MS = 60_000;
 
 export function useCurrentMinute(): number {
   return useClockValue((now) => now - (now % MINUTE_MS));
@@ -37,8 +37,7 @@ export function useVisitHistory(
         path: { client_id: clientId ?? '' },
         query: { cursor: pageParam },
       }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_PAGING,
     select: (data) => data.pages.flatMap((page) => page.items),
     enabled: isEnabled,
   });

@@ -1,7 +1,7 @@
 import type { Adapters } from '@/lib/adapters';
 import type { Unsubscribe } from '@/lib/adapters/clock';
 
-export const BACKGROUND_TIMEOUT_MS = 5 * 60_000;
+const BACKGROUND_TIMEOUT_MS = 5 * 60_000;
 /** A smaller step backwards comes from the phone's own time service. */
 const MAX_CLOCK_CORRECTION_MS = 2000;
 

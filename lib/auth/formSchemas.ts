@@ -1,10 +1,12 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
+import { countCodePoints } from '@/lib/text';
+
 import type { AccountName } from './routes';
 
 export const MIN_PASSWORD_LENGTH = 12;
-export const PASSWORD_CODE_LENGTH = 8;
+const PASSWORD_CODE_LENGTH = 8;
 
 export function buildAccountFields(t: TFunction): Record<keyof AccountName, z.ZodString> {
   return {
@@ -14,8 +16,7 @@ export function buildAccountFields(t: TFunction): Record<keyof AccountName, z.Zo
 }
 
 export function buildNewPasswordField(t: TFunction): z.ZodType<string, string> {
-  // The server counts code points, and an emoji is two UTF-16 units.
-  return z.string().refine((password) => [...password].length >= MIN_PASSWORD_LENGTH, {
+  return z.string().refine((password) => countCodePoints(password) >= MIN_PASSWORD_LENGTH, {
     message: t('auth.passwordTooShort', { length: MIN_PASSWORD_LENGTH }),
   });
 }

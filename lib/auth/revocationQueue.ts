@@ -4,6 +4,8 @@ import type { Adapters } from '@/lib/adapters';
 import type { Unsubscribe } from '@/lib/adapters/clock';
 import { getErrorKind } from '@/lib/api/errors';
 import type { HttpClient } from '@/lib/api/httpClient';
+import { createSerialQueue } from '@/lib/serialQueue';
+import { watchRetryTriggers } from '@/lib/sync/retryTriggers';
 
 import { readSecureValue, writeSecureValue } from './secureValues';
 
@@ -20,24 +22,20 @@ export interface RevocationQueue {
   start(): Unsubscribe;
 }
 
-export function createRevocationQueue(
-  { secureStorage, network, appState }: Adapters,
-  httpClient: HttpClient,
-): RevocationQueue {
-  let lastUpdate: Promise<unknown> = Promise.resolve();
+export function createRevocationQueue(adapters: Adapters, httpClient: HttpClient): RevocationQueue {
+  const { secureStorage } = adapters;
+  const updateQueue = createSerialQueue();
 
   async function loadTokens(): Promise<string[]> {
     return (await readSecureValue(secureStorage, REVOCATIONS_KEY, z.array(z.string()))) ?? [];
   }
 
   function updateTokens(update: (tokens: string[]) => string[]): Promise<void> {
-    const result = lastUpdate.then(async () => {
+    return updateQueue.run(async () => {
       const tokens = update(await loadTokens());
       if (tokens.length === 0) await secureStorage.removeItem(REVOCATIONS_KEY);
       else await writeSecureValue(secureStorage, REVOCATIONS_KEY, tokens);
     });
-    lastUpdate = result.catch(() => undefined);
-    return result;
   }
 
   async function revokeToken(token: string): Promise<void> {
@@ -58,12 +56,6 @@ export function createRevocationQueue(
   return {
     add: (token) => updateTokens((tokens) => [...tokens, token].slice(-MAX_TOKEN_COUNT)),
     flush,
-    start() {
-      const subscriptions = [
-        network.subscribe((isConnected) => isConnected && void flush()),
-        appState.subscribe((state) => state === 'active' && void flush()),
-      ];
-      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-    },
+    start: () => watchRetryTriggers(adapters, () => void flush()),
   };
 }

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { countCodePoints } from '@/lib/text';
+
 import {
   MAX_NUMBER_MAGNITUDE,
   MAX_SIGNATURE_NAME_LENGTH,
@@ -26,10 +28,6 @@ const signatureSchema = z.union([
 export function isEmpty(value: unknown): boolean {
   if (typeof value === 'string') return BLANK_PATTERN.test(value);
   return value === undefined || value === null || (Array.isArray(value) && value.length === 0);
-}
-
-export function countCodePoints(text: string): number {
-  return Array.from(text).length;
 }
 
 /** Returns whether `value` has the format that the field's type requires, whatever its range. */

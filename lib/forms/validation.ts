@@ -1,7 +1,9 @@
 // Validates answers exactly as server/verandah/forms/validation.py does.
 // test-cases/form-validation.json holds the cases that both must pass.
 
-import { countCodePoints, hasValidFormat, isEmpty } from './answerFormats';
+import { countCodePoints } from '@/lib/text';
+
+import { hasValidFormat, isEmpty } from './answerFormats';
 import { getFieldRange } from './limits';
 import type {
   AnswerError,

@@ -1,12 +1,10 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/durations';
+
 export interface Countdown {
   count: number;
   unit: 'minutes' | 'hours' | 'days';
   isOverdue: boolean;
 }
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
 
 /** Rounds down, so that it never shows more time than is left. */
 export function getCountdown(dueAt: string, now: number): Countdown {

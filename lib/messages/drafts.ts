@@ -17,8 +17,3 @@ export function findMessageDraft(
     .find((candidate) => candidate?.data.conversationId === conversationId);
   return draft && { id: draft.id, body: draft.data.body };
 }
-
-/** Counts code points, as the server does; `length` would count an emoji twice. */
-export function countCharacters(text: string): number {
-  return [...text].length;
-}

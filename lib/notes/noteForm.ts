@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { MAX_NOTE_LENGTH } from '@/constants/limits';
 import type { Schemas } from '@/lib/api/types';
 import { SEVERITIES } from '@/lib/incidents/incident';
+import { countCodePoints } from '@/lib/text';
 
 import { NOTE_TYPES, type NoteType } from './thread';
 
@@ -95,7 +96,7 @@ export function createSubmissionSchema(
     const addError = (name: keyof NoteValues, message: string): void =>
       context.addIssue({ code: 'custom', path: [name], message });
     const checkLength = (name: 'body' | IncidentTextField, maxLength: number): void => {
-      const count = values[name].trim().length - maxLength;
+      const count = countCodePoints(values[name].trim()) - maxLength;
       if (count > 0) addError(name, t('notes.errors.tooLong', { count }));
     };
 

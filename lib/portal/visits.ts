@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@/constants/durations';
 import type { Schemas } from '@/lib/api/types';
 
 export type Visit = Schemas['Visit'];
@@ -11,15 +12,15 @@ export function getVisitState(visit: Visit, now: number): VisitState {
 }
 
 /** A worker who forgets to clock out must not hide the next visit for longer than this. */
-const MAX_OVERRUN_MS = 4 * 60 * 60_000;
+const MAX_OVERRUN_MS = 4 * HOUR_MS;
 
-export function isUpcoming(visit: Visit, now: number): boolean {
+function isUpcoming(visit: Visit, now: number): boolean {
   if (visit.status === 'completed') return false;
   const overrunMs = visit.status === 'in_progress' ? MAX_OVERRUN_MS : 0;
   return Date.parse(visit.endAt) + overrunMs > now;
 }
 
-export function compareStartTimes(first: Visit, second: Visit): number {
+function compareStartTimes(first: Visit, second: Visit): number {
   return Date.parse(first.startAt) - Date.parse(second.startAt);
 }
 

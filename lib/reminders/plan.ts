@@ -1,8 +1,8 @@
+import { MINUTE_MS } from '@/constants/durations';
 import { isClockedIn, type Shift } from '@/lib/shifts/shift';
 
 export const START_LEAD_TIME_MINUTES = 30;
 const CLOCK_OUT_DELAY_MINUTES = 15;
-const MINUTE_MS = 60_000;
 /** iOS keeps at most 64 scheduled notifications for an app. */
 const MAX_REMINDER_COUNT = 60;
 

@@ -41,7 +41,7 @@ export function createLiveConnection(options: LiveConnectionOptions): LiveConnec
     const response = await apiClient.request('post', '/socket-tokens', {}).catch(() => undefined);
     isFetchingToken = false;
     if (isClosed) return;
-    if (!response?.token) return retryLater();
+    if (!response?.token) return scheduleReconnect();
 
     socket = io(apiUrl, {
       path: '/ws',
@@ -55,9 +55,9 @@ export function createLiveConnection(options: LiveConnectionOptions): LiveConnec
       failureCount = 0;
       onChange();
     });
-    socket.on('connect_error', retryLater);
+    socket.on('connect_error', scheduleReconnect);
     socket.on('disconnect', (reason) => {
-      retryLater();
+      scheduleReconnect();
       // The server closes the socket of a revoked sign-in; the next request learns of that.
       if (reason === 'io server disconnect') onChange();
     });
@@ -71,7 +71,7 @@ export function createLiveConnection(options: LiveConnectionOptions): LiveConnec
     socket = null;
   }
 
-  function retryLater(): void {
+  function scheduleReconnect(): void {
     closeSocket();
     failureCount += 1;
     cancelRetry = clock.setTimer(() => void openSocket(), getRetryDelayMs(failureCount));
@@ -83,7 +83,7 @@ export function createLiveConnection(options: LiveConnectionOptions): LiveConnec
       void openSocket();
     },
     drop() {
-      if (socket) retryLater();
+      if (socket) scheduleReconnect();
     },
     close() {
       isClosed = true;

@@ -2,12 +2,13 @@ import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns';
 import type { TFunction } from 'i18next';
 
+import { MINUTE_MS } from '@/constants/durations';
+
 import { countDaysBetween, formatDateWithYear, formatPlainDate, type PlainDate } from './plainDate';
 
 /** An ISO 8601 timestamp, or milliseconds since the epoch. */
 export type Instant = string | number;
 
-const MINUTE_MS = 60_000;
 const MAX_CACHE_SIZE = 5_000;
 
 /** Shows instants in the organisation's time zone, wherever the phone is. */

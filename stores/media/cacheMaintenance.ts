@@ -16,7 +16,7 @@ export function pruneFileCache(fileCache: FileCacheStore, records: CachedRecords
 }
 
 /** Downloads the care plans that are not on the phone yet. The next sync retries a failure. */
-export async function downloadAhead(
+export async function prefetchDocuments(
   fileCache: FileCacheStore,
   records: CachedRecords,
 ): Promise<void> {

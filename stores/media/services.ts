@@ -3,9 +3,10 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Unsubscribe } from '@/lib/adapters/clock';
 import { reportError } from '@/lib/crashes/reportError';
 import { createEncryptedFiles } from '@/lib/media/encryptedFiles';
+import { watchRetryTriggers } from '@/lib/sync/retryTriggers';
 import type { CoreServices, FeatureServices } from '@/stores/coreServices';
 
-import { downloadAhead, pruneFileCache } from './cacheMaintenance';
+import { prefetchDocuments, pruneFileCache } from './cacheMaintenance';
 import { createCapture, type Capture } from './capture';
 import {
   createFileCacheStore,
@@ -82,7 +83,7 @@ export async function createMediaServices(core: CoreServices): Promise<MediaServ
   async function maintainCache(uploadedIds: readonly string[]): Promise<void> {
     await releaseUploads(uploadedIds);
     await pruneFileCache(fileCache, records.getState().records);
-    await downloadAhead(fileCache, records.getState().records);
+    await prefetchDocuments(fileCache, records.getState().records);
   }
 
   // The interrupted photo is among the temporary files.
@@ -120,12 +121,7 @@ export async function createMediaServices(core: CoreServices): Promise<MediaServ
           queueSubmittedDrafts().catch(ignoreError);
           uploader.run();
         }),
-        adapters.network.subscribe((isConnected) => {
-          if (isConnected) uploader.resume();
-        }),
-        adapters.appState.subscribe((state) => {
-          if (state === 'active') uploader.resume();
-        }),
+        watchRetryTriggers(adapters, uploader.resume),
         subscribeToSyncs(),
       ];
       uploader.run();

@@ -51,7 +51,10 @@ export async function createUploadsStore(
   const actionQueue = createSerialQueue();
 
   return createStore<UploadsState>((set, get) => {
-    function update(isMatch: (upload: Upload) => boolean, change: (upload: Upload) => Upload) {
+    function updateUploads(
+      isMatch: (upload: Upload) => boolean,
+      change: (upload: Upload) => Upload,
+    ) {
       return actionQueue.run(async () => {
         const changedUploads = get().uploads.filter(isMatch).map(change);
         if (changedUploads.length === 0) return;
@@ -61,7 +64,7 @@ export async function createUploadsStore(
       });
     }
 
-    function remove(isMatch: (upload: Upload) => boolean) {
+    function removeUploads(isMatch: (upload: Upload) => boolean) {
       return actionQueue.run(async () => {
         const { uploads } = get();
         const ids = uploads.filter(isMatch).map(({ id }) => id);
@@ -95,17 +98,17 @@ export async function createUploadsStore(
           set({ uploads: [...get().uploads, upload] });
         }),
       setCaption: (id, caption) =>
-        update(
+        updateUploads(
           (upload) => upload.id === id && upload.state === 'staged',
           (upload) => ({ ...upload, caption }),
         ),
       queueDrafts: (draftIds) =>
-        update(
+        updateUploads(
           (upload) => upload.state === 'staged' && draftIds.includes(upload.draftId),
           (upload) => ({ ...upload, state: 'queued' }),
         ),
       moveDraft: (draftId, newDraftId) =>
-        update(
+        updateUploads(
           (upload) => isUnsentIn(upload, draftId),
           ({ target, ...upload }) => ({
             ...upload,
@@ -120,18 +123,18 @@ export async function createUploadsStore(
           }),
         ),
       recordOutcome: (id, outcome) =>
-        update(
+        updateUploads(
           (upload) => upload.id === id,
           (upload) => ({ ...upload, ...outcome }),
         ),
       retry: (id) =>
-        update(
+        updateUploads(
           (upload) => upload.id === id && upload.state === 'failed',
           (upload) => ({ ...upload, state: 'queued', lastError: undefined }),
         ),
-      discard: (ids) => remove(({ id }) => ids.includes(id)),
+      discard: (ids) => removeUploads(({ id }) => ids.includes(id)),
       discardDraft: (draftId, keptIds = []) =>
-        remove((upload) => isUnsentIn(upload, draftId) && !keptIds.includes(upload.id)),
+        removeUploads((upload) => isUnsentIn(upload, draftId) && !keptIds.includes(upload.id)),
     };
   });
 }

@@ -1,9 +1,9 @@
 import type { Unsubscribe } from '@/lib/adapters/clock';
 import {
-  announceMessage,
-  announceNotifications,
-  findConversationsToAnnounce,
-} from '@/lib/notifications/announcements';
+  buildMessageNotification,
+  buildPushNotifications,
+  findConversationsWithNewMessages,
+} from '@/lib/notifications/pushNotifications';
 import type { CoreServices } from '@/stores/coreServices';
 
 interface NotifierOptions {
@@ -18,19 +18,19 @@ export function startNotifier(
 ): Unsubscribe {
   return records.subscribe((current, previous) => {
     if (current.records === previous.records) return;
-    const announcements = announceNotifications(previous.records, current.records, t);
+    const notifications = buildPushNotifications(previous.records, current.records, t);
     // Every message is new to the first pull, and the tab's badge already counts them.
     if (previous.syncTime !== null) {
-      const conversationIds = findConversationsToAnnounce(
+      const conversationIds = findConversationsWithNewMessages(
         previous.records,
         current.records,
         user.id,
         options.getReadSequences(),
       );
       conversationIds.delete(options.getVisibleConversationId() ?? '');
-      announcements.push(...[...conversationIds].map((id) => announceMessage(id, t)));
+      notifications.push(...[...conversationIds].map((id) => buildMessageNotification(id, t)));
     }
     // If the system refuses one, the app's own list and badges still have it.
-    void Promise.allSettled(announcements.map((announcement) => adapters.push.show(announcement)));
+    void Promise.allSettled(notifications.map((notification) => adapters.push.show(notification)));
   });
 }

@@ -6,6 +6,7 @@ import { getReadSequences } from '@/lib/messages/unread';
 import { createLiveConnection } from '@/lib/socket/liveConnection';
 import { filterByEntity } from '@/lib/sync/outboxItem';
 import { getCollection } from '@/lib/sync/records';
+import { watchRetryTriggers } from '@/lib/sync/retryTriggers';
 import type { CoreServices, FeatureServices } from '@/stores/coreServices';
 
 import { startNotifier } from './notifier';
@@ -29,7 +30,7 @@ export interface MessageServices extends FeatureServices {
   setVisibleConversation(conversationId: string | null): void;
 }
 
-export async function createMessageServices(core: CoreServices): Promise<MessageServices> {
+export function createMessageServices(core: CoreServices): MessageServices {
   const { adapters, outbox, records, serverClock, submit, syncEngine, user } = core;
   const liveMessages = createEmitter<Message>();
   const startSync = (): void => void syncEngine.sync();
@@ -95,10 +96,7 @@ export async function createMessageServices(core: CoreServices): Promise<Message
           getVisibleConversationId: () => visibleConversationId,
         }),
         adapters.push.onReceive(startSync),
-        adapters.network.subscribe((isConnected) =>
-          isConnected ? connection.connect() : connection.drop(),
-        ),
-        adapters.appState.subscribe((state) => state === 'active' && connection.connect()),
+        watchRetryTriggers(adapters, connection.connect, connection.drop),
       ];
       connection.connect();
     },

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { MINUTE_MS } from '@/constants/durations';
 import { planReminders, START_LEAD_TIME_MINUTES, type PlannedReminder } from '@/lib/reminders/plan';
 import { createSerialQueue } from '@/lib/serialQueue';
 import { listCachedWorkerShifts } from '@/lib/shifts/workerShifts';
@@ -28,11 +29,11 @@ export function createReminderServices(core: CoreServices): ReminderServices {
   async function applyPlan(): Promise<void> {
     const plan = getPlan();
     // Network delay moves the measured offset slightly at every sync.
-    const offsetMinutes = Math.round((records.getState().syncTime?.clockOffsetMs ?? 0) / 60_000);
+    const offsetMinutes = Math.round((records.getState().syncTime?.clockOffsetMs ?? 0) / MINUTE_MS);
     const reminders = plan.map(({ kind, shift, dueAt }) => ({
       title: t(`shifts.reminders.${kind}.title`),
       body: t(`shifts.reminders.${kind}.body`, { minutes: START_LEAD_TIME_MINUTES }),
-      deviceTime: dueAt - offsetMinutes * 60_000,
+      deviceTime: dueAt - offsetMinutes * MINUTE_MS,
       shiftId: shift.id,
     }));
     const signature = JSON.stringify(reminders);

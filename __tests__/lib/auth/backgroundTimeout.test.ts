@@ -1,8 +1,7 @@
+import { MINUTE_MS } from '@/constants/durations';
 import { createFakeAppStateAdapter } from '@/dev/standIns/appState';
 import type { AppState } from '@/lib/adapters/appState';
 import { watchBackgroundTimeout } from '@/lib/auth/backgroundTimeout';
-
-const MINUTE_MS = 60_000;
 
 function isLockedAfter(state: AppState, deviceElapsedMs: number, monotonicElapsedMs: number) {
   const appState = createFakeAppStateAdapter();

@@ -1,5 +1,5 @@
 import { createI18n } from '@/lib/i18n';
-import { announceNotifications } from '@/lib/notifications/announcements';
+import { buildPushNotifications } from '@/lib/notifications/pushNotifications';
 import { getDestination } from '@/lib/notifications/destinations';
 import type { AppNotification } from '@/lib/notifications/notification';
 import type { CachedRecords } from '@/lib/sync/records';
@@ -15,7 +15,7 @@ function buildRecords(kinds: string[], readAt: string | null = null): CachedReco
 }
 
 function listTitles(previous: CachedRecords, current: CachedRecords): string[] {
-  return announceNotifications(previous, current, t).map(({ title }) => title);
+  return buildPushNotifications(previous, current, t).map(({ title }) => title);
 }
 
 test('only notifications that the pull added are shown', () => {

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@/constants/durations';
 import { createFakeDevice } from '@/dev/standIns';
 import { applyClockEvents } from '@/lib/shifts/shift';
 import { filterByEntity } from '@/lib/sync/outboxItem';
@@ -10,8 +11,6 @@ import {
   type TestOrganisation,
 } from '../../support/phone';
 import { buildResponse, interceptUrl } from '../../support/responses';
-
-const HOUR_MS = 3_600_000;
 
 let organisation: TestOrganisation;
 

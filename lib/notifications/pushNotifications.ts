@@ -9,7 +9,7 @@ import { isKnownKind, isUrgent, type AppNotification } from './notification';
 const MAX_SEPARATE_COUNT = 3;
 
 /** Returns what to show for the unread notifications that a pull added. It names no client. */
-export function announceNotifications(
+export function buildPushNotifications(
   previous: CachedRecords,
   current: CachedRecords,
   t: TFunction,
@@ -37,7 +37,7 @@ export function announceNotifications(
 }
 
 /** Returns the conversations in which a pull added an unread message from someone else. */
-export function findConversationsToAnnounce(
+export function findConversationsWithNewMessages(
   previous: CachedRecords,
   current: CachedRecords,
   userId: string,
@@ -54,7 +54,7 @@ export function findConversationsToAnnounce(
 }
 
 /** The sender can be a client, so the text names nobody. */
-export function announceMessage(conversationId: string, t: TFunction): PushNotification {
+export function buildMessageNotification(conversationId: string, t: TFunction): PushNotification {
   return {
     id: conversationId,
     title: t('notifications.message.title'),

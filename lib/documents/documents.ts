@@ -3,7 +3,7 @@ import type { Schemas } from '@/lib/api/types';
 export type ClientDocument = Schemas['Document'];
 
 /** Covers a mealtime or seizure plan without spending a worker's data on a large scan. */
-const MAX_OTHER_DOWNLOAD_AHEAD_BYTES = 2 * 1024 * 1024;
+const MAX_OTHER_PREFETCH_BYTES = 2 * 1024 * 1024;
 
 const KIND_ORDER: ClientDocument['kind'][] = [
   'care_plan',
@@ -14,7 +14,7 @@ const KIND_ORDER: ClientDocument['kind'][] = [
 
 /** Returns whether `document` is downloaded before anyone opens it. */
 export function isNeededOffline({ kind, sizeBytes }: ClientDocument): boolean {
-  return kind === 'care_plan' || (kind === 'other' && sizeBytes <= MAX_OTHER_DOWNLOAD_AHEAD_BYTES);
+  return kind === 'care_plan' || (kind === 'other' && sizeBytes <= MAX_OTHER_PREFETCH_BYTES);
 }
 
 /** Care plans come first, and the newest first within a kind. */

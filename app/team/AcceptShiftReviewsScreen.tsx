@@ -44,14 +44,20 @@ export function AcceptShiftReviewsScreen(): ReactElement {
       title={t('team.accept.title')}
       isScrollable={false}
       footer={
-        <>
-          {errorMessage && <Notice tone="danger" message={errorMessage} />}
-          <Button
-            label={count > 0 ? t('team.accept.actionCount', { count }) : t('team.accept.action')}
-            disabledReason={getDisabledReason()}
-            onPress={() => accept(selectedItems.map((item) => item.review))}
-          />
-        </>
+        (errorMessage || items.length > 0) && (
+          <>
+            {errorMessage && <Notice tone="danger" message={errorMessage} />}
+            {items.length > 0 && (
+              <Button
+                label={
+                  count > 0 ? t('team.accept.actionCount', { count }) : t('team.accept.action')
+                }
+                disabledReason={getDisabledReason()}
+                onPress={() => accept(selectedItems.map((item) => item.review))}
+              />
+            )}
+          </>
+        )
       }
     >
       <PagedList

@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { UnfinishedShiftNotice } from '@/components/clockOut/UnfinishedShiftNotice';
+import { UnfinishedCaptureNotice } from '@/components/media/UnfinishedCaptureNotice';
 import { DraftsSection } from '@/components/notes/DraftsSection';
 import { NotificationsButton } from '@/components/notifications/NotificationsButton';
+import { RemovedShiftNotice } from '@/components/shifts/RemovedShiftNotice';
 import { DownloadGate } from '@/components/sync/DownloadGate';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { SyncNotice } from '@/components/sync/SyncNotice';
@@ -38,8 +40,10 @@ export function TodayScreen(): ReactElement {
     >
       <SyncNotice />
       <DownloadGate skeletonHeights={[250, 64, 76, 76]}>
+        <RemovedShiftNotice />
         <CurrentShiftCard />
         <UnfinishedShiftNotice />
+        <UnfinishedCaptureNotice />
         <NotificationsButton shownWhen="unread" />
         <DraftsSection />
         <Agenda />

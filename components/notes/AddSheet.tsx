@@ -36,7 +36,8 @@ function OpenAddSheet({ onClose }: Pick<AddSheetProps, 'onClose'>): ReactElement
   const navigation = useRootNavigation();
   const clients = useRecordList('clients');
   const shift = useDefaultShift();
-  const [clientId, setClientId] = useState(shift?.clientId);
+  const onlyClientId = clients.length === 1 ? clients[0]?.id : undefined;
+  const [clientId, setClientId] = useState(shift?.clientId ?? onlyClientId);
   const client = clients.find(({ id }) => id === clientId);
 
   function startRecord(action: ActionName, clientId: string): void {

@@ -16,7 +16,9 @@ export function ShiftCountdownBadge({ shift }: { shift: Shift }): ReactElement {
   const { t } = useTranslation();
   const formatter = useTimeFormatter();
   const minutesToStart = useClockValue((now) =>
-    Math.ceil((Date.parse(shift.startAt) - now) / MINUTE_MS),
+    shift.status === 'scheduled'
+      ? Math.max(0, Math.ceil((Date.parse(shift.startAt) - now) / MINUTE_MS))
+      : 0,
   );
   const isToday = useClockValue(
     (now) => formatter.getDate(now) === formatter.getDate(shift.startAt),

@@ -56,12 +56,14 @@ function ProblemNotice(): ReactElement | null {
   const messages = [
     pendingCount > 0 && t('sync.pendingSaved', { count: pendingCount }),
     lastSyncAt && t('sync.lastSynced', { time: formatter.formatDayAndTime(lastSyncAt) }),
-  ];
+  ].filter(Boolean);
+  // Before the first download, DownloadGate already says to connect.
+  if (problem === 'offline' && messages.length === 0) return null;
   return (
     <Notice
       icon={problem === 'offline' ? 'wifi-off' : 'cloud-off'}
       title={t(`sync.problems.${problem}`)}
-      message={messages.filter(Boolean).join(' ')}
+      message={messages.join(' ')}
     />
   );
 }

@@ -7,6 +7,7 @@ import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 
 import { CountBadge } from './Badge';
+import { BottomFade } from './BottomFade';
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
 import { SelectionIndicator } from './SelectionIndicator';
@@ -35,7 +36,8 @@ export function TabBar({ tabs, selectedKey, onSelect, action }: TabBarProps): Re
   const selectedFrame = frames[selectedKey ?? ''];
 
   return (
-    <View style={[styles.overlay, { bottom }]}>
+    <View style={[styles.overlay, { paddingBottom: bottom }]}>
+      <BottomFade height={bottom + SIZES.tabBar + SPACING.xl} />
       <View style={styles.bar}>
         <View
           role="tablist"
@@ -104,8 +106,10 @@ const SHADOW = '0 8px 24px rgba(0, 0, 0, 0.14)';
 const styles = StyleSheet.create({
   overlay: {
     position: 'absolute',
-    left: SPACING.lg,
-    right: SPACING.lg,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: SPACING.lg,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },

@@ -29,7 +29,7 @@ test('writing and reading a progress note', async ({ openApp }) => {
   await getButton(page, /Margaret Chen/).click();
   await getRadio(page, 'Notes').click();
   await getButton(page, 'See all notes').click();
-  await capture(page, 'client-notes');
+  await capture(page, 'client-notes-all');
 });
 
 test('reporting an incident', async ({ openApp, organisation }) => {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { expect, getButton, getText, test } from '../support';
+import { expect, getButton, getText, setConnected, test } from '../support';
 import { openTab } from '../support/portal';
 import { saveSideBySide } from './capture';
 
@@ -32,8 +32,8 @@ test('the README’s picture', async ({ openApp, organisation }) => {
   await getButton(worker, 'Clock in').click();
   await worker.getByRole('checkbox', { name: 'Shower and dress' }).click();
   await worker.getByRole('checkbox', { name: 'Make breakfast together' }).click();
-  await worker.waitForLoadState('networkidle');
-  await worker.route('**/sync/**', () => undefined);
+  // A sync would correct the clock that is advanced next.
+  await setConnected(worker, false);
   await worker.evaluate(() => window.fakeDevice.clock.advance(72 * 60_000));
   await expect(getText(worker, /^1 h/)).toBeVisible();
   const shift = await takeScreenshot(worker);

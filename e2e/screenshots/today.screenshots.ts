@@ -44,3 +44,25 @@ test('Today before the first download', async ({ installApp, organisation }) => 
   await expect(getText(page, 'Not downloaded yet')).toBeVisible();
   await capture(page, 'today-not-downloaded');
 });
+
+test('A shift that is reassigned after the clock-in', async ({ openApp, organisation }) => {
+  const page = await openApp();
+  await getButton(page, 'Open shift').click();
+  await getButton(page, 'Clock in').click();
+  await expect(getButton(page, 'Clock out')).toBeVisible();
+  await setConnected(page, false);
+  await organisation.updateShift(organisation.shiftIds.next, { worker_id: null });
+  await setConnected(page, true);
+  await expect(getText(page, 'This shift is no longer on your roster')).toBeVisible();
+  await capture(page, 'shift-removed');
+  await getButton(page, 'Back').click();
+  await capture(page, 'today-shift-removed');
+});
+
+test('A coordinator’s Today, and choosing a client', async ({ openApp }) => {
+  await capture(await openApp('dana.wright'), 'today-coordinator');
+  const page = await openApp();
+  await getButton(page, 'Add').click();
+  await getButton(page, 'Choose another client').click();
+  await capture(page, 'add-choose-client');
+});

@@ -36,6 +36,12 @@ export const shifts = {
   entryInstructions: 'How to get in',
   addMedia: 'Add a photo or file',
   keyNeeds: 'Key needs',
+  removedWhileClockedIn: {
+    title: 'A shift was taken off your roster while you were clocked in.',
+    message:
+      'Your clock-in ({{time}}) is kept. Clock out when you finish, so that your coordinator has both times.',
+    dismiss: 'I have already finished',
+  },
   removedTitle: 'This shift is no longer on your roster',
   removedMessage: 'Anything that you recorded for it is kept and sent to your coordinator.',
   actions: {

@@ -1,3 +1,5 @@
+import { Agent } from 'node:http';
+
 import axios from 'axios';
 
 import accounts from '../accounts.json';
@@ -27,7 +29,8 @@ export interface TestOrganisation {
 export async function createTestOrganisation(
   apiUrl = process.env.TEST_API_URL ?? '',
 ): Promise<TestOrganisation> {
-  const http = axios.create({ baseURL: `${apiUrl}/test`, headers: { Connection: 'close' } });
+  // A pooled connection can be closed by the server just as a test reuses it.
+  const http = axios.create({ baseURL: `${apiUrl}/test`, httpAgent: new Agent() });
   const { data } = await http.post('/organisations');
   const executeSql: TestOrganisation['executeSql'] = async (sql, parameters = {}) =>
     (await http.post(`/organisations/${data.id}/sql`, { sql, parameters })).data;

@@ -29,6 +29,13 @@ def prepare_database(app: Flask, config: Config) -> None:
         upgrade()
 
 
+def analyze_database(config: Config) -> None:
+    """Update the planner's statistics, as autovacuum does soon after a bulk load."""
+    engine = create_engine(config.database_url, isolation_level="AUTOCOMMIT", poolclass=NullPool)
+    with engine.connect() as connection:
+        connection.execute(text("VACUUM ANALYZE"))
+
+
 def drop_test_database(config: Config) -> None:
     if not str(config.database_url.database).startswith("verandah_test_"):
         raise ValueError(f"database={config.database_url.database} is not a test database")

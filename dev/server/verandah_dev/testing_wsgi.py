@@ -12,11 +12,12 @@ from sqlalchemy import CursorResult, text
 
 from verandah.access.tokens import TokenPurpose, create_token
 from verandah.database import set_organisation
-from verandah.extensions import db
+from verandah.extensions import db, get_config
 from verandah.integrations import get_integrations
 from verandah.models.users import AuthSession
 from verandah.shifts.evidence import lock_shifts
 from verandah.shifts.status import update_shift_states
+from verandah_dev.database import analyze_database
 from verandah_dev.demo import add_banksia
 from verandah_dev.mailer import FakeMailer
 from verandah_dev.wsgi import app
@@ -71,6 +72,12 @@ def create_test_tokens(org_id: UUID) -> list[str]:
     ]
     db.session.add_all(auth_sessions)
     return [create_token(auth_session, TokenPurpose.ACCESS) for auth_session in auth_sessions]
+
+
+@app.post("/test/analyze")
+def analyze_test_database() -> dict[str, Any]:
+    analyze_database(get_config())
+    return {}
 
 
 @app.get("/test/emails")

@@ -128,7 +128,7 @@ class SmtpServer:
         self.authority_path = directory / "smtp-authority.pem"
         self.subjects = []
         self._is_stalled = False
-        self._has_waiting_sender = False
+        self._stalled_sender_count = 0
         authority = trustme.CA()
         authority.cert_pem.write_to_path(self.authority_path)
         tls_context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
@@ -148,20 +148,22 @@ class SmtpServer:
         self._controller.stop()
 
     @contextmanager
-    def stall_sender(self):
-        """Run the block while a sender waits for a reply. Its email is never accepted."""
-        self._is_stalled, self._has_waiting_sender = True, False
+    def stall_senders(self):
+        """During the block, each sender waits for a reply. Its email is never accepted."""
+        self._is_stalled, self._stalled_sender_count = True, 0
         try:
-            wait_until(lambda: self._has_waiting_sender, "an email is being sent")
             yield
         finally:
             self._is_stalled = False
+
+    def wait_for_stalled_senders(self, count):
+        wait_until(lambda: self._stalled_sender_count >= count, f"{count} senders are stalled")
 
     async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
         if not self._is_stalled:
             self.subjects.append(email.message_from_bytes(envelope.content)["Subject"])
             return "250 OK"
-        self._has_waiting_sender = True
+        self._stalled_sender_count += 1
         while self._is_stalled:
             await asyncio.sleep(POLL_INTERVAL_SECONDS)
         return "451 Try again later"

@@ -11,6 +11,8 @@ from resilience.processes import LOOPBACK, TIMEOUT_SECONDS, wait_until
 from resilience.provider import COORDINATOR
 from resilience.socket_client import connect_socket, record_socket_events
 
+CELERY_CONCURRENCY = 4
+
 
 @contextmanager
 def stop_postgres(deployment):
@@ -49,6 +51,19 @@ def test_periodic_jobs_resume_after_beat_fails_to_reach_redis(deployment):
     previous_log_size = beat_log_path.stat().st_size
     deployment.redis.kill()
     wait_until(lambda: beat_log_path.stat().st_size > previous_log_size, "beat logs the outage")
+
+    deployment.redis.start()
+
+    deployment.wait_until_healthy()
+
+
+def test_celery_worker_survives_losing_redis_with_a_prefetched_task(deployment, phone, shift):
+    """With spare prefetch capacity, the worker is also polling Redis when it stops."""
+    with deployment.smtp.stall_senders():
+        for _ in range(CELERY_CONCURRENCY + 2):
+            phone.push(build_incident_item(shift))
+        deployment.smtp.wait_for_stalled_senders(CELERY_CONCURRENCY)
+        deployment.redis.kill()
 
     deployment.redis.start()
 

@@ -22,7 +22,8 @@ def kill_api_workers(deployment, load):
 
 def kill_celery_worker(deployment, load):
     """Kill it while it sends an alert, which the mail server has not accepted."""
-    with deployment.smtp.stall_sender():
+    with deployment.smtp.stall_senders():
+        deployment.smtp.wait_for_stalled_senders(1)
         deployment.celery_worker.kill()
     load.wait_for_rounds()
     deployment.celery_worker.start()
@@ -36,7 +37,7 @@ def restart_postgres(deployment, load):
 
 def restart_redis(deployment, load):
     """Kill it while the Celery worker has both running and prefetched tasks."""
-    with deployment.smtp.stall_sender():
+    with deployment.smtp.stall_senders():
         load.wait_for_rounds()
         deployment.redis.kill()
         load.wait_for_rounds()

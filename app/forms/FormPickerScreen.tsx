@@ -11,8 +11,9 @@ import { StackScreen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { Input } from '@/components/ui/TextField';
+import { useClientRecord } from '@/hooks/useClientRecord';
 import { useFormDrafts } from '@/hooks/useForms';
-import { useRecord, useRecordList } from '@/hooks/useRecords';
+import { useRecordList } from '@/hooks/useRecords';
 import { useUserServices } from '@/hooks/useServices';
 import { isDraftFor } from '@/lib/forms/draft';
 import { getClientName } from '@/lib/people/names';
@@ -23,7 +24,7 @@ export function FormPickerScreen({ route }: ScreenProps<'FormPicker'>): ReactEle
   const { t } = useTranslation();
   const { syncEngine } = useUserServices();
   const { clientId, shiftId } = route.params;
-  const client = useRecord('clients', clientId);
+  const client = useClientRecord(clientId).record?.client;
   const drafts = useFormDrafts().filter((draft) => draft.clientId === clientId);
 
   return (

@@ -5,8 +5,8 @@ import type { ScreenProps } from '@/app/navigation/types';
 import { NoteList } from '@/components/notes/NoteList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackScreen } from '@/components/ui/Screen';
+import { useClientRecord } from '@/hooks/useClientRecord';
 import { useClientThreads, useNotePages } from '@/hooks/useNotes';
-import { useRecord } from '@/hooks/useRecords';
 import { useUserServices } from '@/hooks/useServices';
 import { listThreadNotes } from '@/lib/notes/thread';
 import { getClientFirstName } from '@/lib/people/names';
@@ -16,7 +16,7 @@ export function ClientNotesScreen({ route }: ScreenProps<'ClientNotes'>): ReactE
   const { t } = useTranslation();
   const { syncEngine } = useUserServices();
   const { clientId } = route.params;
-  const client = useRecord('clients', clientId);
+  const client = useClientRecord(clientId).record?.client;
   const query = useNotePages({ clientId });
   const fetched = useMemo(() => {
     const items = query.data?.pages.flatMap((page) => page.items) ?? [];

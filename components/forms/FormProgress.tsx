@@ -8,7 +8,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import type { FormSteps } from '@/hooks/forms/useFormSteps';
-import { useRecord } from '@/hooks/useRecords';
+import { useClientRecord } from '@/hooks/useClientRecord';
 import type { FormDraft } from '@/lib/forms/draft';
 import { getClientName } from '@/lib/people/names';
 
@@ -20,7 +20,7 @@ interface FormProgressProps {
 /** Says which form this is, whom it is for and how far it has come, and titles the step. */
 export function FormProgress({ draft, steps }: FormProgressProps): ReactElement {
   const { t } = useTranslation();
-  const client = useRecord('clients', draft.clientId);
+  const client = useClientRecord(draft.clientId).record?.client;
   const { section, stepNumber, stepCount } = steps;
   const title = section?.title ?? t('forms.runner.reviewTitle');
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);

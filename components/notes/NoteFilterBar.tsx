@@ -40,7 +40,7 @@ export function NoteFilterBar({ filters, onChange }: NoteFilterBarProps): ReactE
 
   return (
     <Row wrap gap="xs">
-      <Row gap="xs" style={styles.pair}>
+      <Row wrap gap="xs" style={styles.pair}>
         <OptionFilter
           label={t('notes.team.client')}
           allLabel={t('notes.team.allClients')}
@@ -56,7 +56,7 @@ export function NoteFilterBar({ filters, onChange }: NoteFilterBarProps): ReactE
           onChange={(authorId) => onChange({ authorId })}
         />
       </Row>
-      <Row gap="xs" style={styles.pair}>
+      <Row wrap gap="xs" style={styles.pair}>
         <OptionFilter
           label={t('notes.team.type')}
           allLabel={t('notes.team.allTypes')}

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -28,6 +29,7 @@ export function Field({
 }
 
 export function FieldError({ message }: { message: string }): ReactElement {
+  useAnnouncement(message);
   return (
     <Row gap="xs" role="alert" aria-live="polite" accessible>
       <Icon name="alert-circle" size={16} color="danger" />

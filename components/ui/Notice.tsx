@@ -9,6 +9,7 @@ import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
 import { Strong, Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
   neutral: 'info',
@@ -39,6 +40,7 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const backgroundColor = getTint(getToneColor(useColors(), tone));
+  useAnnouncement(tone === 'danger' ? [title, message].filter(Boolean).join(' ') : null);
   const isTextLarge = useIsTextLarge();
   return (
     <View

@@ -12,7 +12,7 @@ async function takeScreenshot(page: Page): Promise<Buffer> {
   return page.screenshot();
 }
 
-// Copy screenshots/readme.png to docs/images/screens.png.
+// docs/images/screens.png is screenshots/readme.png, reduced to 256 colours.
 test('the README’s picture', async ({ openApp, organisation }) => {
   const roundToQuarterHour = (column: string) =>
     `${column} = date_bin('15 minutes', ${column} + interval '5 minutes', '2000-01-01')`;

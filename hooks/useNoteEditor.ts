@@ -21,9 +21,9 @@ import type { NoteRoutes } from '@/lib/notes/routes';
 import { getCurrentIncident } from '@/lib/notes/thread';
 import { getClientName } from '@/lib/people/names';
 
+import { useClientRecord } from './useClientRecord';
 import { useDraftSaver, type DraftSaveState } from './useDrafts';
 import { useNoteThread } from './useNotes';
-import { useRecord } from './useRecords';
 import { useUserServices } from './useServices';
 
 export interface NoteEditor {
@@ -105,7 +105,7 @@ export function useNoteEditor(params: NoteRoutes['NoteEditor']): NoteEditor {
 function useInitialDraft(noteId: string, params: NoteRoutes['NoteEditor']): NoteDraft {
   const { t } = useTranslation();
   const { drafts, serverClock } = useUserServices();
-  const client = useRecord('clients', params.clientId);
+  const client = useClientRecord(params.clientId).record?.client;
   const parent = useNoteThread(params.parentNoteId);
 
   const [draft] = useState((): NoteDraft => {

@@ -12,13 +12,22 @@ import { reportError } from '@/lib/crashes/reportError';
 import { buildNoteItem } from '../support/outboxItems';
 import { createTestOrganisation, startPhone, type Phone } from '../support/phone';
 import { waitUntil } from '../support/waitUntil';
+import { answerClient, correctShift, reviewIncident, searchForMarker } from './coordinatorWrites';
 import {
   buildMarkedItems,
   MARKER,
+  sendMarkedAttachment,
   stageMarkedFile,
   writeAsClient,
-  writeAsCoordinator,
 } from './markerWrites';
+import {
+  API_KEY_SECRET,
+  createProviderApi,
+  downloadExports,
+  importClients,
+  publishDocument,
+  sendBatches,
+} from './providerWrites';
 
 type InspectedPhone = { phone: Phone; memory: DeviceMemory };
 
@@ -32,6 +41,7 @@ const found = {
   decryptedCaches: [] as string[],
   signedOutKeys: [] as string[][],
   signedOutNotificationCount: 0,
+  exportedFiles: [] as string[],
   serverLog: '',
 };
 
@@ -69,9 +79,13 @@ beforeAll(async () => {
   device.network.setConnected(false);
   for (const item of [...items, refusedItem]) await services.submit(item);
   await services.drafts.getState().save({ id: 'draft', kind: 'note', updatedAt: '', data: MARKER });
-  await stageMarkedFile(worker.phone, tom);
-  const fileId = await stageMarkedFile(worker.phone, maggie);
+  await stageMarkedFile(worker.phone, { draftId: tom, target: { clientId: tom } });
+  const fileId = await stageMarkedFile(worker.phone, {
+    draftId: maggie,
+    target: { clientId: maggie },
+  });
   await services.media.uploads.getState().queueDrafts([maggie]);
+  const attachmentId = await sendMarkedAttachment(organisation, worker.phone);
   reportError(device.crashReporter, new Error(MARKER));
   await services.syncEngine.sync();
   await waitUntil(() => device.files.listTemporaryUris().length === 0);
@@ -79,17 +93,27 @@ beforeAll(async () => {
 
   device.network.setConnected(true);
   await services.syncEngine.sync();
-  const unsentItems = services.outbox
-    .getState()
-    .items.filter(({ state }) => state !== 'acknowledged');
-  expect(unsentItems).toMatchObject([{ recordId: refusedItem.recordId }]);
+  const listUnsentItems = () =>
+    services.outbox.getState().items.filter(({ state }) => state !== 'acknowledged');
+  // The message with an attachment is sent only after its upload.
+  await waitUntil(() => listUnsentItems().length === 1);
+  expect(listUnsentItems()).toMatchObject([{ recordId: refusedItem.recordId }]);
   await waitUntil(() => services.records.getState().records.mediaItems?.[fileId]);
-  await coordinator.phone.services.media.readFile({ type: 'media', id: fileId });
-  await writeAsCoordinator(
-    coordinator.phone,
-    items.find(({ entity }) => entity === 'note')!.recordId,
-  );
-  await writeAsClient(organisation, client.phone);
+  for (const id of [fileId, attachmentId]) {
+    await coordinator.phone.services.media.readFile({ type: 'media', id });
+  }
+  await searchForMarker(coordinator.phone);
+  await correctShift(organisation, coordinator.phone);
+  await reviewIncident(coordinator.phone, items.find(({ entity }) => entity === 'note')!.recordId);
+  await answerClient(coordinator.phone, await writeAsClient(organisation, client.phone));
+
+  const providerApi = createProviderApi(organisation);
+  await importClients(providerApi);
+  await sendBatches(organisation, providerApi);
+  const documentId = await publishDocument(providerApi);
+  await services.media.readFile({ type: 'document', id: documentId });
+  found.exportedFiles = await downloadExports(providerApi);
+
   const wrongLogin = { orgCode: organisation.code, username: MARKER, password: MARKER };
   await expect(app.session.getState().signIn(wrongLogin)).rejects.toThrow();
   await app.httpClient.request('post', '/auth/password-codes', { body: wrongLogin });
@@ -126,6 +150,11 @@ test('the marker reaches the cache of every role', () => {
   expect(found.decryptedCaches.map((cache) => cache.includes(MARKER))).toEqual([true, true, true]);
 });
 
+test('the marker reaches every export', () => {
+  expect(found.exportedFiles).not.toEqual([]);
+  expect(found.exportedFiles.filter((text) => !text.includes(MARKER))).toEqual([]);
+});
+
 test('unsent records, drafts, files and crash reports hold no plain text', () => {
   expect(found.offlineDevice).toContain('/outbox/');
   expect(found.offlineDevice.match(SENSITIVE_TEXT)?.[0]).toBeUndefined();
@@ -143,6 +172,11 @@ test('the server logs requests without their text or tokens', () => {
   expect(found.serverLog).toContain('POST /sync/push status=200');
   expect(found.serverLog).not.toMatch(SENSITIVE_TEXT);
   expect(found.serverLog).not.toMatch(/priya|eyJ/i);
+});
+
+test("the server's log holds no API key", () => {
+  expect(found.serverLog).toContain('POST /provider/shifts status=200');
+  expect(found.serverLog).not.toContain(API_KEY_SECRET);
 });
 
 test('sign-out leaves nothing of the user but, offline, the revocation token', () => {

@@ -1,3 +1,4 @@
+import type { UploadDraft } from '@/lib/media/upload';
 import type { NewOutboxItem, OutboxEntity } from '@/lib/sync/outboxItem';
 
 import { getTeamConversationId } from '../support/conversations';
@@ -63,20 +64,39 @@ export async function buildMarkedItems(organisation: TestOrganisation): Promise<
 }
 
 /** Picks a file with the marker in its name, content and caption, and returns its id. */
-export async function stageMarkedFile(phone: Phone, clientId: string): Promise<string> {
+export async function stageMarkedFile(phone: Phone, draft: UploadDraft): Promise<string> {
   const { media } = phone.services;
   const bytes = new TextEncoder().encode(`%PDF-1.4 ${MARKER}`);
   phone.device.mediaPicker.chosenFiles = [
     { name: `${MARKER}.pdf`, mime: 'application/pdf', bytes },
   ];
-  const draft = { draftId: clientId, target: { clientId } };
   await media.pick('file', draft, { maxCount: 1, photosOnly: false });
   const id = media.uploads.getState().uploads.at(-1)?.id ?? '';
   await media.uploads.getState().setCaption(id, MARKER);
   return id;
 }
 
-export async function writeAsClient(organisation: TestOrganisation, phone: Phone): Promise<void> {
+/** Queues a team message with a marked file, and returns the file's id. */
+export async function sendMarkedAttachment(
+  organisation: TestOrganisation,
+  phone: Phone,
+): Promise<string> {
+  const id = crypto.randomUUID();
+  const conversationId = await getTeamConversationId(organisation);
+  const mediaId = await stageMarkedFile(phone, { draftId: id, target: { conversationId } });
+  await phone.services.messages.sendMessage({ id, conversationId, body: MARKER, mediaId });
+  return mediaId;
+}
+
+export interface ClientRecordIds {
+  changeRequestId: string;
+  feedbackId: string;
+}
+
+export async function writeAsClient(
+  organisation: TestOrganisation,
+  phone: Phone,
+): Promise<ClientRecordIds> {
   const { request } = phone.services.apiClient;
   const clientId = organisation.clientIds.maggie;
   const email = `${MARKER}@example.org`;
@@ -87,7 +107,7 @@ export async function writeAsClient(organisation: TestOrganisation, phone: Phone
     { clientId },
   );
 
-  await request('post', '/change-requests', {
+  const changeRequest = await request('post', '/change-requests', {
     body: {
       id: crypto.randomUUID(),
       shiftId: visit?.id ?? '',
@@ -96,7 +116,7 @@ export async function writeAsClient(organisation: TestOrganisation, phone: Phone
       reason: MARKER,
     },
   });
-  await request('post', '/feedback', {
+  const feedback = await request('post', '/feedback', {
     body: { id: crypto.randomUUID(), clientId, kind: 'complaint', body: MARKER },
   });
   await request('put', '/clients/{client_id}/emergency-contacts/{contact_id}', {
@@ -113,13 +133,5 @@ export async function writeAsClient(organisation: TestOrganisation, phone: Phone
     body: { currentPassword, newPassword: `lantern ${MARKER} pebble` },
   });
   await request('post', '/profile/deletion-request', {});
-}
-
-export async function writeAsCoordinator(phone: Phone, incidentId: string): Promise<void> {
-  const { request } = phone.services.apiClient;
-  const path = { note_id: incidentId };
-  await request('get', '/notes', { query: { search: MARKER } });
-  await request('get', '/conversations/recipients', { query: { search: MARKER } });
-  await request('put', '/incidents/{note_id}/acknowledgement', { path });
-  await request('put', '/incidents/{note_id}/closure', { path, body: { outcome: MARKER } });
+  return { changeRequestId: changeRequest.id, feedbackId: feedback.id };
 }

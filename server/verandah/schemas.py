@@ -1,7 +1,7 @@
 """Base schemas and fields: camelCase in JSON, snake_case in Python."""
 
 import re
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime
 from enum import StrEnum
 from functools import partial
 from typing import Any
@@ -13,6 +13,7 @@ _UNSTORABLE_CHARACTERS = re.compile("[\x00\ud800-\udfff]")
 # Arithmetic on a timestamp near year 1 or 9999 overflows, in Python and in the app.
 _MIN_TIMESTAMP = datetime(1900, 1, 1, tzinfo=UTC)
 _MAX_TIMESTAMP = datetime(3000, 1, 1, tzinfo=UTC)
+DATE_RANGE = validate.Range(date(1900, 1, 1), date(2999, 12, 31))
 
 
 def replace_unstorable_characters(value: str) -> str:

@@ -1,4 +1,6 @@
 from datetime import timedelta
+from queue import SimpleQueue
+from threading import get_ident
 
 import pytest
 import time_machine
@@ -43,6 +45,19 @@ def test_database_key_survives_a_password_reset(code, set_password, worker):
 
 def test_requesting_a_code_leaves_the_password_working(code, log_in):
     assert log_in().status_code == 200
+
+
+def test_code_request_does_not_wait_for_the_task_queue(request_code, monkeypatch):
+    thread_ids = SimpleQueue()
+
+    def record_thread(_org_id):
+        thread_ids.put(get_ident())
+
+    monkeypatch.setattr(send_organisation_code_emails, "delay", record_thread)
+
+    request_code()
+
+    assert thread_ids.get(timeout=10) != get_ident()
 
 
 def test_code_works_once(code, set_password):

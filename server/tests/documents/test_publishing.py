@@ -13,7 +13,7 @@ from verandah.models.users import Role
 pytestmark = pytest.mark.usefixtures("shift")
 
 
-def withdraw(factory, document):
+def withdraw_stored_document(factory, document):
     with factory.transaction():
         withdraw_document(db.session.merge(document), get_now())
 
@@ -56,7 +56,7 @@ def test_only_a_pdf_can_be_published(publish):
 def test_withdrawn_document_cannot_be_downloaded(worker_api, factory, publish):
     document = publish()
 
-    withdraw(factory, document)
+    withdraw_stored_document(factory, document)
 
     assert worker_api.get(f"/documents/{document.id}/url").status_code == 404
 
@@ -79,7 +79,7 @@ def test_read_mark_belongs_to_one_user(worker_api, coordinator_api, publish):
 
 def test_read_of_a_withdrawn_document_is_dropped_without_failing(worker_api, factory, publish):
     document = publish()
-    withdraw(factory, document)
+    withdraw_stored_document(factory, document)
 
     assert worker_api.push_statuses(build_read_item(document)) == ["ok"]
     assert factory.list_records(DocumentRead) == []

@@ -6,6 +6,7 @@ from zipfile import ZipFile
 import pytest
 
 from tests.api import ApiClient, get_now
+from tests.media.builders import upload
 from verandah.extensions import db
 from verandah.models.notes import NoteRetraction
 from verandah.provider.api_keys import issue_api_key
@@ -44,6 +45,17 @@ def test_archive_holds_the_file_of_each_document(demo_archive):
     names = [name for name in demo_archive.namelist() if name.startswith("documents/")]
 
     assert [demo_archive.read(name)[:5] for name in names] == [b"%PDF-"] * max(1, len(documents))
+
+
+def test_file_with_a_non_latin_name_keeps_its_extension(
+    factory, client, coordinator_api, provider_api
+):
+    factory.update(client, external_id="C1")
+    upload(coordinator_api, clientId=client.id, fileName="照片.jpg")
+
+    names = download_archive(provider_api, "C1").namelist()
+
+    assert [name[-4:] for name in names if name.startswith("media/")] == [".jpg"]
 
 
 def test_archive_names_no_other_client(demo_archive):

@@ -10,7 +10,7 @@ from verandah.models.users import Role
 SIRS_PRIORITY_1 = {"scheme": "sirs", "reportableType": "neglect", "priority": 1}
 
 
-def classify(api, review_url, body=SIRS_PRIORITY_1):
+def classify_incident(api, review_url, body=SIRS_PRIORITY_1):
     return api.post(f"{review_url}/classifications", json=body)
 
 
@@ -21,7 +21,7 @@ def record_notice(api, review_url, review):
     )
 
 
-def close(api, review_url):
+def close_incident(api, review_url):
     return api.put(f"{review_url}/closure", json={"outcome": "A rail was fitted."})
 
 
@@ -50,14 +50,14 @@ def test_second_acknowledgement_keeps_the_first(factory, coordinator_api, review
 
 
 def test_deadline_counts_from_submission_by_default(coordinator_api, incident, review_url):
-    review = classify(coordinator_api, review_url).json
+    review = classify_incident(coordinator_api, review_url).json
 
     submitted_at = datetime.fromisoformat(incident["payload"]["submittedAt"])
     assert get_due_time(review) == submitted_at + timedelta(hours=24)
 
 
 def test_recording_awareness_moves_existing_deadlines(coordinator_api, review_url):
-    classify(coordinator_api, review_url)
+    classify_incident(coordinator_api, review_url)
     aware_at = get_now() - timedelta(hours=5)
 
     response = coordinator_api.put(
@@ -86,17 +86,17 @@ def test_unclassified_reportable_incident_has_24_hours(worker_api, coordinator_a
 
 
 def test_incident_can_fall_under_several_schemes(coordinator_api, review_url):
-    classify(coordinator_api, review_url)
+    classify_incident(coordinator_api, review_url)
 
-    review = classify(coordinator_api, review_url, {"scheme": "cims"}).json
+    review = classify_incident(coordinator_api, review_url, {"scheme": "cims"}).json
 
     assert [entry["scheme"] for entry in review["classifications"]] == ["sirs", "cims"]
 
 
 def test_repeated_classification_is_stored_once(coordinator_api, review_url):
-    classify(coordinator_api, review_url)
+    classify_incident(coordinator_api, review_url)
 
-    assert len(classify(coordinator_api, review_url).json["deadlines"]) == 1
+    assert len(classify_incident(coordinator_api, review_url).json["deadlines"]) == 1
 
 
 @pytest.mark.parametrize(
@@ -111,19 +111,19 @@ def test_repeated_classification_is_stored_once(coordinator_api, review_url):
     ],
 )
 def test_incomplete_classification_is_refused(coordinator_api, review_url, body):
-    assert classify(coordinator_api, review_url, body).status_code == 422
+    assert classify_incident(coordinator_api, review_url, body).status_code == 422
 
 
 def test_harm_answer_cannot_postpone_another_ndis_type(coordinator_api, review_url):
     body = {"scheme": "ndis", "reportableType": "abuse_or_neglect", "causedHarm": False}
 
-    review = classify(coordinator_api, review_url, body).json
+    review = classify_incident(coordinator_api, review_url, body).json
 
     assert get_due_time(review) <= get_now() + timedelta(hours=24)
 
 
 def test_removed_classification_stays_in_the_audit_log(factory, coordinator_api, review_url):
-    [classification] = classify(coordinator_api, review_url).json["classifications"]
+    [classification] = classify_incident(coordinator_api, review_url).json["classifications"]
 
     coordinator_api.delete(f"{review_url}/classifications/{classification['id']}")
 
@@ -132,7 +132,7 @@ def test_removed_classification_stays_in_the_audit_log(factory, coordinator_api,
 
 
 def test_classification_with_a_notice_cannot_be_removed(coordinator_api, review_url):
-    review = classify(coordinator_api, review_url).json
+    review = classify_incident(coordinator_api, review_url).json
     record_notice(coordinator_api, review_url, review)
 
     response = coordinator_api.delete(
@@ -143,7 +143,7 @@ def test_classification_with_a_notice_cannot_be_removed(coordinator_api, review_
 
 
 def test_notice_stops_the_countdown(coordinator_api, review_url):
-    review = classify(coordinator_api, review_url).json
+    review = classify_incident(coordinator_api, review_url).json
 
     review = record_notice(coordinator_api, review_url, review).json
 
@@ -151,25 +151,25 @@ def test_notice_stops_the_countdown(coordinator_api, review_url):
 
 
 def test_incident_with_an_outstanding_notice_cannot_be_closed(coordinator_api, review_url):
-    classify(coordinator_api, review_url)
+    classify_incident(coordinator_api, review_url)
 
-    assert close(coordinator_api, review_url).json["code"] == "notice_outstanding"
+    assert close_incident(coordinator_api, review_url).json["code"] == "notice_outstanding"
 
 
 def test_closed_incident_leaves_the_open_list(coordinator_api, review_url):
-    close(coordinator_api, review_url)
+    close_incident(coordinator_api, review_url)
 
     assert list_open_ids(coordinator_api) == []
 
 
 def test_closed_incident_cannot_be_classified(coordinator_api, review_url):
-    close(coordinator_api, review_url)
+    close_incident(coordinator_api, review_url)
 
-    assert classify(coordinator_api, review_url).json["code"] == "incident_closed"
+    assert classify_incident(coordinator_api, review_url).json["code"] == "incident_closed"
 
 
 def test_coordinator_can_reopen_an_incident(coordinator_api, incident, review_url):
-    close(coordinator_api, review_url)
+    close_incident(coordinator_api, review_url)
 
     coordinator_api.delete(f"{review_url}/closure")
 
@@ -179,7 +179,7 @@ def test_coordinator_can_reopen_an_incident(coordinator_api, incident, review_ur
 def test_workers_addendum_reopens_a_closed_incident(
     worker_api, coordinator_api, shift, incident, review_url
 ):
-    close(coordinator_api, review_url)
+    close_incident(coordinator_api, review_url)
 
     worker_api.push(build_note_item(shift, parentNoteId=incident["recordId"]))
 
@@ -188,9 +188,9 @@ def test_workers_addendum_reopens_a_closed_incident(
 
 def test_review_leaves_the_workers_report_unchanged(coordinator_api, review_url):
     thread = coordinator_api.get(review_url).json["thread"]
-    record_notice(coordinator_api, review_url, classify(coordinator_api, review_url).json)
+    record_notice(coordinator_api, review_url, classify_incident(coordinator_api, review_url).json)
 
-    assert close(coordinator_api, review_url).json["thread"] == thread
+    assert close_incident(coordinator_api, review_url).json["thread"] == thread
 
 
 def test_open_list_is_most_urgent_first(worker_api, coordinator_api, shift):
@@ -198,7 +198,7 @@ def test_open_list_is_most_urgent_first(worker_api, coordinator_api, shift):
         build_incident_item(shift, severity=severity) for severity in ("low", "low", "high")
     ]
     worker_api.push(*items)
-    classify(coordinator_api, f"/incidents/{with_deadline['recordId']}")
+    classify_incident(coordinator_api, f"/incidents/{with_deadline['recordId']}")
 
     expected_ids = [item["recordId"] for item in (unacknowledged, with_deadline, low)]
     assert list_open_ids(coordinator_api) == expected_ids

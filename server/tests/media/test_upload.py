@@ -142,6 +142,15 @@ def test_thumbnail_is_small_and_upright(worker_api, client):
     assert Image.open(BytesIO(response.data)).size == (360, 480)
 
 
+def test_thumbnail_of_a_transparent_image_has_a_white_background(worker_api, client):
+    content = build_image(image_format="PNG", mode="RGBA")
+    item = upload(worker_api, content, clientId=client.id).json
+
+    response = download(worker_api, f"/media/{item['id']}/url", variant="thumbnail")
+
+    assert Image.open(BytesIO(response.data)).getpixel((0, 0)) == (255, 255, 255)
+
+
 def test_signed_url_stops_working_after_five_minutes(worker_api, client):
     item = upload(worker_api, clientId=client.id).json
     url = worker_api.get(f"/media/{item['id']}/url").json["url"]

@@ -125,6 +125,17 @@ def test_search_finds_an_incident_by_its_detail(worker_api, coordinator_api, shi
     assert len(list_bodies(coordinator_api, search="morris")) == 1
 
 
+def test_search_finds_an_incident_by_an_addendums_detail(worker_api, coordinator_api, shift):
+    original = build_incident_item(shift)
+    addendum = build_incident_item(shift, witnesses="Bev Morris")
+    addendum["payload"]["parentNoteId"] = original["recordId"]
+    worker_api.push(original, addendum, build_incident_item(shift))
+
+    items = coordinator_api.get("/notes?search=morris").json["items"]
+
+    assert [item["note"]["id"] for item in items] == [original["recordId"]]
+
+
 def test_search_continues_past_its_scan_limit(
     factory, worker, coordinator_api, client, monkeypatch
 ):

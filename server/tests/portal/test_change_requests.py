@@ -115,6 +115,13 @@ def test_invalid_request_is_refused(participant_api, visit, overrides):
     assert get_error(response) == (422, "validation_failed")
 
 
+def test_proposal_longer_than_a_rostered_shift_can_be_is_refused(participant_api, visit):
+    end_at = visit.start_at + timedelta(days=7, minutes=1)
+    times = {"proposedStart": visit.start_at.isoformat(), "proposedEnd": end_at.isoformat()}
+
+    assert get_error(send_request(participant_api, visit, **times)) == (422, "validation_failed")
+
+
 def test_proposed_time_in_the_past_is_refused(participant_api, visit):
     times = {"proposedStart": "2020-01-01T09:00:00Z", "proposedEnd": "2020-01-01T10:00:00Z"}
 

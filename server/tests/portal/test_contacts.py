@@ -53,6 +53,15 @@ def test_deletion_promotes_the_next_contact(participant_api, client, contacts):
     assert pull_contacts(participant_api) == [(1, "Bob")]
 
 
+def test_deletion_keeps_the_order_of_contacts_with_equal_priority(factory, participant_api, client):
+    names = ["Ann", "Bob", "Cam", "Dee", "Eve", "Fay"]
+    contacts = [create_contact(factory, client, name, 1) for name in names]
+
+    participant_api.delete(get_path(client, contacts[0].id))
+
+    assert [name for _, name in pull_contacts(participant_api)] == names[1:]
+
+
 def test_contacts_can_be_reordered(participant_api, client, contacts):
     body = {"contactIds": [str(contact.id) for contact in reversed(contacts)]}
 

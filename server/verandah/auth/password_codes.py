@@ -19,7 +19,7 @@ ISSUED_CODE_LIFETIME = timedelta(days=7)
 
 
 def create_password_code(user: User, now: datetime, *, is_issued_by_provider: bool) -> PasswordCode:
-    """Replace the user's code of the same origin, so a stranger's request voids no issued code."""
+    """Replace the user's code of the same origin, so an anonymous request voids no issued code."""
     db.session.execute(
         delete(PasswordCode).where(
             PasswordCode.org_id == user.org_id,

@@ -1,5 +1,6 @@
 import logging
 from datetime import UTC, datetime, timedelta
+from functools import partial
 from uuid import UUID
 
 from celery import shared_task
@@ -7,19 +8,21 @@ from sqlalchemy import delete, select
 
 from verandah.auth.emails import build_issued_code_email, build_requested_code_email
 from verandah.auth.password_codes import generate_code
-from verandah.database import organisation_transaction, run_after_commit
+from verandah.database import organisation_transaction
 from verandah.extensions import db
 from verandah.integrations import get_integrations
 from verandah.jobs import PeriodicJob
 from verandah.models.credentials import PasswordCode
 from verandah.models.organisations import Organisation
 from verandah.models.users import User
+from verandah.notifications.background import publish_after_commit
 
 logger = logging.getLogger(__name__)
 
 
 def enqueue_code_emails(org_id: UUID) -> None:
-    run_after_commit(lambda: send_organisation_code_emails.delay(org_id))
+    # Waiting for Redis would make the response time reveal that the account exists.
+    publish_after_commit(partial(send_organisation_code_emails.delay, org_id))
 
 
 @shared_task

@@ -7,10 +7,10 @@ from verandah.change_requests.rules import ApprovalBlocker
 from verandah.models.change_requests import ChangeRequestKind, ChangeRequestStatus
 from verandah.pagination import PageQuerySchema, PageSchema
 from verandah.schemas import Choice, RequestSchema, ResponseSchema, Text, Timestamp
+from verandah.shifts.schemas import MAX_SHIFT_DURATION
 
 MAX_TEXT_LENGTH = 2000
 MAX_CLASH_COUNT = 1000
-MAX_PROPOSED_DURATION = timedelta(days=14)
 
 
 class NewChangeRequestSchema(RequestSchema):
@@ -34,9 +34,9 @@ class NewChangeRequestSchema(RequestSchema):
                 raise ValidationError("Allowed only when kind is reschedule.", "proposedStart")
         elif start is None or end is None:
             raise ValidationError("A reschedule needs both proposed times.", "proposedStart")
-        elif not timedelta() < end - start <= MAX_PROPOSED_DURATION:
+        elif not timedelta() < end - start <= MAX_SHIFT_DURATION:
             raise ValidationError(
-                f"Must be after proposedStart, by at most {MAX_PROPOSED_DURATION.days} days.",
+                f"Must be after proposedStart, by at most {MAX_SHIFT_DURATION.days} days.",
                 "proposedEnd",
             )
 

@@ -29,4 +29,4 @@ def get_client(caller: Caller, client_id: UUID) -> Any:
 @blueprint.response(200, EmergencyContactSchema(many=True))
 def list_emergency_contacts(caller: Caller, client_id: UUID) -> Sequence[EmergencyContact]:
     """List a client's emergency contacts, first to call first."""
-    return service.list_emergency_contacts(caller, client_id)
+    return service.list_emergency_contacts(service.get_client(caller, client_id))

@@ -17,8 +17,7 @@ def get_client(caller: Caller, client_id: UUID) -> Client:
     return client
 
 
-def list_emergency_contacts(caller: Caller, client_id: UUID) -> Sequence[EmergencyContact]:
-    client = get_client(caller, client_id)
+def list_emergency_contacts(client: Client) -> Sequence[EmergencyContact]:
     return db.session.scalars(
         select(EmergencyContact)
         .where(

@@ -1,6 +1,6 @@
 """A coordinator's actions on a locked review. None of them changes the worker's report."""
 
-from datetime import datetime, timedelta
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
@@ -12,9 +12,7 @@ from verandah.incidents.alerts import notify_author_of_acknowledgement
 from verandah.incidents.deadlines import calculate_deadlines
 from verandah.incidents.queries import list_classifications, list_deadlines
 from verandah.models.incidents import IncidentClassification, IncidentDeadline, IncidentReview
-
-# How far ahead of the server's clock a phone's "now" can be.
-CLOCK_TOLERANCE = timedelta(minutes=5)
+from verandah.shifts.clock_events import MAX_CLOCK_ERROR
 
 
 def acknowledge_incident(caller: Caller, review: IncidentReview) -> None:
@@ -124,7 +122,7 @@ def _check_open(review: IncidentReview) -> None:
 
 
 def _check_not_future(caller: Caller, name: str, timestamp: datetime) -> None:
-    if timestamp > caller.now + CLOCK_TOLERANCE:
+    if timestamp > caller.now + MAX_CLOCK_ERROR:
         raise InvalidInputError(
             f"{name}={timestamp.isoformat()} is in the future", code="time_in_future"
         )

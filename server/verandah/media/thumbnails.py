@@ -19,8 +19,8 @@ def create_thumbnail(content: IO[bytes]) -> BytesIO:
             if image.width * image.height > MAX_PIXEL_COUNT:
                 raise Image.DecompressionBombError
             image.thumbnail((THUMBNAIL_EDGE_PX, THUMBNAIL_EDGE_PX))
-            upright_image = ImageOps.exif_transpose(image).convert("RGB")
-            upright_image.save(thumbnail, "JPEG", quality=THUMBNAIL_QUALITY)
+            upright_image = ImageOps.exif_transpose(image)
+            _remove_transparency(upright_image).save(thumbnail, "JPEG", quality=THUMBNAIL_QUALITY)
     except Image.DecompressionBombError as error:
         raise InvalidInputError(
             f"image exceeds the limit of {MAX_PIXEL_COUNT} pixels", code="image_too_large"
@@ -31,3 +31,9 @@ def create_thumbnail(content: IO[bytes]) -> BytesIO:
     content.seek(0)
     thumbnail.seek(0)
     return thumbnail
+
+
+def _remove_transparency(image: Image.Image) -> Image.Image:
+    """Composite on white: JPEG has no alpha channel, and a transparent pixel is often black."""
+    background = Image.new("RGBA", image.size, "white")
+    return Image.alpha_composite(background, image.convert("RGBA")).convert("RGB")

@@ -1,18 +1,15 @@
-from datetime import date
 from typing import Any
 
 from marshmallow import ValidationError, fields, validate, validates_schema
 
 from verandah.models.notes import IncidentSeverity, NoteType
 from verandah.pagination import PageQuerySchema, PageSchema
-from verandah.schemas import Choice, RequestSchema, ResponseSchema, Text, Timestamp
+from verandah.schemas import DATE_RANGE, Choice, RequestSchema, ResponseSchema, Text, Timestamp
 
 MAX_BODY_LENGTH = 20_000
 MAX_DETAIL_LENGTH = 4000
 MAX_GOAL_COUNT = 50
 MAX_SEARCH_LENGTH = 100
-
-_DATE_RANGE = validate.Range(date(1900, 1, 1), date(2999, 12, 31))
 
 
 class IncidentPayloadSchema(RequestSchema):
@@ -96,11 +93,11 @@ class NoteQuerySchema(PageQuerySchema):
     type = Choice(NoteType, load_default=None)
     from_date = fields.Date(
         load_default=None,
-        validate=_DATE_RANGE,
+        validate=DATE_RANGE,
         metadata={"description": "The first day, in the organisation's time zone."},
     )
     to_date = fields.Date(
-        load_default=None, validate=_DATE_RANGE, metadata={"description": "The last day."}
+        load_default=None, validate=DATE_RANGE, metadata={"description": "The last day."}
     )
     search = Text(
         MAX_SEARCH_LENGTH,

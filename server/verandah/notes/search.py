@@ -108,14 +108,20 @@ def _fetch_scan_end(notes: Select[Note], cursor: PagePosition | None) -> Page[No
 
 
 def _has_word(word: str) -> ColumnElement[bool]:
-    """Return a condition on `Note`: its body, incident detail or an addendum contains `word`."""
+    """Return a condition on `Note`: it or one of its addenda contains `word`."""
     addendum = aliased(Note)
     # PostgreSQL would answer EXISTS by searching every note of the organisation once.
     is_in_addendum = (
-        select(func.bool_or(addendum.body.icontains(word, autoescape=True)))
+        select(func.bool_or(_has_word_in_own_text(addendum, word)))
+        .select_from(addendum)
         .where(addendum.org_id == Note.org_id, addendum.parent_note_id == Note.id)
         .scalar_subquery()
     )
+    return or_(_has_word_in_own_text(Note, word), is_in_addendum)
+
+
+def _has_word_in_own_text(note: type[Note], word: str) -> ColumnElement[bool]:
+    """Return a condition on `note`: its body or incident detail contains `word`."""
     detail = aliased(IncidentDetail)
     detail_text = func.concat_ws(
         " ",
@@ -129,11 +135,10 @@ def _has_word(word: str) -> ColumnElement[bool]:
     )
     is_in_detail = (
         select(detail_text.icontains(word, autoescape=True))
-        .where(detail.org_id == Note.org_id, detail.note_id == Note.id)
+        .where(detail.org_id == note.org_id, detail.note_id == note.id)
+        .correlate(note)
         .scalar_subquery()
     )
     return or_(
-        Note.body.icontains(word, autoescape=True),
-        is_in_addendum,
-        (Note.type == NoteType.INCIDENT) & is_in_detail,
+        note.body.icontains(word, autoescape=True), (note.type == NoteType.INCIDENT) & is_in_detail
     )

@@ -4,11 +4,10 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
-
 from verandah.access.caller import Caller
 from verandah.access.clients import check_permission
 from verandah.audit import add_record, update_record
+from verandah.clients.service import list_emergency_contacts
 from verandah.errors import ConflictError, NotFoundError
 from verandah.extensions import db
 from verandah.models.clients import Client, EmergencyContact, Permission
@@ -44,14 +43,14 @@ def delete_emergency_contact(caller: Caller, client_id: UUID, contact_id: UUID) 
         raise NotFoundError(f"contact_id={contact_id} not found")
     if contact.deleted_at is None:
         _apply_edit(caller, contact, deleted_at=caller.now)
-        _set_priorities(caller, _list_contacts(client))
+        _set_priorities(caller, list_emergency_contacts(client))
 
 
 def order_emergency_contacts(
     caller: Caller, client_id: UUID, contact_ids: list[UUID]
 ) -> list[EmergencyContact]:
     client = _lock_editable_client(caller, client_id)
-    contacts = {contact.id: contact for contact in _list_contacts(client)}
+    contacts = {contact.id: contact for contact in list_emergency_contacts(client)}
     if sorted(contact_ids) != sorted(contacts):
         raise ConflictError(
             f"contactIds must list each of the {len(contacts)} contacts once",
@@ -70,22 +69,10 @@ def _lock_editable_client(caller: Caller, client_id: UUID) -> Client:
     )
 
 
-def _list_contacts(client: Client) -> Sequence[EmergencyContact]:
-    return db.session.scalars(
-        select(EmergencyContact)
-        .where(
-            EmergencyContact.org_id == client.org_id,
-            EmergencyContact.client_id == client.id,
-            EmergencyContact.deleted_at.is_(None),
-        )
-        .order_by(EmergencyContact.priority, EmergencyContact.id)
-    ).all()
-
-
 def _add_contact(
     caller: Caller, client: Client, contact_id: UUID, values: dict[str, str]
 ) -> EmergencyContact:
-    contacts = _list_contacts(client)
+    contacts = list_emergency_contacts(client)
     if len(contacts) >= MAX_EMERGENCY_CONTACT_COUNT:
         raise ConflictError(
             f"client_id={client.id} has the limit of {MAX_EMERGENCY_CONTACT_COUNT} contacts",

@@ -1,4 +1,4 @@
-"""Stores clock-ins and clock-outs. Doubtful evidence is kept, and opens a review."""
+"""Stores clock-ins and clock-outs. An implausible event is stored too, and opens a review."""
 
 from collections import defaultdict
 from collections.abc import Collection, Sequence
@@ -25,6 +25,7 @@ from verandah.shifts.status import (
     update_shift_states,
 )
 
+# How far a phone's corrected time can differ from the server's.
 MAX_CLOCK_ERROR = timedelta(minutes=5)
 
 _LOCATION_REASONS = {

@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 from marshmallow import fields, validate
 
 from verandah.models.shifts import (
@@ -10,6 +12,8 @@ from verandah.models.shifts import (
 from verandah.schemas import Choice, RequestSchema, ResponseSchema, Text, Timestamp
 
 MAX_REASON_LENGTH = 2000
+
+MAX_SHIFT_DURATION = timedelta(days=7)
 
 
 class ShiftSchema(ResponseSchema):

@@ -82,7 +82,7 @@ def _list_records(model: Any, client: Client) -> Sequence[Any]:
 
 
 def _belongs_to_client(model: Any, client: Client) -> Any:
-    """A retracted note is about someone else, so it and what hangs on it are left out."""
+    """A retracted note is about someone else, so it and its dependent rows are omitted."""
 
     def select_own(column: Any) -> Any:
         owner = column.class_
@@ -116,7 +116,9 @@ def _find_names(scope: ExportScope, records: dict[Any, Sequence[Any]]) -> dict[s
 
 
 def _add_file(archive: ZipFile, directory: str, record: Any, file_name: str) -> None:
-    path = f"{directory}/{record.id}-{secure_filename(file_name)}"
+    # Applied to a name without ASCII letters alone, `secure_filename` drops the extension's dot.
+    safe_name = secure_filename(f"{record.id}-{file_name}")
+    path = f"{directory}/{safe_name}"
     with (
         closing(get_integrations().object_store.open_object(record.storage_key)) as source,
         archive.open(path, "w") as entry,

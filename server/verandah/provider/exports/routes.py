@@ -44,7 +44,7 @@ def read_changes(caller: ProviderCaller, query: dict[str, Any]) -> dict[str, Any
 @blueprint.response(200, ProviderMediaUrlSchema)
 def create_provider_media_url(caller: ProviderCaller, media_id: UUID) -> dict[str, str]:
     """Get a short-lived download address for a `media_item` of the feed."""
-    return {"url": service.create_media_url(caller.organisation, media_id)}
+    return {"url": service.create_media_url(caller.organisation, media_id, caller.now)}
 
 
 @blueprint.get(

@@ -1,4 +1,3 @@
-from datetime import date
 from typing import Any
 from uuid import UUID
 
@@ -6,16 +5,15 @@ from marshmallow import Schema, ValidationError, fields, validate
 
 from verandah.provider.exports.record_types import RECORD_TYPES
 from verandah.provider.exports.service import ExportFormat
-from verandah.schemas import Choice, RequestSchema, ResponseSchema, Text, Timestamp
+from verandah.schemas import DATE_RANGE, Choice, RequestSchema, ResponseSchema, Text, Timestamp
 
 MAX_FEED_PAGE_SIZE = 1000
 _MAX_TRANSACTION_ID = 2**63 - 1
-_DATE_RANGE = validate.Range(date(1900, 1, 1), date(2999, 12, 31))
 
 
 class ExportQuerySchema(RequestSchema):
-    from_date = fields.Date(required=True, data_key="from", validate=_DATE_RANGE)
-    to_date = fields.Date(required=True, data_key="to", validate=_DATE_RANGE)
+    from_date = fields.Date(required=True, data_key="from", validate=DATE_RANGE)
+    to_date = fields.Date(required=True, data_key="to", validate=DATE_RANGE)
     format = Choice(ExportFormat, load_default=ExportFormat.CSV)
     client_external_id = Text(200, load_default=None)
 

@@ -1,7 +1,7 @@
 """What the command and the HTTP routes share: choosing, auditing and writing an export."""
 
 from collections.abc import Iterator
-from datetime import date
+from datetime import date, datetime
 from enum import StrEnum
 from typing import IO
 from uuid import UUID
@@ -11,7 +11,7 @@ from sqlalchemy import select
 from verandah.audit import record_audit_event, record_export_event
 from verandah.errors import InvalidInputError, NotFoundError
 from verandah.extensions import db
-from verandah.integrations import get_integrations
+from verandah.media.downloads import create_download_url
 from verandah.models.clients import Client
 from verandah.models.media import MediaItem
 from verandah.models.organisations import Organisation
@@ -75,9 +75,8 @@ def get_client(organisation: Organisation, external_id: str) -> Client:
     return client
 
 
-def create_media_url(organisation: Organisation, media_id: UUID) -> str:
+def create_media_url(organisation: Organisation, media_id: UUID, now: datetime) -> str:
     item = db.session.get(MediaItem, (organisation.id, media_id))
     if item is None or item.conversation_id is not None:
         raise NotFoundError(f"media_id={media_id} not found")
-    record_audit_event("download", item)
-    return get_integrations().object_store.create_signed_url(item.storage_key, item.mime)
+    return create_download_url(item, item.storage_key, item.mime, now).url

@@ -3,7 +3,7 @@
 An omitted optional field keeps its stored value, and null clears it.
 """
 
-from datetime import date, timedelta
+from datetime import timedelta
 from enum import StrEnum
 from typing import Any
 
@@ -13,16 +13,14 @@ from verandah.forms.template_schema import FormTemplateContentSchema
 from verandah.models.clients import Permission
 from verandah.models.users import Role, UserStatus
 from verandah.phone_numbers import PhoneNumber
-from verandah.schemas import Choice, RequestSchema, Text, Timestamp
+from verandah.schemas import DATE_RANGE, Choice, RequestSchema, Text, Timestamp
+from verandah.shifts.schemas import MAX_SHIFT_DURATION
 
 MAX_NAME_LENGTH = 200
 MAX_ITEM_LENGTH = 500
 MAX_PARAGRAPH_LENGTH = 20_000
 MAX_LIST_LENGTH = 100
-MAX_SHIFT_DURATION = timedelta(days=7)
 MAX_AMOUNT_CENTS = 10**12
-
-_DATE_RANGE = validate.Range(date(1900, 1, 1), date(2999, 12, 31))
 
 
 class RosterStatus(StrEnum):
@@ -83,7 +81,7 @@ class UserRecordSchema(RecordSchema):
 class ClientRecordSchema(SiteRecordSchema):
     full_name = build_name_field(required=True)
     preferred_name = build_name_field(allow_none=True)
-    dob = fields.Date(required=True, validate=_DATE_RANGE)
+    dob = fields.Date(required=True, validate=DATE_RANGE)
     address = Text(MAX_ITEM_LENGTH, required=True)
     ndis_number = fields.String(
         allow_none=True, validate=validate.Regexp(r"^[0-9]{9}$(?!\n)", error="Must be 9 digits.")
@@ -111,7 +109,7 @@ class ClientLinkRecordSchema(RecordSchema):
     user_external_id = build_name_field(required=True)
     client_external_id = build_name_field(required=True)
     permissions = fields.List(Choice(Permission), validate=validate.Length(max=MAX_LIST_LENGTH))
-    end_date = fields.Date(allow_none=True, validate=_DATE_RANGE)
+    end_date = fields.Date(allow_none=True, validate=DATE_RANGE)
 
 
 class ShiftRecordSchema(SiteRecordSchema):
@@ -138,8 +136,8 @@ class ShiftRecordSchema(SiteRecordSchema):
 class FundingCategoryRecordSchema(RecordSchema):
     client_external_id = build_name_field(required=True)
     name = build_name_field(required=True)
-    period_start = fields.Date(required=True, validate=_DATE_RANGE)
-    period_end = fields.Date(required=True, validate=_DATE_RANGE)
+    period_start = fields.Date(required=True, validate=DATE_RANGE)
+    period_end = fields.Date(required=True, validate=DATE_RANGE)
     allocated_cents = fields.Integer(
         required=True,
         strict=True,

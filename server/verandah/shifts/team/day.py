@@ -11,11 +11,10 @@ from verandah.access.team_shifts import select_team_shifts
 from verandah.extensions import db
 from verandah.models.shifts import Shift, ShiftStatus
 from verandah.pagination import PagePosition, fetch_page
+from verandah.shifts.schemas import MAX_SHIFT_DURATION
 from verandah.shifts.team.summaries import ShiftSummary, summarise_shifts
 
 LATE_DELAY = timedelta(minutes=5)
-# Bounds the index scan for shifts that started on an earlier day.
-MAX_CARRY_OVER = timedelta(days=7)
 
 
 class ShiftProgress(StrEnum):
@@ -44,7 +43,8 @@ def get_team_day(
     """Return the counts of the whole day, and one page of its shifts by start time."""
     day_start = datetime.combine(day, time(), caller.organisation.zone_info)
     shifts = select_team_shifts(caller.viewer).where(
-        Shift.start_at > day_start - MAX_CARRY_OVER,
+        # Bounds the index scan for shifts that started on an earlier day.
+        Shift.start_at > day_start - MAX_SHIFT_DURATION,
         Shift.start_at < day_start + timedelta(days=1),
         Shift.end_at > day_start,
         Shift.status != ShiftStatus.CANCELLED,

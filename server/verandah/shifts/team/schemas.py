@@ -1,10 +1,8 @@
-from datetime import date
-
 from marshmallow import fields, validate
 
 from verandah.models.shifts import ClockEventKind, LocationFlag
 from verandah.pagination import MAX_PAGE_SIZE, PageQuerySchema, PageSchema
-from verandah.schemas import Choice, RequestSchema, ResponseSchema, Timestamp
+from verandah.schemas import DATE_RANGE, Choice, RequestSchema, ResponseSchema, Timestamp
 from verandah.shifts.evidence_schemas import (
     ShiftConfirmationSchema,
     ShiftCorrectionSchema,
@@ -53,7 +51,7 @@ class ShiftSummarySchema(ResponseSchema):
 class TeamDayQuerySchema(PageQuerySchema):
     day = fields.Date(
         required=True,
-        validate=validate.Range(date(1900, 1, 1), date(2999, 12, 31)),
+        validate=DATE_RANGE,
         metadata={"description": "In the organisation's time zone."},
     )
     progress = Choice(ShiftProgress, load_default=None)

@@ -95,6 +95,9 @@ def _build_flask_settings(config: Config) -> dict[str, Any]:
                 "connect_timeout": 5,
             },
             "pool_size": config.database_pool_size,
+            # Shorter than the app's own timeout, so that an overloaded server does not spend its
+            # time on requests that the phone has given up on.
+            "pool_timeout": 10,
             "pool_pre_ping": True,
             "hide_parameters": True,
             # Audit events hold UUIDs, dates and timestamps.

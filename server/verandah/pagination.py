@@ -69,5 +69,10 @@ def fetch_page(
     if len(records) <= limit:
         return Page(records, None)
     last_record: Any = records[limit - 1]
-    microseconds = (getattr(last_record, timestamp_column.key) - _EPOCH) // _MICROSECOND
-    return Page(records[:limit], f"{microseconds}_{last_record.id}")
+    last_position = (getattr(last_record, timestamp_column.key), last_record.id)
+    return Page(records[:limit], format_cursor(last_position))
+
+
+def format_cursor(position: PagePosition) -> str:
+    timestamp, record_id = position
+    return f"{(timestamp - _EPOCH) // _MICROSECOND}_{record_id}"

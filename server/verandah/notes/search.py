@@ -1,10 +1,10 @@
 """Lists the notes that a staff member may read, newest first."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date, datetime, time, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, or_, select, tuple_
+from sqlalchemy import ColumnElement, Select, func, or_, select
 from sqlalchemy.orm import aliased, lazyload
 
 from verandah.access.caller import Caller
@@ -17,11 +17,11 @@ from verandah.models.notes import IncidentDetail, Note, NoteType
 from verandah.models.teams import TeamMembership
 from verandah.models.users import User
 from verandah.notes.threads import Name, NoteThread, load_threads
-from verandah.pagination import Page, PagePosition, fetch_page
+from verandah.pagination import Page, PagePosition, fetch_page, format_cursor
 
 # Under row-level security PostgreSQL uses no text index, because text operators are not
 # leakproof. One request therefore reads at most this many notes, and the next one continues.
-SEARCH_SCAN_LIMIT = 10_000
+SEARCH_SCAN_LIMIT = 20_000
 
 
 @dataclass(frozen=True)
@@ -44,20 +44,17 @@ class NoteThreadPage:
 
 
 def list_threads(caller: Caller, query: NoteQuery) -> NoteThreadPage:
-    notes = _select_filtered_notes(caller, query)
+    notes = _filter_notes(select_visible_notes(caller.viewer), caller, query)
     words = query.search.split()
-    scan_end = _fetch_scan_end(notes, query.cursor) if words else None
+    scan_end = _fetch_scan_end(caller, query) if words else None
     if scan_end is not None:
-        last_note = scan_end.items[0]
-        notes = notes.where(
-            tuple_(Note.submitted_at, Note.id) >= (last_note.submitted_at, last_note.id)
-        )
+        notes = notes.where(Note.submitted_at >= scan_end)
     notes = notes.where(*(_has_word(word) for word in words))
 
     page = fetch_page(notes, Note.submitted_at, cursor=query.cursor, limit=query.limit)
     threads = load_threads(caller.user.org_id, page.items)
     if page.next_cursor is None and scan_end is not None:
-        return NoteThreadPage(threads, scan_end.next_cursor, scan_end.items[0].submitted_at)
+        return NoteThreadPage(threads, format_cursor((scan_end, UUID(int=0))), scan_end)
     return NoteThreadPage(threads, page.next_cursor, searched_until=None)
 
 
@@ -78,8 +75,8 @@ def list_filter_options(caller: Caller) -> dict[str, list[Name]]:
     }
 
 
-def _select_filtered_notes(caller: Caller, query: NoteQuery) -> Select[Note]:
-    notes = select_visible_notes(caller.viewer).where(Note.parent_note_id.is_(None))
+def _filter_notes(notes: Select[Note], caller: Caller, query: NoteQuery) -> Select[Note]:
+    notes = notes.where(Note.parent_note_id.is_(None))
     zone_info = caller.organisation.zone_info
     if query.client_id is not None:
         notes = notes.where(Note.client_id == query.client_id)
@@ -96,15 +93,21 @@ def _select_filtered_notes(caller: Caller, query: NoteQuery) -> Select[Note]:
     return notes
 
 
-def _fetch_scan_end(notes: Select[Note], cursor: PagePosition | None) -> Page[Note] | None:
-    """Return a page of the last note to search, or None if no older note follows it."""
+def _fetch_scan_end(caller: Caller, query: NoteQuery) -> datetime | None:
+    """Return the time of the oldest note to search, or None if no older note follows it."""
+    if query.client_id is not None:
+        notes = _filter_notes(select_visible_notes(caller.viewer), caller, query)
+    else:
+        # The scan passes over other teams' notes too, so they count towards its limit.
+        all_notes = select(Note).where(Note.org_id == caller.user.org_id)
+        notes = _filter_notes(all_notes, caller, replace(query, author_id=None, type=None))
     page = fetch_page(
         notes.options(lazyload(Note.incident)).offset(SEARCH_SCAN_LIMIT - 1),
         Note.submitted_at,
-        cursor=cursor,
+        cursor=query.cursor,
         limit=1,
     )
-    return page if page.next_cursor else None
+    return page.items[0].submitted_at if page.next_cursor else None
 
 
 def _has_word(word: str) -> ColumnElement[bool]:

@@ -47,7 +47,14 @@ export async function startTestServer({
   const apiCommand = getApiCommand('verandah_dev.testing_wsgi', address, apiWorkerCount);
   const apiProcess = startProcess(apiCommand, environment, logFilePath);
   const processes = [apiProcess];
-  if (hasCeleryWorker) processes.push(startProcess(getWorkerCommand(), environment, logFilePath));
+  if (hasCeleryWorker)
+    processes.push(
+      startProcess(
+        [...getWorkerCommand(), `--loglevel=${getLogLevel(logFilePath)}`],
+        environment,
+        logFilePath,
+      ),
+    );
 
   async function stop(): Promise<void> {
     await Promise.all(processes.map(stopProcess));
@@ -70,6 +77,10 @@ export async function findFreePort(): Promise<number> {
   return port;
 }
 
+function getLogLevel(logFilePath: string | undefined): string {
+  return logFilePath ? 'INFO' : 'ERROR';
+}
+
 function startProcess(
   [program, ...args]: ServerCommand,
   environment: Record<string, string>,
@@ -78,7 +89,7 @@ function startProcess(
   const logFile = logFilePath ? openSync(logFilePath, 'a') : null;
   return spawn(getServerProgram(program), args, {
     cwd: SERVER_DIRECTORY,
-    env: buildServerEnvironment({ ...environment, LOG_LEVEL: logFile ? 'INFO' : 'ERROR' }),
+    env: buildServerEnvironment({ ...environment, LOG_LEVEL: getLogLevel(logFilePath) }),
     stdio: ['ignore', logFile ?? 'ignore', logFile ?? 'inherit'],
   });
 }

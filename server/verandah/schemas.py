@@ -55,6 +55,12 @@ class ResponseSchema(RequestSchema):
         super().on_bind_field(field_name, field_obj)
         field_obj.required = True
 
+    def get_attribute(self, obj: Any, attr: str, default: Any) -> Any:
+        # Marshmallow's general lookup is a large share of a first pull's time.
+        if hasattr(obj, "__getitem__") or "." in attr:
+            return super().get_attribute(obj, attr, default)
+        return getattr(obj, attr, default)
+
 
 class Text(fields.String):
     """Text from a caller. A required value must contain more than white space."""

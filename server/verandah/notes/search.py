@@ -17,7 +17,7 @@ from verandah.models.notes import IncidentDetail, Note, NoteType
 from verandah.models.teams import TeamMembership
 from verandah.models.users import User
 from verandah.notes.threads import Name, NoteThread, load_threads
-from verandah.pagination import Page, PagePosition, fetch_page, format_cursor
+from verandah.pagination import PagePosition, fetch_page, format_cursor
 
 # Under row-level security PostgreSQL uses no text index, because text operators are not
 # leakproof. One request therefore reads at most this many notes, and the next one continues.

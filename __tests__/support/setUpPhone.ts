@@ -9,6 +9,8 @@ jest.mock(
 );
 // Testing Library would count an icon's hidden glyph as part of a control's name.
 jest.mock('@expo/vector-icons/Feather', () => () => null);
+// Jest has no native views, so the bottom sheet would warn on each mount that it found none.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 // Jest lays nothing out, so a list is given a phone-sized window and rows of a typical height.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

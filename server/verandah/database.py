@@ -3,10 +3,11 @@
 import logging
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
+from enum import StrEnum
 from uuid import UUID
 
 from flask import current_app
-from sqlalchemy import Connection, event, text
+from sqlalchemy import ColumnElement, Connection, Text, event, literal_column, text
 from sqlalchemy.orm import Session, SessionTransaction
 
 from verandah.extensions import db
@@ -35,6 +36,11 @@ def organisation_transaction(org_id: UUID) -> Iterator[None]:
         set_organisation(org_id)
         yield
         db.session.commit()
+
+
+def build_enum_literal(member: StrEnum) -> ColumnElement[str]:
+    """Return `member` as SQL text; a prepared statement with a parameter uses no partial index."""
+    return literal_column(f"'{member}'", Text)
 
 
 def run_after_commit(callback: Callable[[], object]) -> None:

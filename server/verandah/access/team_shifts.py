@@ -1,9 +1,10 @@
 """The shifts and shift reviews that a coordinator sees. The caller checks the role."""
 
-from sqlalchemy import Select, Text, literal_column, select
+from sqlalchemy import Select, select
 
 from verandah.access.clients import select_coordinated_client_ids
 from verandah.access.viewer import Viewer
+from verandah.database import build_enum_literal
 from verandah.models.shifts import ReviewStatus, Shift, ShiftReview
 
 
@@ -14,8 +15,7 @@ def select_team_shifts(viewer: Viewer) -> Select[Shift]:
 
 
 def select_open_shift_reviews(viewer: Viewer) -> Select[ShiftReview]:
-    # A literal lets a prepared statement use the partial index on status.
-    is_open = ShiftReview.status == literal_column(f"'{ReviewStatus.OPEN}'", Text)
+    is_open = ShiftReview.status == build_enum_literal(ReviewStatus.OPEN)
     return (
         select(ShiftReview)
         .join(Shift, (Shift.org_id == ShiftReview.org_id) & (Shift.id == ShiftReview.shift_id))

@@ -2,6 +2,7 @@ from datetime import datetime, timedelta
 
 from sqlalchemy import ColumnElement, exists, select
 
+from verandah.database import build_enum_literal
 from verandah.extensions import db
 from verandah.jobs import PeriodicJob
 from verandah.models.organisations import Organisation
@@ -16,7 +17,9 @@ MAX_MISSED_REVIEW_AGE = timedelta(days=7)
 
 def mark_missed_shifts(organisation: Organisation, now: datetime) -> None:
     shifts = _lock_batch(
-        organisation, Shift.status == ShiftStatus.SCHEDULED, Shift.start_at <= now - MISSED_DELAY
+        organisation,
+        Shift.status == build_enum_literal(ShiftStatus.SCHEDULED),
+        Shift.start_at <= now - MISSED_DELAY,
     )
     update_shift_states(organisation.id, shifts, now)
     reasons = {
@@ -35,7 +38,7 @@ def review_missing_clock_outs(organisation: Organisation, now: datetime) -> None
     )
     shifts = _lock_batch(
         organisation,
-        Shift.status == ShiftStatus.IN_PROGRESS,
+        Shift.status == build_enum_literal(ShiftStatus.IN_PROGRESS),
         Shift.end_at <= now - CLOCK_OUT_GRACE_PERIOD,
         ~is_reviewed,
     )

@@ -77,6 +77,8 @@ def update_shift_states(org_id: UUID, shifts: Collection[Shift], now: datetime) 
     change has displaced a clock-in.
     Call it after any change to a shift's times, worker, cancellation or evidence.
     """
+    if not shifts:
+        return
     shift_ids = [shift.id for shift in shifts]
     events: dict[UUID, list[ClockEvent]] = defaultdict(list)
     for event in list_clock_events(org_id, shift_ids):

@@ -1,40 +1,29 @@
 from io import BytesIO
 from urllib.parse import parse_qs, urlsplit
 
-import boto3
 import pytest
 import requests
-from moto.server import ThreadedMotoServer
 
 from tests.media.builders import PDF, build_image, upload
+from tests.s3_server import REGION, create_bucket, run_s3_server
 from verandah.config import ConfigError
 from verandah.errors import ServiceUnavailableError
 from verandah.integrations import Integrations
 from verandah.integrations.s3 import S3ObjectStore, load_s3_object_store
 
-REGION = "ap-southeast-2"
-BUCKET = "verandah-test"
-
 
 @pytest.fixture(scope="module")
 def endpoint_url():
-    server = ThreadedMotoServer("127.0.0.1", port=0, verbose=False)
-    server.start()
-    url = f"http://127.0.0.1:{server.get_host_and_port()[1]}"
-    with pytest.MonkeyPatch.context() as environment:
+    with run_s3_server() as url, pytest.MonkeyPatch.context() as environment:
         environment.setenv("AWS_ACCESS_KEY_ID", "testing")
         environment.setenv("AWS_SECRET_ACCESS_KEY", "testing")
         environment.setenv("AWS_EC2_METADATA_DISABLED", "true")
-        boto3.client("s3", region_name=REGION, endpoint_url=url).create_bucket(
-            Bucket=BUCKET, CreateBucketConfiguration={"LocationConstraint": REGION}
-        )
         yield url
-    server.stop()
 
 
 @pytest.fixture(scope="module")
 def object_store(endpoint_url):
-    return S3ObjectStore(BUCKET, REGION, endpoint_url)
+    return S3ObjectStore(create_bucket(endpoint_url), REGION, endpoint_url)
 
 
 @pytest.mark.usefixtures("shift")
@@ -70,4 +59,4 @@ def test_s3_error_is_reported_as_retryable(endpoint_url):
 
 def test_region_outside_australia_is_refused():
     with pytest.raises(ConfigError, match="AWS_REGION=us-east-1"):
-        load_s3_object_store({"AWS_REGION": "us-east-1", "S3_BUCKET": BUCKET})
+        load_s3_object_store({"AWS_REGION": "us-east-1", "S3_BUCKET": "verandah"})

@@ -9,16 +9,13 @@ from contextlib import ExitStack, contextmanager
 from dataclasses import dataclass, replace
 from pathlib import Path
 
-import boto3
 import requests
-from moto.server import ThreadedMotoServer
 from sqlalchemy import text
 
+from tests.s3_server import REGION, create_bucket, run_s3_server
 from verandah_dev.database import connect_to_cluster, drop_test_database
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
-REGION = "ap-southeast-2"
-BUCKET = "verandah-test"
 TIMEOUT_SECONDS = 120
 
 
@@ -57,6 +54,7 @@ def run_release_server(config):
         # It is bound and never listens, so the server's email stays queued.
         smtp_socket = stack.enter_context(socket.socket())
         smtp_socket.bind(("127.0.0.1", 0))
+        s3_url = stack.enter_context(run_s3_server())
         environment = {
             **os.environ,
             "PYTHONPATH": str(SERVER_DIRECTORY),
@@ -69,8 +67,8 @@ def run_release_server(config):
             "AWS_ACCESS_KEY_ID": "testing",
             "AWS_SECRET_ACCESS_KEY": "testing",
             "AWS_EC2_METADATA_DISABLED": "true",
-            "S3_BUCKET": BUCKET,
-            "S3_ENDPOINT_URL": _start_s3(stack),
+            "S3_BUCKET": create_bucket(s3_url),
+            "S3_ENDPOINT_URL": s3_url,
             "SMTP_HOST": "127.0.0.1",
             "SMTP_PORT": str(smtp_socket.getsockname()[1]),
             "SMTP_USERNAME": "verandah",
@@ -92,18 +90,6 @@ def _create_empty_database(stack, config):
     config = replace(config, database_url=config.database_url.set(database=name))
     stack.callback(drop_test_database, config)
     return config
-
-
-def _start_s3(stack):
-    server = ThreadedMotoServer("127.0.0.1", port=0, verbose=False)
-    server.start()
-    stack.callback(server.stop)
-    url = f"http://127.0.0.1:{server.get_host_and_port()[1]}"
-    session = boto3.Session("testing", "testing", region_name=REGION)
-    session.client("s3", endpoint_url=url).create_bucket(
-        Bucket=BUCKET, CreateBucketConfiguration={"LocationConstraint": REGION}
-    )
-    return url
 
 
 def _start_process(stack, command, environment, **options):

@@ -17,6 +17,12 @@ pytestmark = pytest.mark.usefixtures("shift")
 
 LIMIT_BYTES = 25 * 1024 * 1024
 EXIF_ORIENTATION = 0x0112
+DAMAGED_EXIF_BLOCKS = {
+    "truncated header": b"Exif\0\0MM\0*\0",
+    # Two entries: orientation 6, and a resolution whose type is text.
+    "wrong type": b"Exif\0\0MM\0*"
+    + bytes.fromhex("00000008 0002 011200030000000100060000 011a00020000000241000000 00000000"),
+}
 
 
 def test_uploaded_photo_downloads_unchanged(worker_api, client):
@@ -166,3 +172,11 @@ def test_download_is_audited(worker_api, factory, worker, client):
 
     [event] = factory.list_records(AuditEvent, action="download")
     assert (str(event.record_id), event.user_id) == (item["id"], worker.id)
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG"])
+@pytest.mark.parametrize("exif", DAMAGED_EXIF_BLOCKS.values(), ids=DAMAGED_EXIF_BLOCKS)
+def test_photo_with_damaged_metadata_is_stored(worker_api, client, image_format, exif):
+    content = build_image(image_format=image_format, exif=exif, dpi=(72, 72))
+
+    assert upload(worker_api, content, clientId=client.id).status_code == 201

@@ -19,7 +19,8 @@ def create_thumbnail(content: IO[bytes]) -> BytesIO:
             if image.width * image.height > MAX_PIXEL_COUNT:
                 raise Image.DecompressionBombError
             image.thumbnail((THUMBNAIL_EDGE_PX, THUMBNAIL_EDGE_PX))
-            upright_image = ImageOps.exif_transpose(image)
+            image.load()
+            upright_image = _apply_orientation(image)
             _remove_transparency(upright_image).save(thumbnail, "JPEG", quality=THUMBNAIL_QUALITY)
     except Image.DecompressionBombError as error:
         raise InvalidInputError(
@@ -31,6 +32,14 @@ def create_thumbnail(content: IO[bytes]) -> BytesIO:
     content.seek(0)
     thumbnail.seek(0)
     return thumbnail
+
+
+def _apply_orientation(image: Image.Image) -> Image.Image:
+    try:
+        return ImageOps.exif_transpose(image)
+    # Damaged EXIF data raises almost any type of error, and is no reason to refuse the pixels.
+    except Exception:
+        return image
 
 
 def _remove_transparency(image: Image.Image) -> Image.Image:

@@ -10,7 +10,7 @@ from tests.mail import find_code, get_mailer, receive_emails
 from verandah.auth.tasks import delete_expired_codes, send_organisation_code_emails
 from verandah.models.audit import AuditEvent
 from verandah.models.credentials import PasswordCode
-from verandah.models.users import UserStatus
+from verandah.models.users import Role, UserStatus
 
 WRONG_CODE = "wrong"
 
@@ -167,3 +167,21 @@ def test_expired_codes_are_deleted(code, factory):
     factory.run_job(delete_expired_codes, get_now() + timedelta(minutes=10))
 
     assert factory.list_records(PasswordCode) == []
+
+
+def test_malformed_address_does_not_block_other_codes(
+    app, monkeypatch, request_code, factory, worker
+):
+    other_user = factory.create_user(Role.WORKER, email="josé@example.org")
+    mailer = get_mailer(app)
+    send_email = mailer.send
+
+    def encode_and_send(email):
+        email.recipient.encode("ascii")
+        send_email(email)
+
+    monkeypatch.setattr(mailer, "send", encode_and_send)
+    request_code(username=other_user.username)
+    request_code()
+
+    assert len(receive_emails(factory, worker.email)) == 1

@@ -46,7 +46,8 @@ def send_code_emails(organisation: Organisation, now: datetime) -> None:
             continue
         try:
             _send_code_email(organisation, password_code)
-        except OSError:
+        # Any error is retried, because one malformed address must not block the other codes.
+        except Exception:
             logger.exception("email failed for password_code_id=%s", code_id)
             db.session.rollback()
         else:

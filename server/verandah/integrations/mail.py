@@ -11,4 +11,4 @@ class Email:
 
 class Mailer(Protocol):
     def send(self, email: Email) -> None:
-        """Deliver `email`, or raise `OSError`."""
+        """Deliver `email`, or raise: `OSError` for the connection, other errors for the address."""

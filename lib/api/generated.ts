@@ -239,7 +239,7 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        /** List the open reviews, one per shift, newest first. */
+        /** List the open reviews, one per shift: most urgent first, then newest first. */
         get: operations["listShiftReviews"];
         put?: never;
         post?: never;
@@ -1590,7 +1590,8 @@ export interface components {
             shiftId: string;
             /** @enum {string} */
             status: "open" | "accepted" | "corrected" | "cleared";
-            pendingReasons: ("missed" | "outside_site" | "location_unavailable" | "outside_window" | "implausible_time" | "no_clock_out" | "time_correction" | "shift_changed" | "client_absent")[];
+            /** @description Most urgent first. */
+            pendingReasons: ("client_absent" | "missed" | "no_clock_out" | "shift_changed" | "time_correction" | "outside_site" | "outside_window" | "implausible_time" | "location_unavailable")[];
             /** Format: date-time */
             openedAt: string;
             /** @description A decision names it, so that it covers only what was read. */

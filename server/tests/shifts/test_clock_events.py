@@ -9,11 +9,6 @@ from verandah.models.users import Role
 from verandah.shifts.tasks import mark_missed_shifts
 
 
-@pytest.fixture
-def past_shift(factory, worker, client):
-    return factory.create_shift(worker, client, starts_in=timedelta(hours=-3))
-
-
 def list_open_reasons(factory):
     reviews = factory.list_records(ShiftReview, status="open")
     return [reason for review in reviews for reason in review.reasons]
@@ -166,3 +161,13 @@ def test_clock_change_that_the_phone_reports_opens_a_review(factory, worker_api,
     worker_api.push(build_clock_item(shift, clockChanged=True))
 
     assert list_open_reasons(factory) == ["implausible_time"]
+
+
+def test_offline_clock_in_opens_a_review_if_the_shift_moved_to_a_housemate(
+    factory, worker_api, past_shift
+):
+    factory.update_shift(past_shift, client_id=factory.create_client(full_name="Tom Lee").id)
+
+    worker_api.push(build_clock_item(past_shift, occurred_at=past_shift.start_at))
+
+    assert list_open_reasons(factory) == ["shift_changed"]

@@ -79,6 +79,18 @@ def test_accepting_work_on_a_moved_shift_completes_it(
     assert (stored.status, stored.clock_in_at) == ("completed", past_shift.start_at)
 
 
+def test_requested_start_after_the_clock_out_is_not_accepted(
+    worker_api, coordinator_api, past_shift
+):
+    late_start = (past_shift.end_at + HOUR / 2).isoformat()
+    worker_api.push(
+        *build_worked_items(past_shift),
+        build_time_request_item(past_shift, clockInAt=late_start, clockOutAt=None),
+    )
+
+    assert accept_reviews(coordinator_api, list_reviews(coordinator_api)).status_code == 422
+
+
 def test_other_teams_coordinator_cannot_accept(coordinator_api, other_team_api, missed_shifts):
     assert accept_reviews(other_team_api, list_reviews(coordinator_api)).status_code == 404
 

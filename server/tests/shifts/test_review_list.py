@@ -1,4 +1,5 @@
 from datetime import datetime
+from uuid import uuid4
 
 import pytest
 
@@ -8,6 +9,7 @@ from tests.shifts.builders import (
     accept_reviews,
     build_confirmation_item,
     build_time_request_item,
+    build_unconfirmed_item,
     build_worked_items,
     list_pending_reasons,
     list_reviews,
@@ -24,7 +26,29 @@ def test_shift_with_two_problems_has_one_row(worker_api, coordinator_api, past_s
         build_time_request_item(past_shift),
     )
 
-    assert list_pending_reasons(coordinator_api) == [["outside_site", "time_correction"]]
+    assert list_pending_reasons(coordinator_api) == [["time_correction", "outside_site"]]
+
+
+def test_pages_follow_urgency_and_then_the_newest(
+    factory, worker, client, worker_api, coordinator_api, past_shift
+):
+    factory.run_job(mark_missed_shifts)
+    older, absent, newer = (factory.create_shift(worker, client) for _ in range(3))
+    worker_api.push(build_clock_item(older, distance_m=800))
+    worker_api.push(build_unconfirmed_item(absent, outcome="client_absent"))
+    worker_api.push(build_clock_item(newer, distance_m=800))
+
+    pages = [coordinator_api.get("/team/shift-reviews?limit=1").json]
+    while cursor := pages[-1]["nextCursor"]:
+        pages.append(coordinator_api.get(f"/team/shift-reviews?limit=1&cursor={cursor}").json)
+
+    shift_ids = [item["shift"]["id"] for page in pages for item in page["items"]]
+    assert shift_ids == [str(shift.id) for shift in (absent, past_shift, newer, older)]
+
+
+@pytest.mark.parametrize("cursor", ["", "1", f"1_{uuid4()}", f"{'9' * 30}_1_{uuid4()}"], ids=len)
+def test_malformed_cursor_is_refused(coordinator_api, cursor):
+    assert coordinator_api.get(f"/team/shift-reviews?cursor={cursor}").status_code == 422
 
 
 def test_row_has_the_flagged_distance_and_reason(worker_api, coordinator_api, shift):

@@ -14,7 +14,7 @@ NOW = get_now()
 
 
 def build_entry(worker, starts_in=72 * HOUR):
-    return RosterEntry(uuid4(), worker.id, NOW + starts_in, NOW + starts_in + HOUR, False)
+    return RosterEntry(uuid4(), worker.id, NOW + starts_in, NOW + starts_in + HOUR, False, uuid4())
 
 
 def move_entry(entry, offset):
@@ -76,6 +76,22 @@ def test_reassignment_notifies_both_workers(factory, worker, notify):
 
     assert list_kinds(factory, worker) == ["shift_unassigned"]
     assert list_kinds(factory, next_worker) == ["shift_assigned"]
+
+
+def test_change_of_client_notifies_the_worker(factory, worker, notify):
+    entry = build_entry(worker)
+
+    notify((entry, replace(entry, client_id=uuid4())))
+
+    assert list_kinds(factory, worker) == ["shift_assigned"]
+
+
+def test_move_from_the_future_into_the_past_notifies_the_worker(factory, worker, notify):
+    entry = build_entry(worker, 2 * HOUR)
+
+    notify((entry, move_entry(entry, -24 * HOUR)))
+
+    assert list_kinds(factory, worker) == ["shift_moved"]
 
 
 def test_unchanged_shift_notifies_nobody(factory, worker, notify):

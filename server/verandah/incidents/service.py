@@ -6,13 +6,13 @@ from uuid import UUID
 
 from verandah.access.caller import Caller
 from verandah.audit import add_record, record_audit_event, update_record
-from verandah.errors import ConflictError, InvalidInputError, NotFoundError
+from verandah.errors import ConflictError, NotFoundError
 from verandah.extensions import db
 from verandah.incidents.alerts import notify_author_of_acknowledgement
 from verandah.incidents.deadlines import calculate_deadlines
 from verandah.incidents.queries import list_classifications, list_deadlines
 from verandah.models.incidents import IncidentClassification, IncidentDeadline, IncidentReview
-from verandah.shifts.clock_events import MAX_CLOCK_ERROR
+from verandah.shifts.clock_events import check_not_future
 
 
 def acknowledge_incident(caller: Caller, review: IncidentReview) -> None:
@@ -24,7 +24,7 @@ def acknowledge_incident(caller: Caller, review: IncidentReview) -> None:
 
 def record_awareness(caller: Caller, review: IncidentReview, aware_at: datetime) -> None:
     _check_open(review)
-    _check_not_future(caller, "aware_at", aware_at)
+    check_not_future("aware_at", aware_at, caller.now)
     acknowledge_incident(caller, review)
     update_record(review, aware_at=aware_at)
     classifications = {entry.id: entry for entry in list_classifications(review)}
@@ -91,7 +91,7 @@ def record_notice(
     reference: str | None,
 ) -> None:
     _check_open(review)
-    _check_not_future(caller, "notified_at", notified_at)
+    check_not_future("notified_at", notified_at, caller.now)
     deadline = db.session.get(IncidentDeadline, (review.org_id, deadline_id))
     if deadline is None or deadline.review_id != review.id:
         raise NotFoundError(f"deadline_id={deadline_id} not found")
@@ -119,10 +119,3 @@ def reopen_incident(review: IncidentReview) -> None:
 def _check_open(review: IncidentReview) -> None:
     if review.closed_at is not None:
         raise ConflictError(f"note_id={review.id} has a closed review", code="incident_closed")
-
-
-def _check_not_future(caller: Caller, name: str, timestamp: datetime) -> None:
-    if timestamp > caller.now + MAX_CLOCK_ERROR:
-        raise InvalidInputError(
-            f"{name}={timestamp.isoformat()} is in the future", code="time_in_future"
-        )

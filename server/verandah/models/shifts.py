@@ -60,7 +60,7 @@ class Shift(Versioned, TenantModel):
     site_lat: Mapped[float | None]
     site_lng: Mapped[float | None]
     cancelled_at: Mapped[datetime | None]
-    # Set by a trigger when `start_at` or `end_at` changes.
+    # Set by a trigger when `start_at`, `end_at` or `client_id` changes.
     rescheduled_at: Mapped[datetime | None] = mapped_column(server_onupdate=FetchedValue())
 
     # The remaining columns are derived; only `shifts.status.update_shift_states` writes them.
@@ -140,15 +140,17 @@ class ShiftCorrection(Versioned, TenantModel):
 
 
 class ReviewReason(StrEnum):
+    """Most urgent first: the first reasons can mean that a person is without support."""
+
+    CLIENT_ABSENT = "client_absent"
     MISSED = "missed"
+    NO_CLOCK_OUT = "no_clock_out"
+    SHIFT_CHANGED = "shift_changed"
+    TIME_CORRECTION = "time_correction"
     OUTSIDE_SITE = "outside_site"
-    LOCATION_UNAVAILABLE = "location_unavailable"
     OUTSIDE_WINDOW = "outside_window"
     IMPLAUSIBLE_TIME = "implausible_time"
-    NO_CLOCK_OUT = "no_clock_out"
-    TIME_CORRECTION = "time_correction"
-    SHIFT_CHANGED = "shift_changed"
-    CLIENT_ABSENT = "client_absent"
+    LOCATION_UNAVAILABLE = "location_unavailable"
 
 
 class ReviewStatus(StrEnum):
@@ -188,3 +190,7 @@ class ShiftReview(Versioned, TenantModel):
     opened_at: Mapped[datetime]
     resolved_at: Mapped[datetime | None]
     resolved_by_id: Mapped[UUID | None]
+
+    @property
+    def pending_reasons_by_urgency(self) -> list[ReviewReason]:
+        return [reason for reason in ReviewReason if reason in self.pending_reasons]

@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Collection, Sequence
-from datetime import timedelta
+from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
@@ -10,7 +10,7 @@ from sqlalchemy import select
 
 from verandah.access.caller import Caller
 from verandah.audit import add_record
-from verandah.errors import ConflictError, NotFoundError
+from verandah.errors import ConflictError, InvalidInputError, NotFoundError
 from verandah.extensions import db
 from verandah.models.clients import Client
 from verandah.models.shifts import ClockEvent, ClockEventKind, LocationFlag, ReviewReason, Shift
@@ -81,6 +81,14 @@ def get_shift_statuses(caller: Caller, items: Sequence[PushItem]) -> dict[UUID, 
     )
     statuses = {row.id: row.status for row in rows}
     return {item.record_id: {"shift_status": statuses[item.payload["shift_id"]]} for item in items}
+
+
+def check_not_future(name: str, timestamp: datetime, now: datetime) -> None:
+    """Refuse a time that a user entered, allowing for the error of their phone's clock."""
+    if timestamp > now + MAX_CLOCK_ERROR:
+        raise InvalidInputError(
+            f"{name}={timestamp.isoformat()} is in the future", code="time_in_future"
+        )
 
 
 def _find_sites(org_id: UUID, shifts: Collection[Shift]) -> dict[UUID, Coordinates | None]:

@@ -29,6 +29,7 @@ class RosterEntry:
     start_at: datetime
     end_at: datetime
     is_cancelled: bool
+    client_id: UUID | None = None
 
 
 @dataclass(frozen=True)
@@ -46,11 +47,17 @@ class _Notice:
     entry: RosterEntry
     # A shift that moves from tomorrow to next week is as urgent as one that moves to tomorrow.
     earliest_start_at: datetime
+    latest_end_at: datetime
 
 
 def build_roster_entry(shift: Shift) -> RosterEntry:
     return RosterEntry(
-        shift.id, shift.worker_id, shift.start_at, shift.end_at, shift.cancelled_at is not None
+        shift.id,
+        shift.worker_id,
+        shift.start_at,
+        shift.end_at,
+        shift.cancelled_at is not None,
+        shift.client_id,
     )
 
 
@@ -61,7 +68,7 @@ def notify_roster_changes(
     notices: dict[UUID, list[_Notice]] = defaultdict(list)
     for change in changes:
         for notice in _describe_change(change):
-            if notice.entry.worker_id is not None and notice.entry.end_at > now:
+            if notice.entry.worker_id is not None and notice.latest_end_at > now:
                 notices[notice.entry.worker_id].append(notice)
     if not notices:
         return
@@ -76,14 +83,25 @@ def _describe_change(change: RosterChange) -> Iterator[_Notice]:
     previous = None if change.previous and change.previous.is_cancelled else change.previous
     if current.is_cancelled:
         if previous is not None:
-            yield _Notice(NotificationKind.SHIFT_CANCELLED, previous, previous.start_at)
+            yield _build_notice(NotificationKind.SHIFT_CANCELLED, previous)
     elif previous is None or previous.worker_id != current.worker_id:
         if previous is not None:
-            yield _Notice(NotificationKind.SHIFT_UNASSIGNED, previous, previous.start_at)
-        yield _Notice(NotificationKind.SHIFT_ASSIGNED, current, current.start_at)
+            yield _build_notice(NotificationKind.SHIFT_UNASSIGNED, previous)
+        yield _build_notice(NotificationKind.SHIFT_ASSIGNED, current)
+    elif previous.client_id != current.client_id:
+        yield _build_notice(NotificationKind.SHIFT_ASSIGNED, previous, current)
     elif (previous.start_at, previous.end_at) != (current.start_at, current.end_at):
-        earliest_start_at = min(previous.start_at, current.start_at)
-        yield _Notice(NotificationKind.SHIFT_MOVED, current, earliest_start_at)
+        yield _build_notice(NotificationKind.SHIFT_MOVED, previous, current)
+
+
+def _build_notice(kind: NotificationKind, *entries: RosterEntry) -> _Notice:
+    """`entries` are the versions of the shift that concern one worker, oldest first."""
+    return _Notice(
+        kind,
+        entries[-1],
+        min(entry.start_at for entry in entries),
+        max(entry.end_at for entry in entries),
+    )
 
 
 def _notify_worker(worker: User, notices: Sequence[_Notice], email_until: datetime) -> None:

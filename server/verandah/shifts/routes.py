@@ -5,7 +5,7 @@ from verandah.access.caller import Caller, require_roles
 from verandah.audit import record_audit_event
 from verandah.models.users import COORDINATOR_ROLES
 from verandah.openapi import Blueprint
-from verandah.pagination import PageQuerySchema
+from verandah.pagination import PriorityPageQuerySchema
 from verandah.shifts.team import day, decisions, detail, review_list, schemas
 from verandah.shifts.team.proposals import WorkedTimes
 
@@ -52,10 +52,10 @@ def set_client_site(caller: Caller, body: dict[str, Any], shift_id: UUID) -> Non
 
 @blueprint.get("/team/shift-reviews")
 @require_roles(COORDINATOR_ROLES)
-@blueprint.arguments(PageQuerySchema, location="query")
+@blueprint.arguments(PriorityPageQuerySchema, location="query")
 @blueprint.response(200, schemas.ShiftReviewPageSchema)
 def list_shift_reviews(caller: Caller, query: dict[str, Any]) -> review_list.ShiftReviewPage:
-    """List the open reviews, one per shift, newest first."""
+    """List the open reviews, one per shift: most urgent first, then newest first."""
     return review_list.list_open_reviews(caller, **query)
 
 

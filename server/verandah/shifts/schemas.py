@@ -58,7 +58,9 @@ class ShiftReviewSchema(ResponseSchema):
     shift_id = fields.UUID()
     status = Choice(ReviewStatus)
     pending_reasons = fields.List(
-        fields.String(validate=validate.OneOf([reason.value for reason in ReviewReason]))
+        Choice(ReviewReason),
+        attribute="pending_reasons_by_urgency",
+        metadata={"description": "Most urgent first."},
     )
     opened_at = Timestamp()
     version = fields.Integer(

@@ -16,7 +16,7 @@ from verandah.models.shift_evidence import TimeCorrectionRequest
 from verandah.models.shifts import ClockEvent, ReviewStatus, Shift, ShiftCorrection, ShiftReview
 from verandah.models.users import User
 from verandah.notifications.service import create_notifications
-from verandah.shifts.clock_events import MAX_CLOCK_ERROR
+from verandah.shifts.clock_events import check_not_future
 from verandah.shifts.evidence import lock_shifts
 from verandah.shifts.reviews import find_shift_reviews
 from verandah.shifts.status import update_shift_states
@@ -53,14 +53,6 @@ def correct_times(
     shift = _lock_team_shifts(caller, [shift_id])[shift_id]
     if times.worker_id not in list_assigned_worker_ids(shift):
         raise NotFoundError(f"worker_id={times.worker_id} not found for shift_id={shift_id}")
-    if (
-        times.clock_out_at is None
-        and shift.clock_out_at
-        and times.clock_in_at >= shift.clock_out_at
-    ):
-        raise InvalidInputError(
-            f"clock_in_at={times.clock_in_at} is not before the recorded clock-out"
-        )
     if review_version is not None:
         review = find_shift_reviews(org_id, [shift_id]).get(shift_id)
         review = _check_version(shift_id, review, review_version)
@@ -117,10 +109,13 @@ def _resolve_review(caller: Caller, review: ShiftReview, status: ReviewStatus) -
 
 
 def _add_correction(caller: Caller, shift: Shift, times: WorkedTimes) -> ShiftCorrection:
-    latest_time = times.clock_out_at or times.clock_in_at
-    if latest_time > caller.now + MAX_CLOCK_ERROR:
+    check_not_future("clock_in_at", times.clock_in_at, caller.now)
+    if times.clock_out_at is not None:
+        check_not_future("clock_out_at", times.clock_out_at, caller.now)
+    keeps_clock_out = times.clock_out_at is None and times.worker_id == shift.worker_id
+    if keeps_clock_out and shift.clock_out_at and times.clock_in_at >= shift.clock_out_at:
         raise InvalidInputError(
-            f"time={latest_time} of shift_id={shift.id} is in the future", code="time_in_future"
+            f"clock_in_at={times.clock_in_at} of shift_id={shift.id} is not before its clock-out"
         )
     correction = ShiftCorrection(
         org_id=shift.org_id,

@@ -2,15 +2,15 @@
 
 from dataclasses import dataclass
 
-from sqlalchemy import func, select
+from sqlalchemy import ColumnElement, case, func, select
 from sqlalchemy.orm import undefer
 
 from verandah.access.caller import Caller
 from verandah.access.team_shifts import select_open_shift_reviews
 from verandah.extensions import db
 from verandah.models.shift_evidence import TimeCorrectionRequest
-from verandah.models.shifts import ClockEvent, LocationFlag, Shift, ShiftReview
-from verandah.pagination import PagePosition, fetch_page
+from verandah.models.shifts import ClockEvent, LocationFlag, ReviewReason, Shift, ShiftReview
+from verandah.pagination import PriorityPagePosition, fetch_priority_page
 from verandah.shifts.team.proposals import WorkedTimes, propose_times
 from verandah.shifts.team.summaries import (
     ShiftSummary,
@@ -38,15 +38,16 @@ class ShiftReviewPage:
 
 
 def list_open_reviews(
-    caller: Caller, *, cursor: PagePosition | None, limit: int
+    caller: Caller, *, cursor: PriorityPagePosition | None, limit: int
 ) -> ShiftReviewPage:
     org_id = caller.user.org_id
     query = select_open_shift_reviews(caller.viewer)
     total_count = db.session.execute(
         query.with_only_columns(func.count(ShiftReview.id))
     ).scalar_one()
-    page = fetch_page(
+    page = fetch_priority_page(
         query.options(undefer(ShiftReview.row_version)),
+        _build_urgency(),
         ShiftReview.opened_at,
         cursor=cursor,
         limit=limit,
@@ -82,3 +83,14 @@ def list_open_reviews(
             )
         )
     return ShiftReviewPage(total_count, items, page.next_cursor)
+
+
+def _build_urgency() -> ColumnElement[int]:
+    """Return a number for a review's most urgent pending reason; higher is more urgent."""
+    return case(
+        *(
+            (ShiftReview.pending_reasons.contains([reason.value]), len(ReviewReason) - index)
+            for index, reason in enumerate(ReviewReason)
+        ),
+        else_=0,
+    )

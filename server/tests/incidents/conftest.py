@@ -1,6 +1,8 @@
 import pytest
 
 from tests.api import build_incident_item
+from verandah.models.teams import Team
+from verandah.models.users import Role
 
 
 @pytest.fixture
@@ -14,3 +16,8 @@ def incident(worker_api, shift, coordinator):
 @pytest.fixture
 def review_url(incident):
     return f"/incidents/{incident['recordId']}"
+
+
+@pytest.fixture
+def other_team_coordinator(factory):
+    return factory.create_user(Role.COORDINATOR, team=factory.create(Team, name="North"))

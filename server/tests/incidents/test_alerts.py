@@ -4,41 +4,13 @@ from datetime import timedelta
 import pytest
 
 from tests.api import build_incident_item, build_note_item, get_now, record_queries
+from tests.incidents.builders import build_addendum_item, classify_as_priority_1, list_recipient_ids
 from verandah.incidents.tasks import (
-    escalate_unacknowledged_incidents,
     remind_of_incident_deadlines,
     remind_of_unclassified_incidents,
 )
-from verandah.models.incidents import IncidentReview
 from verandah.models.notes import Note
-from verandah.models.notifications import Notification, QueuedEmail
-from verandah.models.teams import Team
-from verandah.models.users import Role
-
-
-@pytest.fixture
-def other_team_coordinator(factory):
-    return factory.create_user(Role.COORDINATOR, team=factory.create(Team, name="North"))
-
-
-def list_recipient_ids(factory, kind):
-    return sorted(entry.user_id for entry in factory.list_records(Notification, kind=kind))
-
-
-def build_addendum_item(shift, incident, **incident_overrides):
-    item = build_incident_item(shift, **incident_overrides)
-    item["payload"]["parentNoteId"] = incident["recordId"]
-    return item
-
-
-def run_escalation(factory, delay=timedelta(minutes=30)):
-    [review] = factory.list_records(IncidentReview)
-    factory.run_job(escalate_unacknowledged_incidents, review.alerted_at + delay)
-
-
-def classify_as_priority_1(api, review_url):
-    body = {"scheme": "sirs", "reportableType": "neglect", "priority": 1}
-    return api.post(f"{review_url}/classifications", json=body).json
+from verandah.models.notifications import QueuedEmail
 
 
 @pytest.mark.parametrize(
@@ -131,41 +103,6 @@ def test_acknowledgement_notifies_the_author(factory, worker, coordinator_api, r
     coordinator_api.put(f"{review_url}/acknowledgement")
 
     assert list_recipient_ids(factory, "incident_acknowledged") == [worker.id]
-
-
-def test_no_escalation_before_30_minutes(factory, incident):
-    run_escalation(factory, timedelta(minutes=29, seconds=59))
-
-    assert list_recipient_ids(factory, "incident_escalated") == []
-
-
-def test_escalation_emails_coordinators_of_other_teams(factory, other_team_coordinator, incident):
-    run_escalation(factory)
-
-    assert len(factory.list_records(QueuedEmail, recipient=other_team_coordinator.email)) == 1
-
-
-def test_escalation_happens_once(factory, coordinator, incident):
-    run_escalation(factory)
-    run_escalation(factory)
-
-    assert list_recipient_ids(factory, "incident_escalated") == [coordinator.id]
-
-
-def test_acknowledged_incident_is_not_escalated(factory, coordinator_api, review_url):
-    coordinator_api.put(f"{review_url}/acknowledgement")
-
-    run_escalation(factory)
-
-    assert list_recipient_ids(factory, "incident_escalated") == []
-
-
-def test_any_coordinator_can_acknowledge_an_escalation(factory, other_team_coordinator, review_url):
-    run_escalation(factory)
-
-    response = factory.sign_in(other_team_coordinator).put(f"{review_url}/acknowledgement")
-
-    assert response.status_code == 200
 
 
 @pytest.mark.parametrize(("elapsed_hours", "reminder_count"), [(17, 0), (18, 1)])

@@ -10,13 +10,15 @@ from verandah.access.conversations import (
     select_visible_conversation_ids,
 )
 from verandah.access.forms import find_amendable_response_client_ids, select_visible_form_responses
+from verandah.access.incidents import select_escalated_reviews
 from verandah.access.notes import is_readable_type, select_visible_notes
 from verandah.access.viewer import Viewer
 from verandah.extensions import db
 from verandah.models.forms import FormResponse
+from verandah.models.incidents import IncidentReview
 from verandah.models.media import MediaItem
 from verandah.models.notes import Note
-from verandah.models.users import STAFF_ROLES
+from verandah.models.users import STAFF_ROLES, Role
 
 
 def has_readable_parent(viewer: Viewer) -> ColumnElement[bool]:
@@ -38,6 +40,9 @@ def select_visible_media(viewer: Viewer) -> Select[MediaItem]:
     if viewer.role in STAFF_ROLES:
         is_visible_client = MediaItem.client_id.in_(select_visible_client_ids(viewer))
         is_visible |= is_visible_client & has_readable_parent(viewer)
+    if viewer.role is Role.COORDINATOR:
+        escalation = select_escalated_reviews(viewer).where(IncidentReview.id == MediaItem.note_id)
+        is_visible |= _has_row(escalation)
     return select(MediaItem).where(MediaItem.org_id == viewer.org_id, is_visible)
 
 

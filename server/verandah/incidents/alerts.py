@@ -17,32 +17,28 @@ from verandah.notifications.service import create_notifications
 
 
 def send_alerts(org_id: UUID, reviews: Sequence[IncidentReview], now: datetime) -> None:
-    """Alert each team's coordinators. An earlier acknowledgement does not cover a new alert."""
-    coordinators = _find_coordinators_by_client(org_id, reviews)
+    """An earlier acknowledgement does not cover a new alert."""
+    recipients = _find_recipients(org_id, reviews)
     for review in reviews:
-        update_record(
-            review, alerted_at=now, escalated_at=None, acknowledged_at=None, acknowledged_by_id=None
-        )
-        _notify_urgently(coordinators[review.client_id], NotificationKind.INCIDENT_REPORTED, review)
+        update_record(review, alerted_at=now, acknowledged_at=None, acknowledged_by_id=None)
+        _notify_urgently(recipients[review.id], NotificationKind.INCIDENT_REPORTED, review)
 
 
-def send_escalations(org_id: UUID, reviews: Sequence[IncidentReview]) -> None:
-    if not reviews:
-        return
-    coordinators = db.session.scalars(select_active_coordinators(org_id)).all()
+def send_escalations(org_id: UUID, reviews: Sequence[IncidentReview], now: datetime) -> None:
     for review in reviews:
-        _notify_urgently(coordinators, NotificationKind.INCIDENT_ESCALATED, review)
+        update_record(review, escalated_at=now)
+    recipients = _find_recipients(org_id, reviews)
+    for review in reviews:
+        _notify_urgently(recipients[review.id], NotificationKind.INCIDENT_ESCALATED, review)
 
 
 def send_deadline_reminders(
     org_id: UUID, reminders: Sequence[tuple[IncidentReview, datetime]]
 ) -> None:
     """`reminders` holds each review with the time that is due."""
-    coordinators = _find_coordinators_by_client(org_id, [review for review, _ in reminders])
+    recipients = _find_recipients(org_id, [review for review, _ in reminders])
     for review, due_at in reminders:
-        _notify_urgently(
-            coordinators[review.client_id], NotificationKind.INCIDENT_DEADLINE, review, due_at
-        )
+        _notify_urgently(recipients[review.id], NotificationKind.INCIDENT_DEADLINE, review, due_at)
 
 
 def notify_author_of_acknowledgement(review: IncidentReview) -> None:
@@ -71,18 +67,23 @@ def _notify_urgently(
     )
 
 
-def _find_coordinators_by_client(
-    org_id: UUID, reviews: Sequence[IncidentReview]
-) -> dict[UUID, list[User]]:
+def _find_recipients(org_id: UUID, reviews: Sequence[IncidentReview]) -> dict[UUID, list[User]]:
+    """Return by review id the team's coordinators, or all coordinators after an escalation."""
     if not reviews:
         return {}
     clients = db.session.execute(
         select(Client.id, Client.team_id).where(
             Client.org_id == org_id, Client.id.in_({review.client_id for review in reviews})
         )
-    ).all()
-    coordinators_by_team = {
-        team_id: list_team_coordinators(org_id, team_id)
-        for team_id in {client.team_id for client in clients}
+    )
+    team_ids = {client.id: client.team_id for client in clients}
+    team_coordinators = {
+        team_id: list_team_coordinators(org_id, team_id) for team_id in set(team_ids.values())
     }
-    return {client.id: coordinators_by_team[client.team_id] for client in clients}
+    all_coordinators = list(db.session.scalars(select_active_coordinators(org_id)))
+    return {
+        review.id: all_coordinators
+        if review.escalated_at
+        else team_coordinators[team_ids[review.client_id]]
+        for review in reviews
+    }

@@ -18,11 +18,10 @@ def escalate_unacknowledged_incidents(organisation: Organisation, now: datetime)
         organisation,
         IncidentReview.alerted_at <= now - ESCALATION_DELAY,
         IncidentReview.acknowledged_at.is_(None),
-        IncidentReview.escalated_at.is_(None),
+        IncidentReview.escalated_at.is_(None)
+        | (IncidentReview.escalated_at < IncidentReview.alerted_at),
     )
-    for review in reviews:
-        update_record(review, escalated_at=now)
-    send_escalations(organisation.id, reviews)
+    send_escalations(organisation.id, reviews, now)
 
 
 def remind_of_incident_deadlines(organisation: Organisation, now: datetime) -> None:

@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 
 from verandah.access.caller import Caller
+from verandah.access.incidents import select_escalated_reviews
 from verandah.access.media import can_attach_media, select_visible_media
 from verandah.audit import add_record
 from verandah.clients.service import get_client
@@ -66,8 +67,11 @@ def list_client_media(
     cursor: PagePosition | None,
     limit: int,
 ) -> Page[MediaItem]:
-    client = get_client(caller, client_id)
-    query = select_visible_media(caller.viewer).where(MediaItem.client_id == client.id)
+    # An escalation opens one incident's files to coordinators who cannot see its client.
+    escalation = select_escalated_reviews(caller.viewer).filter_by(id=note_id, client_id=client_id)
+    if note_id is None or db.session.scalar(escalation) is None:
+        get_client(caller, client_id)
+    query = select_visible_media(caller.viewer).where(MediaItem.client_id == client_id)
     if note_id is not None:
         query = query.where(MediaItem.note_id == note_id)
     if form_response_id is not None:

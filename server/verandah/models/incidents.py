@@ -40,8 +40,9 @@ class IncidentReview(Versioned, TenantModel):
     handover_summary: Mapped[str | None]
     handover_changed_at: Mapped[datetime | None]
 
-    # The latest alert. A new one clears `escalated_at` and the acknowledgement.
+    # The latest alert. A new one clears the acknowledgement.
     alerted_at: Mapped[datetime | None]
+    # The latest escalation. From the first one, every coordinator shares the incident.
     escalated_at: Mapped[datetime | None]
     acknowledged_at: Mapped[datetime | None]
     acknowledged_by_id: Mapped[UUID | None]

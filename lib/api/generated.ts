@@ -4041,6 +4041,7 @@ export interface operations {
                 cursor?: string | null;
                 limit?: number;
                 clientId?: string | null;
+                shiftId?: string | null;
                 authorId?: string | null;
                 type?: "progress" | "case" | "incident" | null;
                 /** @description The first day, in the organisation's time zone. */

@@ -83,6 +83,13 @@ def test_filter_by_author(factory, worker, coordinator, coordinator_api, client)
     assert list_bodies(coordinator_api, authorId=worker.id) == ["worker"]
 
 
+def test_filter_by_shift(factory, worker, coordinator_api, client, shift):
+    factory.create_note(worker, client, body="on shift", shift_id=shift.id)
+    factory.create_note(worker, client)
+
+    assert list_bodies(coordinator_api, shiftId=shift.id) == ["on shift"]
+
+
 def test_filter_by_type(factory, worker, coordinator_api, client):
     factory.create_note(worker, client, body="case", type=NoteType.CASE)
     factory.create_note(worker, client)

@@ -91,7 +91,7 @@ NOTES = [
     Expectation(
         "listNoteThreads",
         STAFF,
-        query={"clientId": "$client_id", "authorId": "$worker_id"},
+        query={"clientId": "$client_id", "shiftId": "$shift_id", "authorId": "$worker_id"},
         hidden_id_outcome=OK,
     ),
     Expectation("listNoteFilterOptions", COORDINATOR),

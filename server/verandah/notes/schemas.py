@@ -89,6 +89,7 @@ class NoteThreadSchema(ResponseSchema):
 
 class NoteQuerySchema(PageQuerySchema):
     client_id = fields.UUID(load_default=None)
+    shift_id = fields.UUID(load_default=None)
     author_id = fields.UUID(load_default=None)
     type = Choice(NoteType, load_default=None)
     from_date = fields.Date(

@@ -27,6 +27,7 @@ SEARCH_SCAN_LIMIT = 20_000
 @dataclass(frozen=True)
 class NoteQuery:
     client_id: UUID | None
+    shift_id: UUID | None
     author_id: UUID | None
     type: NoteType | None
     from_date: date | None
@@ -80,6 +81,8 @@ def _filter_notes(notes: Select[Note], caller: Caller, query: NoteQuery) -> Sele
     zone_info = caller.organisation.zone_info
     if query.client_id is not None:
         notes = notes.where(Note.client_id == query.client_id)
+    if query.shift_id is not None:
+        notes = notes.where(Note.shift_id == query.shift_id)
     if query.author_id is not None:
         notes = notes.where(Note.author_id == query.author_id)
     if query.type is not None:

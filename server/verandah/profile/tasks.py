@@ -1,3 +1,0 @@
-from verandah.jobs import PeriodicJob
-
-PERIODIC_JOBS: list[PeriodicJob] = []

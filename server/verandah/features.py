@@ -16,7 +16,6 @@ from verandah.notifications import routes as notifications_routes
 from verandah.notifications import tasks as notifications_tasks
 from verandah.portal import routes as portal_routes
 from verandah.profile import routes as profile_routes
-from verandah.profile import tasks as profile_tasks
 from verandah.provider import routes as provider_routes
 from verandah.provider import tasks as provider_tasks
 from verandah.provider.exports import routes as export_routes
@@ -51,6 +50,5 @@ PERIODIC_JOBS = [
     *shifts_tasks.PERIODIC_JOBS,
     *incidents_tasks.PERIODIC_JOBS,
     *notifications_tasks.PERIODIC_JOBS,
-    *profile_tasks.PERIODIC_JOBS,
     *provider_tasks.PERIODIC_JOBS,
 ]

@@ -14,6 +14,7 @@ _UNSTORABLE_CHARACTERS = re.compile("[\x00\ud800-\udfff]")
 _MIN_TIMESTAMP = datetime(1900, 1, 1, tzinfo=UTC)
 _MAX_TIMESTAMP = datetime(3000, 1, 1, tzinfo=UTC)
 DATE_RANGE = validate.Range(date(1900, 1, 1), date(2999, 12, 31))
+MAX_EMAIL_LENGTH = 254
 
 
 def replace_unstorable_characters(value: str) -> str:
@@ -74,6 +75,11 @@ class Text(fields.String):
         if self.required and not text.strip():
             raise ValidationError("Must not be blank.")
         return text
+
+
+class EmailAddress(Text):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(MAX_EMAIL_LENGTH, validate=validate.Email(), **kwargs)
 
 
 class Timestamp(fields.AwareDateTime):

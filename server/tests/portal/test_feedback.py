@@ -1,7 +1,10 @@
+from concurrent.futures import ThreadPoolExecutor
+
 import pytest
 
 from tests.portal.builders import build_feedback, get_error
 from verandah.models.clients import Permission
+from verandah.models.feedback import Feedback
 from verandah.models.notifications import Notification
 from verandah.models.teams import Team
 from verandah.models.users import Role
@@ -25,6 +28,17 @@ def test_retry_notifies_the_coordinator_once(factory, coordinator, participant_a
     participant_api.post("/feedback", json=body)
 
     assert len(factory.list_records(Notification, user_id=coordinator.id)) == 1
+
+
+def test_concurrent_repeats_store_one_item(factory, participant, client):
+    body = build_feedback(client)
+    apis = [factory.sign_in(participant) for _ in range(3)]
+
+    with ThreadPoolExecutor() as executor:
+        responses = list(executor.map(lambda api: api.post("/feedback", json=body), apis))
+
+    assert [response.status_code for response in responses] == [201, 201, 201]
+    assert len(factory.list_records(Feedback)) == 1
 
 
 def test_nominee_without_permissions_can_complain(sign_in_nominee, client):

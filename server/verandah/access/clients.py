@@ -1,4 +1,5 @@
 from collections.abc import Collection
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, CompoundSelect, Select, exists, or_, select, union_all
@@ -32,15 +33,15 @@ def select_coordinated_client_ids(viewer: Viewer) -> Select[UUID]:
     )
 
 
-def is_link_active(viewer: Viewer) -> ColumnElement[bool]:
-    return or_(ClientLink.end_date.is_(None), ClientLink.end_date >= viewer.today)
+def is_link_active(today: date | ColumnElement[date]) -> ColumnElement[bool]:
+    return or_(ClientLink.end_date.is_(None), ClientLink.end_date >= today)
 
 
 def select_active_links(viewer: Viewer) -> Select[ClientLink]:
     return select(ClientLink).where(
         ClientLink.org_id == viewer.org_id,
         ClientLink.user_id == viewer.user_id,
-        is_link_active(viewer),
+        is_link_active(viewer.today),
     )
 
 
@@ -50,6 +51,18 @@ def select_linked_client_ids(viewer: Viewer, permission: Permission | None = Non
     if permission is None:
         return client_ids
     return client_ids.where(ClientLink.permissions.contains([permission.value]))
+
+
+def select_permitted_user_ids(
+    org_id: UUID, client_id: UUID, permission: Permission, today: date | ColumnElement[date]
+) -> Select[UUID]:
+    """Select the clients and nominees who have `permission` for one client."""
+    return select(ClientLink.user_id).where(
+        ClientLink.org_id == org_id,
+        ClientLink.client_id == client_id,
+        ClientLink.permissions.contains([permission.value]),
+        is_link_active(today),
+    )
 
 
 def select_visible_client_ids(viewer: Viewer) -> Select[UUID] | CompoundSelect[UUID]:

@@ -7,7 +7,11 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, CompoundSelect, Select, exists, or_, select, union_all
 from sqlalchemy.orm import aliased
 
-from verandah.access.clients import select_coordinated_client_ids, select_linked_client_ids
+from verandah.access.clients import (
+    select_coordinated_client_ids,
+    select_linked_client_ids,
+    select_permitted_user_ids,
+)
 from verandah.access.teams import (
     has_active_coordinator,
     select_coordinated_team_ids,
@@ -15,7 +19,7 @@ from verandah.access.teams import (
 )
 from verandah.access.viewer import Viewer
 from verandah.extensions import db
-from verandah.models.clients import Client, ClientLink, Permission
+from verandah.models.clients import Client, Permission
 from verandah.models.messages import Conversation, ConversationKind
 from verandah.models.teams import Team, TeamMembership
 from verandah.models.users import PORTAL_ROLES, STAFF_ROLES, Role, User, UserStatus
@@ -66,11 +70,8 @@ def select_members(conversation: Conversation, today: date | ColumnElement[date]
         is_member = is_team_staff | _is_coordinator_of(org_id, conversation.id)
     else:
         team_id = select(Client.team_id).filter_by(org_id=org_id, id=conversation.id)
-        linked_user_ids = select(ClientLink.user_id).where(
-            ClientLink.org_id == org_id,
-            ClientLink.client_id == conversation.id,
-            ClientLink.permissions.contains([Permission.SEND_MESSAGES.value]),
-            or_(ClientLink.end_date.is_(None), ClientLink.end_date >= today),
+        linked_user_ids = select_permitted_user_ids(
+            org_id, conversation.id, Permission.SEND_MESSAGES, today
         )
         is_linked = User.role.in_(PORTAL_ROLES) & User.id.in_(linked_user_ids)
         is_member = is_linked | _is_coordinator_of(org_id, team_id.scalar_subquery())

@@ -5,10 +5,11 @@ from sqlalchemy import ColumnElement, Select, and_, or_, select
 from verandah.access.clients import (
     select_coordinated_client_ids,
     select_linked_client_ids,
+    select_permitted_user_ids,
     select_working_set_client_ids,
 )
 from verandah.access.viewer import Viewer
-from verandah.models.clients import ClientLink, Permission
+from verandah.models.clients import Permission
 from verandah.models.documents import Document, DocumentKind
 from verandah.models.users import PORTAL_ROLES, Role, User
 
@@ -24,12 +25,8 @@ def select_visible_documents(viewer: Viewer) -> Select[Document]:
 
 def select_linked_readers(document: Document, today: date) -> Select[User]:
     """Select the clients and nominees who may read `document`."""
-    user_ids = select(ClientLink.user_id).where(
-        ClientLink.org_id == document.org_id,
-        ClientLink.client_id == document.client_id,
-        ClientLink.permissions.contains([_get_required_permission(document.kind).value]),
-        or_(ClientLink.end_date.is_(None), ClientLink.end_date >= today),
-    )
+    permission = _get_required_permission(document.kind)
+    user_ids = select_permitted_user_ids(document.org_id, document.client_id, permission, today)
     return select(User).where(User.org_id == document.org_id, User.id.in_(user_ids))
 
 

@@ -17,7 +17,7 @@ from verandah.errors import ConflictError
 from verandah.extensions import db
 from verandah.models.change_requests import ChangeRequest, ChangeRequestKind, ChangeRequestStatus
 from verandah.models.shifts import Shift
-from verandah.models.users import User
+from verandah.names import find_user_name
 from verandah.pagination import Page, PagePosition, fetch_page
 from verandah.shifts.roster import RosterChange, build_roster_entry, notify_roster_changes
 from verandah.shifts.status import update_shift_states
@@ -45,9 +45,7 @@ def list_change_requests(
 def review_change_request(caller: Caller, change_request_id: UUID) -> ChangeRequestReview:
     change_request = get_change_request(caller, change_request_id)
     shift = change_request.shift
-    worker_name = db.session.scalar(
-        select(User.display_name).where(User.org_id == shift.org_id, User.id == shift.worker_id)
-    )
+    worker_name = find_user_name(shift.org_id, shift.worker_id)
     if change_request.status is not ChangeRequestStatus.PENDING:
         return ChangeRequestReview(change_request, worker_name, None, [])
     blocker = find_approval_blocker(change_request, shift, caller.now)

@@ -14,6 +14,7 @@ from verandah.change_requests.notifications import notify_coordinators
 from verandah.change_requests.rules import can_request_change
 from verandah.errors import ConflictError, InvalidInputError, NotFoundError
 from verandah.extensions import db
+from verandah.idempotency import find_repeated_record
 from verandah.models.change_requests import ChangeRequest, ChangeRequestStatus
 from verandah.models.clients import Permission
 from verandah.models.shifts import Shift, ShiftStatus
@@ -50,10 +51,7 @@ def create_change_request(caller: Caller, values: dict[str, Any]) -> ChangeReque
     shift = _lock_visit(caller, values["shift_id"])
     check_permission(caller.viewer, shift.client_id, Permission.REQUEST_CHANGES)
     values = {**values, "requester_id": caller.user.id}
-    stored_request = db.session.get(ChangeRequest, (shift.org_id, values["id"]))
-    if stored_request is not None:
-        if any(getattr(stored_request, name) != value for name, value in values.items()):
-            raise ConflictError(f"id={values['id']} is stored with other values")
+    if stored_request := find_repeated_record(ChangeRequest, shift.org_id, values):
         return stored_request
 
     _check_visit(shift, values["original_start"], caller.now)

@@ -1,6 +1,5 @@
 """Reads responses that are not in a phone's working set: older ones, and a team's."""
 
-from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
@@ -16,7 +15,7 @@ from verandah.extensions import db
 from verandah.forms.templates import find_template_versions, get_template_version
 from verandah.models.clients import Client
 from verandah.models.forms import FormAddendum, FormResponse
-from verandah.models.users import User
+from verandah.names import find_user_names
 from verandah.pagination import Page, PagePosition, fetch_page
 
 
@@ -38,7 +37,7 @@ def list_form_responses(
         query = query.where(FormResponse.shift_id == shift_id)
     page = fetch_page(query, FormResponse.submitted_at, cursor=cursor, limit=limit)
 
-    author_names = _find_user_names(client.org_id, {response.author_id for response in page.items})
+    author_names = find_user_names(client.org_id, {response.author_id for response in page.items})
     versions = find_template_versions(
         client.org_id, {(item.template_id, item.template_version) for item in page.items}
     )
@@ -79,12 +78,5 @@ def get_form_response_detail(caller: Caller, response_id: UUID) -> dict[str, Any
         ),
         "addenda": addenda,
         "client_name": db.session.get_one(Client, (response.org_id, response.client_id)).full_name,
-        "author_names": _find_user_names(response.org_id, author_ids),
+        "author_names": find_user_names(response.org_id, author_ids),
     }
-
-
-def _find_user_names(org_id: UUID, user_ids: Collection[UUID]) -> dict[UUID, str]:
-    rows = db.session.execute(
-        select(User.id, User.display_name).where(User.org_id == org_id, User.id.in_(user_ids))
-    )
-    return {row.id: row.display_name for row in rows}

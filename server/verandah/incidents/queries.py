@@ -23,7 +23,8 @@ from verandah.models.incidents import (
 )
 from verandah.models.notes import IncidentSeverity, Note
 from verandah.models.users import User
-from verandah.notes.threads import find_client_names, find_user_names, load_threads
+from verandah.names import find_client_names, find_user_name, find_user_names
+from verandah.notes.threads import load_threads
 
 MAX_OPEN_INCIDENT_COUNT = 200
 
@@ -97,17 +98,13 @@ def describe_review(review: IncidentReview) -> dict[str, Any]:
         "client_name": thread.client_name,
         "author_name": author.display_name,
         "author_phone": author.phone,
-        "acknowledged_by_name": _find_name(org_id, review.acknowledged_by_id),
-        "closed_by_name": _find_name(org_id, review.closed_by_id),
+        "acknowledged_by_name": find_user_name(org_id, review.acknowledged_by_id),
+        "closed_by_name": find_user_name(org_id, review.closed_by_id),
         "next_deadline": _find_next_deadlines(org_id, [review]).get(review.id),
         "classifications": list_classifications(review),
         "deadlines": list_deadlines(review),
         "reportable_types": REPORTABLE_TYPES,
     }
-
-
-def _find_name(org_id: UUID, user_id: UUID | None) -> str | None:
-    return None if user_id is None else db.session.get_one(User, (org_id, user_id)).display_name
 
 
 def _find_next_deadlines(

@@ -1,5 +1,5 @@
-"""Every action answers with the whole review."""
-
+from collections.abc import Callable
+from functools import wraps
 from typing import Any
 from uuid import UUID
 
@@ -14,10 +14,24 @@ from verandah.incidents.schemas import (
     OpenIncidentsSchema,
     RegulatorNoticeRequestSchema,
 )
+from verandah.models.incidents import IncidentReview
 from verandah.models.users import COORDINATOR_ROLES
 from verandah.openapi import Blueprint
 
 blueprint = Blueprint("incidents", __name__)
+
+
+def _apply_to_review(action: Callable[..., None]) -> Any:
+    """Pass the locked review of `note_id` to `action`, and answer with the whole review."""
+
+    @blueprint.response(200, IncidentReviewSchema)
+    @wraps(action)
+    def call_action(caller: Caller, *args: Any, note_id: UUID, **kwargs: Any) -> dict[str, Any]:
+        review = get_review(caller, note_id, lock=True)
+        action(caller, review, *args, **kwargs)
+        return describe_review(review)
+
+    return call_action
 
 
 @blueprint.get("/incidents/open")
@@ -38,81 +52,65 @@ def get_incident_review(caller: Caller, note_id: UUID) -> dict[str, Any]:
 
 @blueprint.put("/incidents/<uuid:note_id>/acknowledgement")
 @require_roles(COORDINATOR_ROLES)
-@blueprint.response(200, IncidentReviewSchema)
-def acknowledge_incident(caller: Caller, note_id: UUID) -> dict[str, Any]:
+@_apply_to_review
+def acknowledge_incident(caller: Caller, review: IncidentReview) -> None:
     """Tell the author that the incident was seen, and stop its escalation."""
-    review = get_review(caller, note_id, lock=True)
     service.acknowledge_incident(caller, review)
-    return describe_review(review)
 
 
 @blueprint.put("/incidents/<uuid:note_id>/awareness")
 @require_roles(COORDINATOR_ROLES)
 @blueprint.arguments(AwarenessRequestSchema)
-@blueprint.response(200, IncidentReviewSchema)
-def record_incident_awareness(
-    caller: Caller, body: dict[str, Any], note_id: UUID
-) -> dict[str, Any]:
+@_apply_to_review
+def record_incident_awareness(caller: Caller, review: IncidentReview, body: dict[str, Any]) -> None:
     """Record when the provider became aware. Deadlines count from this time."""
-    review = get_review(caller, note_id, lock=True)
     service.record_awareness(caller, review, body["aware_at"])
-    return describe_review(review)
 
 
 @blueprint.post("/incidents/<uuid:note_id>/classifications")
 @require_roles(COORDINATOR_ROLES)
 @blueprint.arguments(ClassificationRequestSchema)
-@blueprint.response(200, IncidentReviewSchema)
+@_apply_to_review
 def add_incident_classification(
-    caller: Caller, body: dict[str, Any], note_id: UUID
-) -> dict[str, Any]:
+    caller: Caller, review: IncidentReview, body: dict[str, Any]
+) -> None:
     """Classify the incident under a reporting scheme. Sending it again is safe."""
-    review = get_review(caller, note_id, lock=True)
     service.add_classification(caller, review, body)
-    return describe_review(review)
 
 
 @blueprint.delete("/incidents/<uuid:note_id>/classifications/<uuid:classification_id>")
 @require_roles(COORDINATOR_ROLES)
-@blueprint.response(200, IncidentReviewSchema)
+@_apply_to_review
 def remove_incident_classification(
-    caller: Caller, note_id: UUID, classification_id: UUID
-) -> dict[str, Any]:
+    caller: Caller, review: IncidentReview, classification_id: UUID
+) -> None:
     """Remove a classification for which no notice is recorded."""
-    review = get_review(caller, note_id, lock=True)
     service.remove_classification(review, classification_id)
-    return describe_review(review)
 
 
 @blueprint.put("/incidents/<uuid:note_id>/deadlines/<uuid:deadline_id>/notice")
 @require_roles(COORDINATOR_ROLES)
 @blueprint.arguments(RegulatorNoticeRequestSchema)
-@blueprint.response(200, IncidentReviewSchema)
+@_apply_to_review
 def record_regulator_notice(
-    caller: Caller, body: dict[str, Any], note_id: UUID, deadline_id: UUID
-) -> dict[str, Any]:
+    caller: Caller, review: IncidentReview, body: dict[str, Any], deadline_id: UUID
+) -> None:
     """Record that the provider notified the regulator. Verandah itself notifies none."""
-    review = get_review(caller, note_id, lock=True)
     service.record_notice(caller, review, deadline_id, body["notified_at"], body["reference"])
-    return describe_review(review)
 
 
 @blueprint.put("/incidents/<uuid:note_id>/closure")
 @require_roles(COORDINATOR_ROLES)
 @blueprint.arguments(ClosureRequestSchema)
-@blueprint.response(200, IncidentReviewSchema)
-def close_incident(caller: Caller, body: dict[str, Any], note_id: UUID) -> dict[str, Any]:
+@_apply_to_review
+def close_incident(caller: Caller, review: IncidentReview, body: dict[str, Any]) -> None:
     """Close the review with an outcome. Every deadline must have a recorded notice."""
-    review = get_review(caller, note_id, lock=True)
     service.close_incident(caller, review, body["outcome"])
-    return describe_review(review)
 
 
 @blueprint.delete("/incidents/<uuid:note_id>/closure")
 @require_roles(COORDINATOR_ROLES)
-@blueprint.response(200, IncidentReviewSchema)
-def reopen_incident(caller: Caller, note_id: UUID) -> dict[str, Any]:
+@_apply_to_review
+def reopen_incident(caller: Caller, review: IncidentReview) -> None:
     """Open a closed review again."""
-    review = get_review(caller, note_id, lock=True)
     service.reopen_incident(review)
-    return describe_review(review)

@@ -4,8 +4,6 @@ from hashlib import sha256
 from typing import IO, Any
 from uuid import UUID
 
-from sqlalchemy import func, select
-
 from verandah.access.caller import Caller
 from verandah.access.incidents import select_escalated_reviews
 from verandah.access.media import can_attach_media, select_visible_media
@@ -14,6 +12,7 @@ from verandah.clients.service import get_client
 from verandah.errors import ConflictError, NotFoundError
 from verandah.extensions import db
 from verandah.integrations import get_integrations
+from verandah.locks import acquire_lock
 from verandah.media.downloads import SignedUrl, create_download_url
 from verandah.media.files import JPEG_MIME, PDF_MIME, PNG_MIME, inspect_file
 from verandah.media.schemas import MediaVariant
@@ -28,8 +27,7 @@ def store_media_item(caller: Caller, content: IO[bytes], values: Mapping[str, An
     """Store an upload once. The same id, uploader, values and content return the stored item."""
     item = _build_media_item(caller, content, values)
     # Concurrent uploads of one id would otherwise overwrite each other's object.
-    lock_key = int.from_bytes(item.id.bytes[:8], signed=True)
-    db.session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    acquire_lock(item.org_id, f"media_items/{item.id}")
 
     stored_item = db.session.get(MediaItem, (item.org_id, item.id))
     if stored_item is not None:

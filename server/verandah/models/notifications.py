@@ -60,7 +60,7 @@ class Notification(Versioned, TenantModel):
 
 
 class QueuedEmail(TenantModel):
-    """An unsent email. The row is deleted once sent, because `body` can hold a reset code."""
+    """An unsent email. The row is deleted once it is sent."""
 
     __tablename__ = "queued_emails"
     __table_args__ = (Index(None, "org_id", "next_attempt_at"),)

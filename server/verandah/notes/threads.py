@@ -11,9 +11,8 @@ from verandah.access.caller import Caller
 from verandah.access.notes import select_visible_notes
 from verandah.errors import NotFoundError
 from verandah.extensions import db
-from verandah.models.clients import Client
 from verandah.models.notes import Note
-from verandah.models.users import User
+from verandah.names import find_client_names, find_user_names
 
 
 @dataclass(frozen=True)
@@ -62,19 +61,3 @@ def load_threads(org_id: UUID, notes: Sequence[Note]) -> list[NoteThread]:
             NoteThread(note, addenda_by_note[note.id], client_names[note.client_id], authors)
         )
     return threads
-
-
-def find_client_names(org_id: UUID, client_ids: set[UUID]) -> dict[UUID, str]:
-    rows = db.session.execute(
-        select(Client.id, Client.full_name).where(
-            Client.org_id == org_id, Client.id.in_(client_ids)
-        )
-    )
-    return {row.id: row.full_name for row in rows}
-
-
-def find_user_names(org_id: UUID, user_ids: set[UUID]) -> dict[UUID, str]:
-    rows = db.session.execute(
-        select(User.id, User.display_name).where(User.org_id == org_id, User.id.in_(user_ids))
-    )
-    return {row.id: row.display_name for row in rows}

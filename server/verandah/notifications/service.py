@@ -51,15 +51,17 @@ def create_notifications(
             queue_email(user.org_id, build_notification_email(user.email, kind))
 
 
-def queue_email(org_id: UUID, email: Email, *, lifetime: timedelta = EMAIL_LIFETIME) -> None:
-    """Send `email` after commit, retrying for `lifetime`. A transaction sends one copy of it."""
+def queue_email(org_id: UUID, email: Email) -> None:
+    """Send `email` after commit, retrying for `EMAIL_LIFETIME`. A transaction sends one copy."""
     queued_emails: set[Email] = db.session.info.setdefault("queued_emails", set())
     if email in queued_emails:
         return
     queued_emails.add(email)
     now = datetime.now(UTC)
     db.session.add(
-        QueuedEmail(org_id=org_id, **asdict(email), next_attempt_at=now, expires_at=now + lifetime)
+        QueuedEmail(
+            org_id=org_id, **asdict(email), next_attempt_at=now, expires_at=now + EMAIL_LIFETIME
+        )
     )
     _request_delivery(org_id)
 

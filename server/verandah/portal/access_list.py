@@ -44,7 +44,7 @@ def _list_linked_people(caller: Caller, client: Client) -> list[PersonWithAccess
         .where(
             ClientLink.org_id == client.org_id,
             ClientLink.client_id == client.id,
-            is_link_active(caller.viewer),
+            is_link_active(caller.viewer.today),
             User.status == UserStatus.ACTIVE,
         )
     )

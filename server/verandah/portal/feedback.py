@@ -10,6 +10,7 @@ from verandah.access.teams import list_team_coordinators
 from verandah.audit import add_record, update_record
 from verandah.errors import ConflictError, NotFoundError
 from verandah.extensions import db
+from verandah.idempotency import find_repeated_record
 from verandah.models.feedback import Feedback, FeedbackKind
 from verandah.models.notifications import NotificationKind
 from verandah.notifications.service import create_notifications
@@ -20,13 +21,8 @@ def create_feedback(caller: Caller, values: dict[str, Any]) -> Feedback:
     """`values` is a loaded `NewFeedbackSchema`. A repeated call returns the stored feedback."""
     # No permission is needed: everyone with a link has the right to complain.
     link = check_permission(caller.viewer, values["client_id"], None)
-    # The lock makes a concurrent retry wait, and then find the stored row.
-    db.session.refresh(link, with_for_update=True)
     values = {**values, "author_id": caller.user.id}
-    stored_feedback = db.session.get(Feedback, (link.org_id, values["id"]))
-    if stored_feedback is not None:
-        if any(getattr(stored_feedback, name) != value for name, value in values.items()):
-            raise ConflictError(f"id={values['id']} is stored with other values")
+    if stored_feedback := find_repeated_record(Feedback, link.org_id, values):
         return stored_feedback
 
     feedback = Feedback(**values, org_id=link.org_id, created_at=caller.now)

@@ -7,10 +7,9 @@ from verandah.models.shifts import ShiftStatus
 from verandah.models.users import Role
 from verandah.pagination import PageQuerySchema, PageSchema
 from verandah.phone_numbers import PhoneNumber
-from verandah.schemas import Choice, RequestSchema, ResponseSchema, Text, Timestamp
+from verandah.schemas import Choice, EmailAddress, RequestSchema, ResponseSchema, Text, Timestamp
 
 MAX_NAME_LENGTH = 200
-MAX_EMAIL_LENGTH = 254
 MAX_FEEDBACK_LENGTH = 4000
 # Above the limit for adding a contact, because a provider can load more.
 MAX_ORDERED_CONTACT_COUNT = 1000
@@ -63,7 +62,7 @@ class ClientContactDetailsSchema(RequestSchema):
     """An omitted field keeps its value, and null clears it."""
 
     phone = PhoneNumber(allow_none=True)
-    email = Text(MAX_EMAIL_LENGTH, allow_none=True, validate=validate.Email())
+    email = EmailAddress(allow_none=True)
 
 
 class EmergencyContactValuesSchema(RequestSchema):

@@ -1,15 +1,12 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import select
-
 from verandah.access.caller import Caller
 from verandah.access.clients import check_permission
 from verandah.access.visits import select_visible_visits
-from verandah.extensions import db
 from verandah.models.clients import Permission
 from verandah.models.shifts import Shift
-from verandah.models.users import User
+from verandah.names import find_user_names
 from verandah.pagination import Page, PagePosition, fetch_page
 
 
@@ -27,12 +24,10 @@ def list_past_visits(
         Shift.client_id == client_id, Shift.start_at < caller.now
     )
     page = fetch_page(query, Shift.start_at, cursor=cursor, limit=limit)
-    workers = db.session.execute(
-        select(User.id, User.display_name).where(
-            User.org_id == caller.user.org_id,
-            User.id.in_({shift.worker_id for shift in page.items}),
-        )
-    )
-    names: dict[UUID | None, str] = {worker.id: worker.display_name for worker in workers}
-    items = [PastVisit(shift, names.get(shift.worker_id)) for shift in page.items]
+    worker_ids = {shift.worker_id for shift in page.items if shift.worker_id}
+    names = find_user_names(caller.user.org_id, worker_ids)
+    items = [
+        PastVisit(shift, names[shift.worker_id] if shift.worker_id else None)
+        for shift in page.items
+    ]
     return Page(items, page.next_cursor)

@@ -1,10 +1,8 @@
-from marshmallow import fields, validate
+from marshmallow import fields
 
 from verandah.auth.schemas import MAX_PASSWORD_LENGTH, NewPassword
 from verandah.phone_numbers import PhoneNumber
-from verandah.schemas import RequestSchema, ResponseSchema, Text
-
-MAX_EMAIL_LENGTH = 254
+from verandah.schemas import EmailAddress, RequestSchema, ResponseSchema, Text
 
 
 class ProfileSchema(ResponseSchema):
@@ -20,7 +18,7 @@ class OwnContactDetailsSchema(RequestSchema):
     """An omitted field keeps its value, and null removes it."""
 
     phone = PhoneNumber(allow_none=True)
-    email = Text(MAX_EMAIL_LENGTH, allow_none=True, validate=validate.Email())
+    email = EmailAddress(allow_none=True)
     current_password = Text(
         MAX_PASSWORD_LENGTH, metadata={"description": "Required when `email` changes."}
     )

@@ -17,11 +17,11 @@ from verandah.models.shifts import ClockEvent, ClockEventKind, LocationFlag, Rev
 from verandah.push import PushContext, PushItem, Rejections
 from verandah.shifts.evidence import has_shift_changed, lock_assigned_shifts
 from verandah.shifts.location import Coordinates, build_coordinates, check_location
+from verandah.shifts.records import group_by_shift
 from verandah.shifts.reviews import open_shift_reviews
 from verandah.shifts.status import (
     CLOCK_OUT_GRACE_PERIOD,
     is_in_clock_in_window,
-    list_clock_events,
     update_shift_states,
 )
 
@@ -39,10 +39,7 @@ def store_clock_events(context: PushContext, items: Sequence[PushItem]) -> Rejec
     org_id = caller.user.org_id
     shifts = lock_assigned_shifts(caller, {item.payload["shift_id"] for item in items})
     sites = _find_sites(org_id, shifts.values())
-    clock_ins: dict[UUID, list[ClockEvent]] = defaultdict(list)
-    for event in list_clock_events(org_id, shifts.keys()):
-        if event.kind is ClockEventKind.CLOCK_IN and event.author_id == caller.user.id:
-            clock_ins[event.shift_id].append(event)
+    clock_ins = _find_own_clock_ins(caller, shifts.keys())
 
     rejections: Rejections = {}
     review_reasons: dict[UUID, set[ReviewReason]] = defaultdict(set)
@@ -89,6 +86,20 @@ def check_not_future(name: str, timestamp: datetime, now: datetime) -> None:
         raise InvalidInputError(
             f"{name}={timestamp.isoformat()} is in the future", code="time_in_future"
         )
+
+
+def _find_own_clock_ins(
+    caller: Caller, shift_ids: Collection[UUID]
+) -> dict[UUID, list[ClockEvent]]:
+    events = group_by_shift(ClockEvent, ClockEvent.occurred_at, caller.user.org_id, shift_ids)
+    return {
+        shift_id: [
+            event
+            for event in events[shift_id]
+            if event.kind is ClockEventKind.CLOCK_IN and event.author_id == caller.user.id
+        ]
+        for shift_id in shift_ids
+    }
 
 
 def _find_sites(org_id: UUID, shifts: Collection[Shift]) -> dict[UUID, Coordinates | None]:

@@ -1,15 +1,11 @@
 """Derives a shift's status and clock times from its evidence."""
 
-from collections import defaultdict
 from collections.abc import Collection, Sequence
 from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
-
 from verandah.audit import update_record
-from verandah.extensions import db
 from verandah.models.shifts import (
     ClockEvent,
     ClockEventKind,
@@ -18,6 +14,7 @@ from verandah.models.shifts import (
     ShiftCorrection,
     ShiftStatus,
 )
+from verandah.shifts.records import group_by_shift
 from verandah.shifts.reviews import clear_review_reasons, open_shift_reviews
 
 CLOCK_IN_LEAD_TIME = timedelta(minutes=15)
@@ -80,16 +77,8 @@ def update_shift_states(org_id: UUID, shifts: Collection[Shift], now: datetime) 
     if not shifts:
         return
     shift_ids = [shift.id for shift in shifts]
-    events: dict[UUID, list[ClockEvent]] = defaultdict(list)
-    for event in list_clock_events(org_id, shift_ids):
-        events[event.shift_id].append(event)
-    corrections: dict[UUID, list[ShiftCorrection]] = defaultdict(list)
-    for correction in db.session.scalars(
-        select(ShiftCorrection).where(
-            ShiftCorrection.org_id == org_id, ShiftCorrection.shift_id.in_(shift_ids)
-        )
-    ):
-        corrections[correction.shift_id].append(correction)
+    events = group_by_shift(ClockEvent, ClockEvent.occurred_at, org_id, shift_ids)
+    corrections = group_by_shift(ShiftCorrection, ShiftCorrection.created_at, org_id, shift_ids)
     answered_reasons, new_reasons = {}, {}
     for shift in shifts:
         state = derive_shift_state(shift, events[shift.id], corrections[shift.id], now)
@@ -99,14 +88,6 @@ def update_shift_states(org_id: UUID, shifts: Collection[Shift], now: datetime) 
             answered_reasons[shift.id] = _get_answered_reasons(shift)
     clear_review_reasons(org_id, answered_reasons, now)
     open_shift_reviews(org_id, new_reasons, now)
-
-
-def list_clock_events(org_id: UUID, shift_ids: Collection[UUID]) -> Sequence[ClockEvent]:
-    return db.session.scalars(
-        select(ClockEvent)
-        .where(ClockEvent.org_id == org_id, ClockEvent.shift_id.in_(shift_ids))
-        .order_by(ClockEvent.occurred_at)
-    ).all()
 
 
 def _is_clock_in_displaced(shift: Shift, state: dict[str, Any]) -> bool:

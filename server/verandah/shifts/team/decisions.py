@@ -18,11 +18,11 @@ from verandah.models.users import User
 from verandah.notifications.service import create_notifications
 from verandah.shifts.clock_events import check_not_future
 from verandah.shifts.evidence import lock_shifts
+from verandah.shifts.records import group_by_shift
 from verandah.shifts.reviews import find_shift_reviews
 from verandah.shifts.status import update_shift_states
 from verandah.shifts.team.detail import can_locate_site, get_team_shift, list_assigned_worker_ids
 from verandah.shifts.team.proposals import WorkedTimes, propose_times
-from verandah.shifts.team.summaries import group_by_shift
 
 
 def accept_reviews(caller: Caller, versions_by_shift: Mapping[UUID, int]) -> None:

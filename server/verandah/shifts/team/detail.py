@@ -20,13 +20,13 @@ from verandah.models.shifts import (
     ShiftReview,
 )
 from verandah.shifts.location import MAX_ACCURACY_M
+from verandah.shifts.records import group_by_shift
 from verandah.shifts.reviews import find_shift_reviews
 from verandah.shifts.team.proposals import WorkedTimes, propose_times
 from verandah.shifts.team.summaries import (
     ShiftSummary,
     StaffContact,
     find_staff_contacts,
-    group_by_shift,
     summarise_shifts,
 )
 

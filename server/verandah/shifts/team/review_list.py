@@ -11,12 +11,12 @@ from verandah.extensions import db
 from verandah.models.shift_evidence import TimeCorrectionRequest
 from verandah.models.shifts import ClockEvent, LocationFlag, ReviewReason, Shift, ShiftReview
 from verandah.pagination import PriorityPagePosition, fetch_priority_page
+from verandah.shifts.records import group_by_shift
 from verandah.shifts.team.proposals import WorkedTimes, propose_times
 from verandah.shifts.team.summaries import (
     ShiftSummary,
     StaffContact,
     find_staff_contacts,
-    group_by_shift,
     summarise_shifts,
 )
 

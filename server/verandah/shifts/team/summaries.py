@@ -1,28 +1,16 @@
-"""Adds the names and evidence that a coordinator reads a shift with."""
+"""Adds the names and contact details that a coordinator reads a shift with."""
 
-from collections import defaultdict
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy import func, select
-from sqlalchemy.orm import InstrumentedAttribute
 
 from verandah.extensions import db
-from verandah.models.clients import Client
-from verandah.models.shift_evidence import (
-    ShiftConfirmation,
-    TaskOutcome,
-    TimeCorrectionRequest,
-)
-from verandah.models.shifts import ClockEvent, Shift, ShiftCorrection
+from verandah.models.shifts import Shift
 from verandah.models.users import AuthSession, User
-
-RecordT = TypeVar(
-    "RecordT", ClockEvent, ShiftCorrection, TaskOutcome, ShiftConfirmation, TimeCorrectionRequest
-)
+from verandah.names import find_client_names
 
 
 @dataclass(frozen=True)
@@ -59,12 +47,7 @@ def find_staff_contacts(
 
 def summarise_shifts(org_id: UUID, shifts: Sequence[Shift]) -> list[ShiftSummary]:
     workers = find_staff_contacts(org_id, {shift.worker_id for shift in shifts})
-    clients = db.session.execute(
-        select(Client.id, Client.full_name).where(
-            Client.org_id == org_id, Client.id.in_({shift.client_id for shift in shifts})
-        )
-    )
-    client_names = {client.id: client.full_name for client in clients}
+    client_names = find_client_names(org_id, {shift.client_id for shift in shifts})
     return [
         ShiftSummary(
             shift,
@@ -73,20 +56,3 @@ def summarise_shifts(org_id: UUID, shifts: Sequence[Shift]) -> list[ShiftSummary
         )
         for shift in shifts
     ]
-
-
-def group_by_shift(
-    model: type[RecordT],
-    time_column: InstrumentedAttribute[datetime],
-    org_id: UUID,
-    shift_ids: Collection[UUID],
-) -> dict[UUID, list[RecordT]]:
-    """Return each shift's rows of `model`, oldest first."""
-    records: dict[UUID, list[RecordT]] = defaultdict(list)
-    for record in db.session.scalars(
-        select(model)
-        .where(model.org_id == org_id, model.shift_id.in_(shift_ids))
-        .order_by(time_column)
-    ):
-        records[record.shift_id].append(record)
-    return records

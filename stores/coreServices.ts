@@ -74,7 +74,11 @@ export async function createCoreServices({
     outbox: {
       ...outbox.getState(),
       getItems: () => outbox.getState().items,
-      getHeldRecordIds: () => outbox.getState().heldRecordIds,
+      getHeldRecordIds: () =>
+        new Set([
+          ...outbox.getState().heldRecordIds,
+          ...Object.keys(drafts.getState().drafts).filter((id) => !isSubmitted(id)),
+        ]),
     },
     cache: {
       getCursor: () => records.getState().cursor,

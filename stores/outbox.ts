@@ -2,7 +2,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { CryptoAdapter } from '@/lib/adapters/crypto';
 import type { EncryptedStorage, StorageKey } from '@/lib/storage/encryptedStorage';
-import { storedOutboxItemSchema, type NewOutboxItem, type OutboxItem } from '@/lib/sync/outboxItem';
+import {
+  replaceParentId,
+  storedOutboxItemSchema,
+  type NewOutboxItem,
+  type OutboxItem,
+} from '@/lib/sync/outboxItem';
 import type { ItemOutcome } from '@/lib/sync/push';
 import type { ServerClock } from '@/lib/time/serverClock';
 
@@ -17,6 +22,8 @@ export interface OutboxState {
   enqueue(item: NewOutboxItem): Promise<void>;
   recordOutcomes(outcomes: ReadonlyMap<string, ItemOutcome>): Promise<void>;
   retry(id: string): Promise<void>;
+  /** Points the unsent addenda of a record at its replacement. */
+  moveAddenda(parentId: string, newParentId: string): Promise<void>;
   remove(ids: readonly string[]): Promise<void>;
 }
 
@@ -56,6 +63,16 @@ export async function createOutboxStore(
       set({ items: [...get().items, item] });
     }
 
+    async function updateItems(
+      isMatch: (item: OutboxItem) => boolean,
+      change: <Item extends OutboxItem>(item: Item) => Item,
+    ): Promise<void> {
+      const changedItems = get().items.filter(isMatch).map(change);
+      const entries = Object.fromEntries(changedItems.map((item) => [getKey(item.id), item]));
+      await storage.write(entries);
+      set({ items: get().items.map((item) => entries[getKey(item.id)] ?? item) });
+    }
+
     return {
       items: storedItems,
       unreadableCount: stored.unreadableKeys.length,
@@ -79,13 +96,21 @@ export async function createOutboxStore(
         await storage.write(Object.fromEntries(failedItems.map((item) => [getKey(item.id), item])));
       },
 
-      async retry(id) {
-        const failedItem = get().items.find((item) => item.id === id && item.state === 'failed');
-        if (!failedItem) return;
-        const pendingItem: OutboxItem = { ...failedItem, state: 'pending', lastError: undefined };
-        await storage.write({ [getKey(id)]: pendingItem });
-        set({ items: get().items.map((item) => (item.id === id ? pendingItem : item)) });
-      },
+      retry: (id) =>
+        updateItems(
+          (item) => item.id === id && item.state === 'failed',
+          (item) => ({ ...item, state: 'pending', lastError: undefined }),
+        ),
+
+      moveAddenda: (parentId, newParentId) =>
+        updateItems(
+          (item) => item.dependsOn === parentId && item.state !== 'acknowledged',
+          (item) => ({
+            ...item,
+            dependsOn: newParentId,
+            payload: replaceParentId(item.payload, parentId, newParentId),
+          }),
+        ),
 
       async remove(ids) {
         if (ids.length === 0) return;

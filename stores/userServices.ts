@@ -1,11 +1,12 @@
 import { createCoreServices, type CoreServices, type CoreServicesOptions } from './coreServices';
+import { createDraftActions, type DraftActions } from './draftActions';
 import { createMediaServices, type MediaServices } from './media/services';
 import { createMessageServices, type MessageServices } from './messages/services';
 import { createPortalServices, type PortalServices } from './portal/services';
 import { createReminderServices, type ReminderServices } from './reminders/services';
 import { createShiftServices, type ShiftServices } from './shifts/services';
 
-export interface UserServices extends CoreServices {
+export interface UserServices extends CoreServices, DraftActions {
   media: MediaServices;
   messages: MessageServices;
   reminders: ReminderServices;
@@ -28,6 +29,7 @@ export async function createUserServices(options: CoreServicesOptions): Promise<
   return {
     ...core,
     ...features,
+    ...createDraftActions(core, features.media.uploads),
     start: () => allServices.forEach((services) => services.start()),
     async dispose() {
       await Promise.allSettled(allServices.map((services) => services.dispose()));

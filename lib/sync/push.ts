@@ -5,7 +5,7 @@ import type { ClockAdapter } from '@/lib/adapters/clock';
 import type { ApiClient } from '@/lib/api/apiClient';
 import { ApiError } from '@/lib/api/errors';
 
-import type { OutboxItem } from './outboxItem';
+import { listDependencyIds, type OutboxItem } from './outboxItem';
 
 const pushResponseSchema = z.object({
   results: z.array(z.object({ id: z.string(), status: z.string(), code: z.string().optional() })),
@@ -15,6 +15,7 @@ export type ItemOutcome = Pick<OutboxItem, 'state' | 'lastError'>;
 
 export interface PushQueue {
   getItems(): readonly OutboxItem[];
+  /** Unsent records outside the queue: files and drafts. An item that depends on one waits. */
   getHeldRecordIds(): ReadonlySet<string>;
   /** Counts an attempt for each item in `outcomes`, and gives it that state. */
   recordOutcomes(outcomes: ReadonlyMap<string, ItemOutcome>): Promise<void>;
@@ -26,19 +27,17 @@ export function selectBatch(
   skippedIds: ReadonlySet<string>,
   batchSize: number,
 ): OutboxItem[] {
-  const blockedRecordIds = new Set<string | undefined>(queue.getHeldRecordIds());
+  const unsentItems = queue.getItems().filter(({ state }) => state !== 'acknowledged');
+  const missingIds = new Set([
+    ...queue.getHeldRecordIds(),
+    ...unsentItems.map(({ recordId }) => recordId),
+  ]);
   const batch: OutboxItem[] = [];
-  for (const item of queue.getItems()) {
-    if (item.state === 'acknowledged') continue;
-    if (
-      item.state === 'failed' ||
-      skippedIds.has(item.id) ||
-      blockedRecordIds.has(item.dependsOn)
-    ) {
-      blockedRecordIds.add(item.recordId);
-    } else if (batch.push(item) === batchSize) {
-      break;
-    }
+  for (const item of unsentItems) {
+    if (item.state === 'failed' || skippedIds.has(item.id)) continue;
+    if (listDependencyIds(item).some((id) => missingIds.has(id))) continue;
+    missingIds.delete(item.recordId);
+    if (batch.push(item) === batchSize) break;
   }
   return batch;
 }

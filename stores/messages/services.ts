@@ -63,7 +63,7 @@ export function createMessageServices(core: CoreServices): MessageServices {
         entity: 'message',
         recordId: id,
         payload: { conversationId, body, mediaId, sentAt: serverClock.getIsoNow() },
-        dependsOn: mediaId ?? findPrecedingMessageId(queuedMessages, conversationId),
+        dependsOn: findPrecedingMessageId(queuedMessages, conversationId),
       });
     },
 

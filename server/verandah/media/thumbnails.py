@@ -7,6 +7,8 @@ from verandah.errors import InvalidInputError
 
 # A small file can decode to gigabytes, on the server and on every phone that opens it.
 MAX_PIXEL_COUNT = 25_000_000
+# The limit of the JPEG format. Each row of a PNG costs memory, however narrow it is.
+MAX_EDGE_PX = 65_535
 THUMBNAIL_EDGE_PX = 480
 THUMBNAIL_QUALITY = 70
 
@@ -16,7 +18,7 @@ def create_thumbnail(content: IO[bytes]) -> BytesIO:
     thumbnail = BytesIO()
     try:
         with Image.open(content, formats=["JPEG", "PNG"]) as image:
-            if image.width * image.height > MAX_PIXEL_COUNT:
+            if image.width * image.height > MAX_PIXEL_COUNT or max(image.size) > MAX_EDGE_PX:
                 raise Image.DecompressionBombError
             image.thumbnail((THUMBNAIL_EDGE_PX, THUMBNAIL_EDGE_PX))
             image.load()
@@ -24,7 +26,8 @@ def create_thumbnail(content: IO[bytes]) -> BytesIO:
             _remove_transparency(upright_image).save(thumbnail, "JPEG", quality=THUMBNAIL_QUALITY)
     except Image.DecompressionBombError as error:
         raise InvalidInputError(
-            f"image exceeds the limit of {MAX_PIXEL_COUNT} pixels", code="image_too_large"
+            f"image exceeds the limit of {MAX_PIXEL_COUNT} pixels, or {MAX_EDGE_PX} on an edge",
+            code="image_too_large",
         ) from error
     # Pillow reports a damaged file with any of these.
     except (OSError, SyntaxError, ValueError) as error:

@@ -29,6 +29,9 @@ def app(config):
     with app.app_context():
         db.engine.dispose()
     drop_test_database(config)
+    redis = app.extensions["redis"]
+    if keys := list(redis.scan_iter(f"{config.redis_key_prefix}*", count=10_000)):
+        redis.delete(*keys)
 
 
 @pytest.fixture
@@ -76,3 +79,24 @@ def worker_api(factory, worker):
 @pytest.fixture
 def coordinator_api(factory, coordinator):
     return factory.sign_in(coordinator)
+
+
+@pytest.fixture
+def teammate_api(factory, client):
+    """A second worker who is rostered with `client`."""
+    teammate = factory.create_user(Role.WORKER)
+    factory.create_shift(teammate, client)
+    return factory.sign_in(teammate)
+
+
+@pytest.fixture
+def participant(factory, client):
+    """The client's own login."""
+    user = factory.create_user(Role.CLIENT)
+    factory.create_link(user, client)
+    return user
+
+
+@pytest.fixture
+def participant_api(factory, participant):
+    return factory.sign_in(participant)

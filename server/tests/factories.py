@@ -15,6 +15,7 @@ from verandah.database import organisation_transaction
 from verandah.extensions import db
 from verandah.models.clients import Client, ClientLink, Permission
 from verandah.models.notes import Note, NoteType
+from verandah.models.notifications import SocketConnection
 from verandah.models.organisations import AustralianState, Organisation
 from verandah.models.shifts import Shift
 from verandah.models.teams import Team, TeamMembership
@@ -131,6 +132,15 @@ class Factory:
             "received_at": get_now(),
         }
         return self.create(Note, author_id=author.id, client_id=client.id, **values | overrides)
+
+    def create_socket_connection(self, user):
+        return self.create(
+            SocketConnection,
+            auth_session_id=uuid4(),
+            user_id=user.id,
+            sid=str(user.id),
+            connected_at=get_now(),
+        )
 
     def sign_in(self, user):
         auth_session = self.create(AuthSession, user_id=user.id, created_at=get_now())

@@ -144,13 +144,18 @@ def test_disable_ends_access_at_once(run_command, worker, worker_api):
     assert worker_api.get("/sync/pull").json["code"] == "account_disabled"
 
 
-def test_enable_does_not_restore_earlier_sign_ins(run_command, worker, worker_api, log_in):
+def test_enable_allows_sign_in_with_the_same_password(run_command, worker, log_in):
     run_command(f"disable {worker.username}")
+    run_command(f"enable {worker.username}")
 
+    assert log_in().status_code == 200
+
+
+def test_enable_does_not_restore_earlier_sign_ins(run_command, worker, worker_api):
+    run_command(f"disable {worker.username}")
     run_command(f"enable {worker.username}")
 
     assert worker_api.get("/sync/pull").json["code"] == "session_revoked"
-    assert log_in().status_code == 200
 
 
 def test_disabled_account_cannot_be_reset(run_command, worker):

@@ -1,16 +1,5 @@
 from tests.api import get_now
-from verandah.models.clients import EmergencyContact
-
-
-def create_contact(factory, client, name, **values):
-    return factory.create(
-        EmergencyContact,
-        client_id=client.id,
-        name=name,
-        relationship="Friend",
-        phone="+61491570156",
-        **values,
-    )
+from tests.portal.builders import create_contact
 
 
 def test_current_contacts_are_listed_by_priority(coordinator_api, factory, client):

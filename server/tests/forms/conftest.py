@@ -1,7 +1,6 @@
 import pytest
 
 from tests.forms.builders import build_field, build_response_item, publish
-from verandah.models.users import Role
 
 
 @pytest.fixture
@@ -15,10 +14,3 @@ def stored_item(worker_api, shift, template):
     item = build_response_item(shift, template)
     assert worker_api.push_statuses(item) == ["ok"]
     return item
-
-
-@pytest.fixture
-def teammate_api(factory, client):
-    teammate = factory.create_user(Role.WORKER)
-    factory.create_shift(teammate, client)
-    return factory.sign_in(teammate)

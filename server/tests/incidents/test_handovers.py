@@ -1,16 +1,7 @@
 import json
 
-import pytest
-
 from tests.api import build_incident_item
 from verandah.models.users import Role
-
-
-@pytest.fixture
-def teammate_api(factory, client):
-    teammate = factory.create_user(Role.WORKER)
-    factory.create_shift(teammate, client)
-    return factory.sign_in(teammate)
 
 
 def pull_summaries(api):

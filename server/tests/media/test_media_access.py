@@ -13,13 +13,6 @@ pytestmark = pytest.mark.usefixtures("shift")
 
 
 @pytest.fixture
-def colleague_api(factory, client):
-    colleague = factory.create_user(Role.WORKER)
-    factory.create_shift(colleague, client)
-    return factory.sign_in(colleague)
-
-
-@pytest.fixture
 def incident(factory, worker, client):
     return factory.create_note(worker, client, type=NoteType.INCIDENT)
 
@@ -54,20 +47,20 @@ def get_url_status(api, item):
 
 
 def test_rostered_colleague_receives_a_progress_notes_photo(
-    worker_api, colleague_api, factory, worker, client
+    worker_api, teammate_api, factory, worker, client
 ):
     note = factory.create_note(worker, client)
     item = upload(worker_api, clientId=client.id, noteId=note.id).json
 
-    assert colleague_api.pull_ids("mediaItems") == {item["id"]}
+    assert teammate_api.pull_ids("mediaItems") == {item["id"]}
 
 
-def test_incident_photo_is_hidden_from_other_workers(worker_api, colleague_api, client, incident):
+def test_incident_photo_is_hidden_from_other_workers(worker_api, teammate_api, client, incident):
     item = upload(worker_api, clientId=client.id, noteId=incident.id).json
 
-    assert get_url_status(colleague_api, item) == 404
-    assert colleague_api.pull_ids("mediaItems") == set()
-    assert colleague_api.get(f"/clients/{client.id}/media").json["items"] == []
+    assert get_url_status(teammate_api, item) == 404
+    assert teammate_api.pull_ids("mediaItems") == set()
+    assert teammate_api.get(f"/clients/{client.id}/media").json["items"] == []
 
 
 def test_coordinator_lists_an_incidents_photos(worker_api, coordinator_api, client, incident):
@@ -94,22 +87,27 @@ def test_photo_of_a_retracted_note_is_hidden(worker_api, factory, worker, coordi
     assert get_url_status(worker_api, item) == 404
 
 
-def test_other_organisation_gets_not_found(worker_api, other_factory, client):
+def test_client_cannot_read_the_media_of_their_record(worker_api, participant_api, client):
+    item = upload(worker_api, clientId=client.id).json
+
+    assert get_url_status(participant_api, item) == 404
+
+
+def test_client_cannot_add_media_to_their_record(participant_api, client):
+    assert upload(participant_api, clientId=client.id).status_code == 404
+
+
+def test_other_organisation_cannot_read_media(worker_api, other_factory, client):
     item = upload(worker_api, clientId=client.id).json
     other_api = other_factory.sign_in(other_factory.create_user(Role.COORDINATOR))
 
     assert get_url_status(other_api, item) == 404
+
+
+def test_other_organisation_cannot_add_media(other_factory, client):
+    other_api = other_factory.sign_in(other_factory.create_user(Role.COORDINATOR))
+
     assert upload(other_api, clientId=client.id).status_code == 404
-
-
-def test_client_cannot_read_or_add_to_their_record(worker_api, factory, client):
-    item = upload(worker_api, clientId=client.id).json
-    user = factory.create_user(Role.CLIENT)
-    factory.create_link(user, client)
-    client_api = factory.sign_in(user)
-
-    assert get_url_status(client_api, item) == 404
-    assert upload(client_api, clientId=client.id).status_code == 404
 
 
 def test_worker_cannot_upload_for_a_client_never_assigned(worker_api, factory):
@@ -128,8 +126,8 @@ def test_note_of_another_client_is_refused(worker_api, factory, worker, client):
     assert upload(worker_api, clientId=client.id, noteId=note.id).status_code == 404
 
 
-def test_another_workers_incident_is_refused(colleague_api, client, incident):
-    assert upload(colleague_api, clientId=client.id, noteId=incident.id).status_code == 404
+def test_another_workers_incident_is_refused(teammate_api, client, incident):
+    assert upload(teammate_api, clientId=client.id, noteId=incident.id).status_code == 404
 
 
 def test_unknown_form_response_is_refused(worker_api, client):
@@ -137,11 +135,11 @@ def test_unknown_form_response_is_refused(worker_api, client):
 
 
 def test_form_photo_is_for_its_author_and_coordinators(
-    worker_api, coordinator_api, colleague_api, client, form_response
+    worker_api, coordinator_api, teammate_api, client, form_response
 ):
     item = upload(worker_api, clientId=client.id, formResponseId=form_response.id).json
 
-    statuses = [get_url_status(api, item) for api in (worker_api, coordinator_api, colleague_api)]
+    statuses = [get_url_status(api, item) for api in (worker_api, coordinator_api, teammate_api)]
 
     assert statuses == [200, 200, 404]
 

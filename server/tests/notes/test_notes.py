@@ -5,14 +5,6 @@ import pytest
 from tests.api import build_incident_item, build_note_item, get_now
 from verandah.models.notes import Note
 from verandah.models.shifts import ShiftReview
-from verandah.models.users import Role
-
-
-@pytest.fixture
-def teammate_api(factory, client):
-    teammate = factory.create_user(Role.WORKER)
-    factory.create_shift(teammate, client)
-    return factory.sign_in(teammate)
 
 
 def pull_bodies(api):

@@ -44,8 +44,10 @@ def server_url(app, config):
 
 
 @pytest.fixture
-def start_celery_worker(config):
+def start_celery_worker(app, config):
     """Return a context manager that runs a worker."""
+    # The worker would otherwise start with the tasks of every earlier test.
+    app.extensions["celery"].control.purge()
     arguments = ["celery", "--app=verandah_dev.wsgi:celery", "--quiet", "worker", "--pool=solo"]
     arguments += ["--without-mingle", "--without-gossip"]
     return lambda: run_server_process(config, arguments)

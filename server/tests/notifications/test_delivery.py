@@ -5,6 +5,7 @@ import pytest
 from redis import ConnectionError as RedisConnectionError
 
 from tests.api import build_item, get_now
+from tests.mail import get_mailer
 from verandah.models.notifications import Notification, NotificationKind, QueuedEmail
 from verandah.models.users import Role, UserStatus
 from verandah.notifications.emails import build_notification_email
@@ -18,7 +19,7 @@ from verandah.notifications.tasks import (
 
 @pytest.fixture
 def mailer(app):
-    return app.extensions["verandah_integrations"].mailer
+    return get_mailer(app)
 
 
 @pytest.fixture
@@ -124,17 +125,19 @@ def test_every_kind_has_its_own_email_subject():
     assert len(subjects) == len(NotificationKind)
 
 
+@pytest.mark.parametrize(
+    ("api_name", "is_read"), [("worker_api", True), ("coordinator_api", False)]
+)
 def test_only_the_recipient_can_mark_a_notification_read(
-    factory, worker, worker_api, coordinator_api
+    request, factory, worker, api_name, is_read
 ):
     notify_user(factory, worker)
     [notification] = factory.list_records(Notification)
     item = build_item("notification_read", {"notificationIds": [str(notification.id)]})
 
-    coordinator_api.push(item)
-    assert factory.reload(notification).read_at is None
-    worker_api.push(item)
-    assert factory.reload(notification).read_at is not None
+    request.getfixturevalue(api_name).push(item)
+
+    assert (factory.reload(notification).read_at is not None) is is_read
 
 
 @pytest.mark.parametrize(("age_days", "expected_count"), [(89, 1), (91, 0)])

@@ -1,11 +1,8 @@
-from uuid import uuid4
-
 import pytest
 
-from tests.api import build_clock_item, build_note_item, get_now
+from tests.api import build_clock_item, build_note_item
 from verandah.audit import update_record
 from verandah.extensions import db
-from verandah.models.notifications import SocketConnection
 from verandah.models.teams import Team
 from verandah.models.users import Role
 from verandah.notifications import hints
@@ -23,13 +20,7 @@ def users(factory, client, worker, coordinator, shift):
     }
     factory.create_link(users["nominee"], client)
     for user in users.values():
-        factory.create(
-            SocketConnection,
-            auth_session_id=uuid4(),
-            user_id=user.id,
-            sid=str(user.id),
-            connected_at=get_now(),
-        )
+        factory.create_socket_connection(user)
     return users
 
 

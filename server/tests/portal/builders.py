@@ -44,7 +44,7 @@ def build_feedback(client, **overrides):
     return body | overrides
 
 
-def create_contact(factory, client, name, priority):
+def create_contact(factory, client, name, priority, **values):
     return factory.create(
         EmergencyContact,
         client_id=client.id,
@@ -52,6 +52,7 @@ def create_contact(factory, client, name, priority):
         relationship="Friend",
         phone="+61491570156",
         priority=priority,
+        **values,
     )
 
 

@@ -7,19 +7,6 @@ from verandah.models.users import Role
 
 
 @pytest.fixture
-def participant(factory, client):
-    """The client's own login."""
-    user = factory.create_user(Role.CLIENT)
-    factory.create_link(user, client)
-    return user
-
-
-@pytest.fixture
-def participant_api(factory, participant):
-    return factory.sign_in(participant)
-
-
-@pytest.fixture
 def sign_in_nominee(factory, client):
     def sign_in_without(*denied_permissions):
         nominee = factory.create_user(Role.NOMINEE)

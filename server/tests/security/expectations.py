@@ -127,6 +127,9 @@ FILES = [
     expect_upload(STAFF, clientId="$client_id", formResponseId="$response_id"),
     expect_upload(USERS, conversationId="$conversation_id"),
     Expectation("getMediaUrl", STAFF, outcomes_by_role=HIDDEN_FROM_PORTAL),
+    Expectation(
+        "getMediaUrl", STAFF, query={"variant": "thumbnail"}, outcomes_by_role=HIDDEN_FROM_PORTAL
+    ),
     Expectation("getMediaUrl", USERS, path={"media_id": "$attachment_id"}),
     Expectation(
         "listClientMedia",

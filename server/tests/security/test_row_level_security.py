@@ -3,13 +3,12 @@
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import func, select
+from sqlalchemy import func, insert, select
+from sqlalchemy.exc import ProgrammingError
 
-from tests.api import get_now
 from tests.factories import Factory
 from verandah.extensions import db
 from verandah.models.base import Base
-from verandah.models.notifications import SocketConnection
 from verandah.models.users import Role
 
 TENANT_TABLES = sorted(Base.metadata.tables.keys() - {"organisations"})
@@ -21,13 +20,7 @@ def populated_factory(records):
     account = {"orgCode": records.factory.organisation.code, "username": worker.username}
     assert records.apis[Role.WORKER].post("/auth/password-codes", json=account).status_code == 204
     assert records.apis[Role.CLIENT].post("/profile/deletion-request").status_code == 200
-    records.factory.create(
-        SocketConnection,
-        auth_session_id=uuid4(),
-        user_id=worker.id,
-        sid="a",
-        connected_at=get_now(),
-    )
+    records.factory.create_socket_connection(worker)
     return records.factory
 
 
@@ -57,3 +50,13 @@ def test_other_organisation_reads_none_of_the_rows(populated_factory, empty_fact
 def test_session_without_an_organisation_reads_no_rows(app, populated_factory, table_name):
     with app.app_context():
         assert count_rows_by_organisation(table_name) == {}
+
+
+@pytest.mark.parametrize("table_name", TENANT_TABLES)
+def test_other_organisation_cannot_insert_a_row(populated_factory, empty_factory, table_name):
+    table = Base.metadata.tables[table_name]
+    with populated_factory.transaction():
+        row = db.session.execute(select(table).limit(1)).one()._asdict()
+
+    with pytest.raises(ProgrammingError, match="row-level security"), empty_factory.transaction():
+        db.session.execute(insert(table).values(row | {"id": uuid4()}))

@@ -2,13 +2,11 @@
 
 import json
 from dataclasses import dataclass
-from uuid import uuid4
 
 import pytest
 
 from tests.api import get_now
 from tests.security.client_records import ClientRecords
-from verandah.models.notifications import SocketConnection
 from verandah.models.users import Role
 from verandah.notifications import events
 from verandah.notifications.delivery import emit_pending_notifications
@@ -24,18 +22,8 @@ class EmittedEvent:
 class ConnectedClientRecords(ClientRecords):
     def _create_user(self, role):
         user = super()._create_user(role)
-        connect_user(self.factory, user)
+        self.factory.create_socket_connection(user)
         return user
-
-
-def connect_user(factory, user):
-    factory.create(
-        SocketConnection,
-        auth_session_id=uuid4(),
-        user_id=user.id,
-        sid=str(user.id),
-        connected_at=get_now(),
-    )
 
 
 def list_rooms(records, roles):
@@ -43,7 +31,7 @@ def list_rooms(records, roles):
 
 
 @pytest.fixture(scope="module")
-def activity(app, records):
+def activity(app, records, other_records):
     """Return a new client's records, and the events from making them while others listen."""
     emitted_events = []
 
@@ -51,8 +39,9 @@ def activity(app, records):
         emitted_events.append(EmittedEvent(name, json.dumps(payload), to))
 
     factory = records.factory
-    for user in records.users.values():
-        connect_user(factory, user)
+    for listeners in (records, *other_records.values()):
+        for user in listeners.users.values():
+            listeners.factory.create_socket_connection(user)
     with factory.transaction():
         emit_pending_notifications(factory.org_id, get_now())
     with pytest.MonkeyPatch.context() as monkeypatch:

@@ -2993,7 +2993,7 @@ export interface components {
             /** @enum {string} */
             stage: "reading" | "writing";
             completedRowCount: number;
-            totalRowCount: number | null;
+            totalRowCount: number;
         };
         RowChange: {
             externalId: string | null;

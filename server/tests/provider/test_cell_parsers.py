@@ -99,6 +99,11 @@ def test_doubtful_amount_is_refused(text):
         parse_cents(text)
 
 
+def test_amount_of_thousands_of_digits_is_refused():
+    with pytest.raises(ValueError, match="longer than 30 characters"):
+        parse_cents("9" * 100_000)
+
+
 @pytest.mark.parametrize("parse", [parse_cents, parse_digits])
 def test_scientific_notation_is_refused_as_rounded(parse):
     with pytest.raises(ValueError, match="may be rounded"):

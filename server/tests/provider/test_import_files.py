@@ -3,11 +3,12 @@
 import csv
 import io
 from datetime import UTC, date, datetime, time, timedelta
-from zipfile import ZIP_DEFLATED, ZipFile
 
 import pytest
+import xlsxwriter
 from hypothesis import given, settings
 from hypothesis import strategies as st
+from openpyxl.chart import BarChart
 
 from tests.provider.builders import (
     ROSTER_HEADER,
@@ -18,7 +19,7 @@ from tests.provider.builders import (
 )
 from verandah.models.imports import ImportKind
 from verandah.models.organisations import Organisation
-from verandah.provider.imports import table, xlsx_reader
+from verandah.provider.imports import table
 from verandah.provider.imports.errors import InvalidFileError
 from verandah.provider.imports.layouts import build_layout
 from verandah.provider.imports.rows import RowLoader
@@ -73,6 +74,12 @@ VARIATIONS = {
     "column order": lambda rows: write_csv([["", *reversed(row)] for row in rows]),
     "repeated header": lambda rows: write_csv([*rows[:2], rows[0], *rows[2:]]),
     "totals": lambda rows: write_csv([*rows, ["Total", "", "12"]]),
+    "numbered blank rows": lambda rows: write_csv(
+        [["No.", *rows[0]], *([number, *row] for number, row in enumerate([*rows[1:], [], []]))]
+    ),
+    "indented workbook": lambda rows: save_workbook(
+        build_workbook([[], [], *([None, None, *row] for row in rows)])
+    ),
     "workbook": lambda rows: save_workbook(build_workbook([["Waratah Care"], [], *rows])),
 }
 
@@ -120,22 +127,6 @@ def test_unreadable_file_names_the_row_and_cause(content, row, cause):
     assert (error.row, cause in error.message) == (row, True)
 
 
-def test_row_limit_is_named(monkeypatch):
-    monkeypatch.setattr(table, "MAX_ROW_COUNT", 2)
-
-    assert len(load_records(build_roster(ROW, ROW))) == 2
-    assert "limit of 2 rows" in get_error(build_roster(ROW, ROW, ROW)).message
-
-
-def test_workbook_that_expands_past_the_limit_is_not_opened(monkeypatch):
-    monkeypatch.setattr(xlsx_reader, "MAX_EXPANDED_BYTES", 1_000_000)
-    file = io.BytesIO(save_workbook(build_workbook([HEADER_CELLS, ROW_CELLS])))
-    with ZipFile(file, "a", ZIP_DEFLATED) as archive:
-        archive.writestr("xl/padding.xml", b" " * 1_000_000)
-
-    assert "the limit is 1000000" in get_error(file.getvalue()).message
-
-
 @pytest.mark.parametrize(
     "times",
     [
@@ -172,6 +163,50 @@ def test_formula_without_a_result_is_not_read_as_blank():
     assert (error.row, error.column) == (2, "worker_external_id")
 
 
+def test_workbook_error_names_the_row_as_the_spreadsheet_numbers_it():
+    workbook = build_workbook([[], [], [None, *HEADER_CELLS], [], [None, *ROW_CELLS]])
+    workbook.active["D5"] = "#REF!"
+
+    error = get_error(save_workbook(workbook))
+
+    assert (error.row, error.column, error.value) == (5, "worker_external_id", "#REF!")
+
+
+def test_windows_line_break_in_a_workbook_separates_list_items():
+    file = io.BytesIO()
+    # Like Excel, XlsxWriter stores a carriage return as _x000D_.
+    with xlsxwriter.Workbook(file) as workbook:
+        sheet = workbook.add_worksheet()
+        sheet.write_row(0, 0, [*HEADER_CELLS, "tasks"])
+        sheet.write_row(1, 0, [*ROW_CELLS, "Lunch\r\nWalk"])
+
+    assert load_records(file.getvalue())[0]["tasks"] == ["Lunch", "Walk"]
+
+
+@pytest.mark.parametrize("end", [datetime.fromisoformat("2027-04-04"), timedelta(hours=24)])
+def test_workbook_shift_can_end_at_midnight(end):
+    workbook = build_workbook([HEADER_CELLS, [*ROW_CELLS[:-1], end]])
+
+    [record] = load_records(save_workbook(workbook))
+
+    assert record["end_at"] == datetime.fromisoformat("2027-04-04T00:00+11:00")
+
+
+def test_hidden_sheet_is_not_read():
+    workbook = build_workbook([HEADER_CELLS, ROW_CELLS])
+    workbook.copy_worksheet(workbook.active).sheet_state = "hidden"
+
+    assert len(load_records(save_workbook(workbook))) == 1
+
+
+def test_blank_and_chart_sheets_are_skipped():
+    workbook = build_workbook([HEADER_CELLS, ROW_CELLS])
+    workbook.create_sheet("Blank")
+    workbook.create_chartsheet("Hours").add_chart(BarChart())
+
+    assert len(load_records(save_workbook(workbook))) == 1
+
+
 def test_sheet_with_the_columns_is_found():
     workbook = build_workbook([HEADER_CELLS, ROW_CELLS])
     workbook.create_sheet("Instructions", 0).append(["Fill in the next sheet"])
@@ -179,13 +214,23 @@ def test_sheet_with_the_columns_is_found():
     assert len(load_records(save_workbook(workbook))) == 1
 
 
-def test_two_sheets_with_the_columns_need_a_choice():
+@pytest.fixture
+def two_rosters():
     workbook = build_workbook([HEADER_CELLS, ROW_CELLS])
     workbook.copy_worksheet(workbook.active).append(ROW_CELLS)
-    content = save_workbook(workbook)
+    return save_workbook(workbook)
 
-    assert "['Sheet', 'Sheet Copy']" in get_error(content).message
-    assert len(load_records(content, sheet_name="Sheet Copy")) == 2
+
+def test_two_sheets_with_the_columns_need_a_choice(two_rosters):
+    assert "['Sheet', 'Sheet Copy']" in get_error(two_rosters).message
+
+
+def test_chosen_sheet_is_read(two_rosters):
+    assert len(load_records(two_rosters, sheet_name="Sheet Copy")) == 2
+
+
+def test_unknown_sheet_lists_the_workbooks_own(two_rosters):
+    assert "has ['Sheet', 'Sheet Copy']" in get_error(two_rosters, sheet_name="March").message
 
 
 @settings(deadline=None, database=None, derandomize=True)

@@ -140,6 +140,15 @@ def test_schema_error_names_the_files_own_header(office):
     assert (error["column"], error["value"]) == ("Email Address", "x\ufffdy")
 
 
+def test_error_about_a_header_with_nul_is_reported(office):
+    error = office.get_import_error("teams", "name,na\0me\nNorth,North")
+
+    assert (error["column"], error["message"]) == (
+        "na\ufffdme",
+        "The header has this column twice.",
+    )
+
+
 @pytest.mark.usefixtures("people")
 def test_failure_while_writing_leaves_no_rows(factory, office, monkeypatch):
     def fail_notification(*_arguments):

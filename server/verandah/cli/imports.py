@@ -26,12 +26,11 @@ class ProgressPrinter:
     def __init__(self) -> None:
         self._printed_at = time.monotonic()
 
-    def print_progress(self, stage: Stage, row_count: int, total_row_count: int | None) -> None:
+    def print_progress(self, stage: Stage, row_count: int, total_row_count: int) -> None:
         if time.monotonic() - self._printed_at < PROGRESS_INTERVAL_SECONDS:
             return
         self._printed_at = time.monotonic()
-        total = f" of {total_row_count:,}" if total_row_count else ""
-        click.echo(f"{stage.title()}: {row_count:,}{total} rows", err=True)
+        click.echo(f"{stage.title()}: {row_count:,} of {total_row_count:,} rows", err=True)
 
 
 @click.command("import")

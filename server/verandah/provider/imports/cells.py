@@ -19,6 +19,7 @@ _TEXT_GUARD = re.compile(r"""'(?P<prefixed>[\d+].*)|="(?P<formula>.*)\"""")
 _EXPONENT = re.compile(r"\d(\.\d+)?E\+\d+", re.IGNORECASE)
 _WHOLE_DECIMAL = re.compile(r"(\d+)\.0")
 _CURRENCY = re.compile(r"(AU?)?\$|AUD|\s", re.IGNORECASE)
+_MAX_AMOUNT_LENGTH = 30
 _POINT_AMOUNT = re.compile(r"([1-9]\d{0,2}(,\d{3})+|\d+)(\.\d{0,2}|\.\d\d00+)?|\.\d\d?", re.ASCII)
 _COMMA_AMOUNT = re.compile(r"([1-9]\d{0,2}(\.\d{3})+|\d+),\d\d?", re.ASCII)
 _DECIMAL = re.compile(r"[+-]?\d+([.,]\d+)?(E[+-]?\d{1,2})?", re.ASCII | re.IGNORECASE)
@@ -97,6 +98,9 @@ def parse_cents(text: str) -> int:
         return 0
     signed_amount = _move_minus_sign(signed_amount)
     amount = signed_amount.removeprefix("-")
+    # Converting a long number to `int` takes quadratic time.
+    if len(amount) > _MAX_AMOUNT_LENGTH:
+        raise ValueError(f"Not an amount: it is longer than {_MAX_AMOUNT_LENGTH} characters.")
     if _POINT_AMOUNT.fullmatch(amount):
         dollars = Decimal(amount.replace(",", ""))
     elif _COMMA_AMOUNT.fullmatch(amount):

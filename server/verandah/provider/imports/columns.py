@@ -8,8 +8,11 @@ from typing import Any
 
 from verandah.provider.imports.cells import clean_cell, normalise_keyword, parse_line
 from verandah.provider.imports.errors import build_file_error
+from verandah.schemas import replace_unstorable_characters
 
 HEADER_SEARCH_ROW_COUNT = 50
+MAX_COLUMN_COUNT = 1000
+MAX_TITLE_LENGTH = 200
 
 # Only notes that agree with how the column is read; "(cents)" or "(mm/dd/yyyy)" must not match.
 _HEADER_NOTE = re.compile(r"\((aud|dd/mm/y+|hh:mm|optional|required)\)", re.IGNORECASE)
@@ -46,8 +49,11 @@ class Header:
     indexes: dict[Column, list[int]]
     missing_names: list[str]
 
+    def list_read_indexes(self) -> list[int]:
+        return [index for indexes in self.indexes.values() for index in indexes]
+
     def list_ignored_titles(self) -> list[str]:
-        read_indexes = {index for indexes in self.indexes.values() for index in indexes}
+        read_indexes = self.list_read_indexes()
         return [
             title for index, title in enumerate(self.titles) if title and index not in read_indexes
         ]
@@ -62,7 +68,7 @@ class Header:
                 raise build_file_error(message, self.row_number, self.titles[indexes[-1]])
 
 
-def find_header(rows: Sequence[Sequence[str]], columns: Sequence[Column]) -> Header:
+def choose_header(rows: Sequence[Sequence[str]], columns: Sequence[Column]) -> Header:
     """Return the first of `rows` that names the most columns. Titles and notes can precede it."""
     headers = [_match_header(number, row, columns) for number, row in enumerate(rows or [[]], 1)]
     return max(headers, key=get_header_score)
@@ -73,7 +79,7 @@ def get_header_score(header: Header) -> tuple[int, int]:
 
 
 def _match_header(row_number: int, row: Sequence[str], columns: Sequence[Column]) -> Header:
-    titles = [clean_cell(cell) for cell in row]
+    titles = [replace_unstorable_characters(clean_cell(cell)[:MAX_TITLE_LENGTH]) for cell in row]
     keywords = [_normalise_title(title) for title in titles]
     indexes, missing_names = {}, []
     for column in columns:

@@ -106,7 +106,7 @@ def _run_next_job(org_id: UUID) -> bool:
 
 
 def _import_job_file(job: ImportJob) -> dict[str, Any]:
-    def store_progress(stage: Stage, completed_row_count: int, total_row_count: int | None) -> None:
+    def store_progress(stage: Stage, completed_row_count: int, total_row_count: int) -> None:
         counts = {"completed_row_count": completed_row_count, "total_row_count": total_row_count}
         _update_job_now(job, progress={"stage": stage, **counts})
 

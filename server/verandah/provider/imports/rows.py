@@ -4,7 +4,7 @@ from collections.abc import Iterator
 from typing import Any
 
 from marshmallow import ValidationError
-from openpyxl.utils import get_column_letter
+from xlsxwriter.utility import xl_col_to_name
 
 from verandah.provider.imports.cells import check_cell
 from verandah.provider.imports.columns import Blank, Column, Header
@@ -37,7 +37,7 @@ class RowLoader:
     def load_row(self, row: Row) -> None:
         """Add the row to `records`, or its faults to `errors`."""
         self._rows[row.number] = row
-        if self._find_extra_index(row) is not None:
+        if max(row.cells) >= len(self._header.titles):
             message = "The row has more cells than the header; put quotes around text with commas."
             self.errors.append(RecordError(row.number, _EXTRA_CELLS, message))
             return
@@ -63,23 +63,19 @@ class RowLoader:
         name = self._layout.error_columns.get(error.field_name, error.field_name)
         column = next((c for c in self._layout.columns if name in (c.name, c.field_name)), None)
         if column is None:
-            index = self._find_extra_index(row) or 0
-            title, text = get_column_letter(index + 1), row.cells[index]
+            index = max(row.cells)
+            title, text = xl_col_to_name(index), row.cells[index]
         elif column in self._header.indexes:
             index = _find_cell_index(row, self._header.indexes[column])
-            title, text = self._header.titles[index], row.cells[index]
+            title, text = self._header.titles[index], row.cells.get(index, "")
         else:
             title, text = column.name, ""
         value = replace_unstorable_characters(text[:MAX_REPORTED_VALUE_LENGTH])
-        return RowError(error.message, row.number, replace_unstorable_characters(title), value)
-
-    def _find_extra_index(self, row: Row) -> int | None:
-        indexes = range(len(self._header.titles), len(row.cells))
-        return next((index for index in indexes if row.cells[index]), None)
+        return RowError(error.message, row.number, title, value)
 
     def _parse_cells(self, row: Row) -> Iterator[tuple[str, Any]]:
         for column, indexes in self._header.indexes.items():
-            text = row.cells[_find_cell_index(row, indexes)]
+            text = row.cells.get(_find_cell_index(row, indexes), "")
             is_blank = not text or (column.blank is not Blank.ERROR and text in _NULL_PLACEHOLDERS)
             if is_blank and column.blank is Blank.OMITTED:
                 continue
@@ -94,7 +90,7 @@ class RowLoader:
 
 def _find_cell_index(row: Row, indexes: list[int]) -> int:
     for index in indexes:
-        if row.cells[index]:
+        if index in row.cells:
             return index
     return indexes[0]
 

@@ -84,7 +84,7 @@ class RowErrorSchema(ResponseSchema):
 class ImportProgressSchema(ResponseSchema):
     stage = fields.String(metadata={"enum": list(map(str, Stage))})
     completed_row_count = fields.Integer()
-    total_row_count = fields.Integer(allow_none=True)
+    total_row_count = fields.Integer()
 
 
 def _build_result_list(name: str, item: fields.Field[Any]) -> fields.List[Any]:

@@ -14,7 +14,6 @@ from verandah.provider.imports.rows import RowLoader
 from verandah.provider.imports.table import read_table
 from verandah.provider.records.changes import Values, WriteContext, WriteOptions
 from verandah.provider.records.service import InvalidRecordsError, upsert_records
-from verandah.schemas import replace_unstorable_characters
 
 DEFAULT_ENCODING = "utf-8"
 PROGRESS_INTERVAL_ROWS = 1000
@@ -25,8 +24,8 @@ class Stage(StrEnum):
     WRITING = "writing"
 
 
-# Receives the stage, its completed row count, and its total, which is unknown while reading.
-ImportProgress = Callable[[Stage, int, int | None], None]
+# Receives the stage, its completed row count and its total.
+ImportProgress = Callable[[Stage, int, int], None]
 
 
 @dataclass(frozen=True)
@@ -67,7 +66,7 @@ def import_file(
     for row_count, row in enumerate(rows, 1):
         loader.load_row(row)
         if row_count % PROGRESS_INTERVAL_ROWS == 0:
-            on_progress(Stage.READING, row_count, None)
+            on_progress(Stage.READING, row_count, len(rows))
     try:
         report = upsert_records(
             layout.writer_class,
@@ -79,5 +78,4 @@ def import_file(
     except InvalidRecordsError as error:
         errors = [loader.describe_error(item) for item in error.errors[:MAX_LISTED_ERROR_COUNT]]
         raise InvalidFileError(errors, len(error.errors)) from error
-    ignored_titles = map(replace_unstorable_characters, header.list_ignored_titles())
-    return report | {"ignored_columns": list(ignored_titles)}
+    return report | {"ignored_columns": header.list_ignored_titles()}

@@ -24,13 +24,13 @@ _TOTAL_LABELS = {"total", "totals", "grandtotal"}
 @dataclass(frozen=True, slots=True)
 class Row:
     number: int
-    # At least as many as the header has.
-    cells: list[str]
+    # By index, the cells that have text and a column, and the first one past the header's end.
+    cells: dict[int, str]
 
 
 def read_table(
     content: bytes, columns: Sequence[Column], *, encoding: str, sheet_name: str | None
-) -> tuple[Header, Iterator[Row]]:
+) -> tuple[Header, list[Row]]:
     if len(content) > MAX_FILE_BYTES:
         raise build_file_error(f"The file exceeds the limit of {MAX_FILE_BYTES} bytes; split it.")
     if not content.strip():
@@ -47,33 +47,46 @@ def read_table(
     return header, _select_data_rows(header, rows)
 
 
-def _select_data_rows(header: Header, rows: Iterator[list[str]]) -> Iterator[Row]:
-    """Skip blank rows, repeats of the header, and a row of totals at the end."""
-    row_count = 0
-    last_row: Row | None = None
-    for number, raw_cells in islice(enumerate(rows, 1), header.row_number, None):
+def _select_data_rows(header: Header, raw_rows: Iterator[list[str]]) -> list[Row]:
+    """Skip rows that are blank in every column, repeats of the header, and a last row of totals."""
+    indexes, column_count = header.list_read_indexes(), len(header.titles)
+    header_cells = {index: header.titles[index] for index in indexes}
+    rows: list[Row] = []
+    last_cells: list[str] = []
+    for number, raw_cells in islice(enumerate(raw_rows, 1), header.row_number, None):
         if number > MAX_ROW_NUMBER:
             raise _build_row_limit_error(number)
-        if not any(raw_cells):
+        cells = _select_cells(raw_cells, indexes, column_count) if any(raw_cells) else {}
+        if not cells or cells == header_cells:
             continue
-        cells = [clean_cell(cell) for cell in raw_cells]
-        cells += [""] * (len(header.titles) - len(cells))
-        if not any(cells) or cells == header.titles:
-            continue
-        if last_row is not None:
-            yield last_row
-        last_row = Row(number, cells)
-        row_count += 1
-        if row_count > MAX_ROW_COUNT:
-            raise _build_row_limit_error(number)
-    if last_row is None:
+        if len(rows) > MAX_ROW_COUNT:
+            raise _build_row_limit_error(rows[-1].number)
+        rows.append(Row(number, cells))
+        last_cells = raw_cells
+    if not rows:
         raise build_file_error("The file has no rows below its header.", header.row_number)
-    if row_count == 1 or not _is_total_row(last_row):
-        yield last_row
+    if len(rows) > 1 and _is_total_row(last_cells):
+        rows.pop()
+    if len(rows) > MAX_ROW_COUNT:
+        raise _build_row_limit_error(rows[-1].number)
+    return rows
 
 
-def _is_total_row(row: Row) -> bool:
-    return normalise_keyword(next(filter(None, row.cells))) in _TOTAL_LABELS
+def _select_cells(raw_cells: list[str], indexes: list[int], column_count: int) -> dict[int, str]:
+    cells = {
+        index: text
+        for index in indexes
+        if index < len(raw_cells) and (text := clean_cell(raw_cells[index]))
+    }
+    for index in range(column_count, len(raw_cells)):
+        if raw_cells[index] and (text := clean_cell(raw_cells[index])):
+            cells[index] = text
+            break
+    return cells
+
+
+def _is_total_row(raw_cells: list[str]) -> bool:
+    return normalise_keyword(next(filter(None, map(clean_cell, raw_cells)))) in _TOTAL_LABELS
 
 
 def _build_row_limit_error(row_number: int) -> Exception:

@@ -2,7 +2,7 @@ from datetime import UTC, datetime
 from typing import Any
 
 import click
-from marshmallow import ValidationError, fields, validate
+from marshmallow import ValidationError, fields
 
 from verandah.audit import update_record
 from verandah.auth import administration
@@ -16,7 +16,7 @@ from verandah.models.clients import Permission
 from verandah.models.organisations import Organisation
 from verandah.models.users import STAFF_ROLES, Role, User, UserStatus, normalise_identifier
 from verandah.phone_numbers import PhoneNumber
-from verandah.schemas import Text
+from verandah.schemas import EmailAddress, Text
 
 
 class FieldType(click.ParamType[Any]):
@@ -49,7 +49,7 @@ def accounts() -> None:
 @click.argument("username", type=NAME)
 @click.option("--name", "display_name", type=NAME, required=True, help="Shown to other users.")
 @click.option("--role", type=click.Choice(Role, case_sensitive=False), required=True)
-@click.option("--email", type=FieldType(Text(254, validate=validate.Email())))
+@click.option("--email", type=FieldType(EmailAddress()))
 @click.option("--phone", type=FieldType(PhoneNumber()))
 @click.option("--external-id", type=NAME, help="The person's id in the provider's platform.")
 @click.option("--team", help="Staff: the team's name or external id, if there are several.")

@@ -10,10 +10,10 @@ from sqlalchemy import select
 from verandah.documents.service import publish_document, withdraw_document
 from verandah.errors import InvalidInputError, NotFoundError
 from verandah.extensions import db
+from verandah.locks import acquire_lock
 from verandah.media.uploads import FileContent
 from verandah.models.clients import Client
 from verandah.models.documents import Document, DocumentKind
-from verandah.provider.records.queries import acquire_lock
 from verandah.provider.records.schemas import MAX_PARAGRAPH_LENGTH, build_name_field
 from verandah.schemas import Choice, RequestSchema, ResponseSchema, Text, Timestamp
 

@@ -18,7 +18,7 @@ from verandah.models.users import normalise_identifier
 from verandah.notifications.hints import send_organisation_sync_hint
 from verandah.phone_numbers import PhoneNumber
 from verandah.provider.records.teams import DEFAULT_TEAM_EXTERNAL_ID
-from verandah.schemas import Choice, Text
+from verandah.schemas import Choice, EmailAddress, Text
 
 DEFAULT_TEAM_NAME = "Main team"
 
@@ -33,7 +33,7 @@ class OrganisationSettingsSchema(Schema):
     name = Text(200, required=True)
     timezone = fields.String(required=True)
     state = Choice(AustralianState, required=True)
-    contact_email = Text(254, required=True, validate=validate.Email())
+    contact_email = EmailAddress(required=True)
     on_call_phone = PhoneNumber(allow_none=True)
     cancellation_notice_days = fields.Integer(validate=validate.Range(0, 90))
 

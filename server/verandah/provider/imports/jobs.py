@@ -14,6 +14,7 @@ from verandah.audit import add_record, set_audit_actor
 from verandah.database import organisation_transaction
 from verandah.errors import NotFoundError, PayloadTooLargeError
 from verandah.extensions import db
+from verandah.locks import try_acquire_lock
 from verandah.models.imports import ImportJob, ImportKind, ImportStatus
 from verandah.models.organisations import Organisation
 from verandah.notifications.background import publish_after_commit
@@ -22,7 +23,6 @@ from verandah.provider.imports.errors import InvalidFileError, build_file_error
 from verandah.provider.imports.schemas import load_import_options
 from verandah.provider.imports.service import Stage, import_file
 from verandah.provider.imports.table import MAX_FILE_BYTES
-from verandah.provider.records.queries import try_acquire_lock
 
 MAX_ATTEMPT_COUNT = 3
 

@@ -14,7 +14,7 @@ import re
 import resource
 import sys
 from collections import defaultdict
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from datetime import date, datetime, time, timedelta
 from typing import TypedDict
 from xml.etree import ElementTree
@@ -122,7 +122,8 @@ def _read_rows(sheet: CalamineSheet) -> Iterator[list[str]]:
     for (first_row, column), (last_row, _) in sheet.merged_cell_ranges or []:
         ranges_by_first_row[first_row].append((column, last_row))
     merged_values: dict[int, tuple[str, int]] = {}
-    for row_index, values in enumerate(sheet.iter_rows(preserve_errors=True)):
+    value_rows: Iterator[Sequence[object]] = sheet.iter_rows(preserve_errors=True)
+    for row_index, values in enumerate(value_rows):
         row = padding + [value if type(value) is str else _format_cell(value) for value in values]
         for column, last_row in ranges_by_first_row.get(row_index, []):
             if column < len(row):

@@ -13,7 +13,7 @@ from verandah.forms.template_schema import FormTemplateContentSchema
 from verandah.models.clients import Permission
 from verandah.models.users import Role, UserStatus
 from verandah.phone_numbers import PhoneNumber
-from verandah.schemas import DATE_RANGE, Choice, RequestSchema, Text, Timestamp
+from verandah.schemas import DATE_RANGE, Choice, EmailAddress, RequestSchema, Text, Timestamp
 from verandah.shifts.schemas import MAX_SHIFT_DURATION
 
 MAX_NAME_LENGTH = 200
@@ -37,10 +37,6 @@ def build_name_field(**kwargs: Any) -> Text:
 def _build_list_field(max_item_length: int = MAX_ITEM_LENGTH) -> fields.List[str]:
     item = Text(max_item_length, required=True)
     return fields.List(item, validate=validate.Length(max=MAX_LIST_LENGTH))
-
-
-def _build_email_field() -> Text:
-    return Text(254, allow_none=True, validate=validate.Email())
 
 
 class RecordSchema(RequestSchema):
@@ -73,7 +69,7 @@ class UserRecordSchema(RecordSchema):
     display_name = build_name_field(required=True)
     role = Choice(Role, required=True)
     status = Choice(UserStatus)
-    email = _build_email_field()
+    email = EmailAddress(allow_none=True)
     phone = PhoneNumber(allow_none=True)
     team_external_ids = _build_list_field(MAX_NAME_LENGTH)
 
@@ -87,7 +83,7 @@ class ClientRecordSchema(SiteRecordSchema):
         allow_none=True, validate=validate.Regexp(r"^[0-9]{9}$(?!\n)", error="Must be 9 digits.")
     )
     phone = PhoneNumber(allow_none=True)
-    email = _build_email_field()
+    email = EmailAddress(allow_none=True)
     team_external_id = build_name_field()
     alerts = _build_list_field()
     key_needs = _build_list_field()

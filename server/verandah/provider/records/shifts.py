@@ -183,6 +183,7 @@ class ShiftWriter(ClientDetailWriter[Shift]):
             entry = RosterEntry(
                 shift_id=change.record_id,
                 worker_id=row["worker_id"],
+                client_id=row["client_id"],
                 start_at=row["start_at"],
                 end_at=row["end_at"],
                 is_cancelled=status is ShiftStatus.CANCELLED,

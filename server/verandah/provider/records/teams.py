@@ -5,6 +5,7 @@ from sqlalchemy import Select, select
 
 from verandah.audit import add_record
 from verandah.extensions import db
+from verandah.locks import acquire_lock
 from verandah.models.teams import Team
 from verandah.provider.records.changes import (
     Change,
@@ -13,7 +14,6 @@ from verandah.provider.records.changes import (
     WriteContext,
     WriteProgress,
 )
-from verandah.provider.records.queries import acquire_lock
 from verandah.provider.records.references import ReferenceIndex
 from verandah.provider.records.schemas import TeamRecordSchema
 from verandah.provider.records.writer import RecordWriter

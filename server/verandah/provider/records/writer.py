@@ -7,6 +7,7 @@ from sqlalchemy import Select, or_, select
 
 from verandah.audit import add_record, update_record
 from verandah.extensions import db
+from verandah.locks import acquire_lock
 from verandah.models.teams import Team
 from verandah.provider.records.changes import (
     Change,
@@ -19,7 +20,7 @@ from verandah.provider.records.changes import (
     WriteProgress,
 )
 from verandah.provider.records.matching import Key, build_key, match_by_external_id, match_by_key
-from verandah.provider.records.queries import acquire_lock, match_any
+from verandah.provider.records.queries import match_any
 from verandah.provider.records.schemas import RecordSchema
 
 WRITE_CHUNK_SIZE = 1000

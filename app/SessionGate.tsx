@@ -60,7 +60,7 @@ function SessionContent(): ReactElement | null {
         <UserServicesContext value={session.services}>
           <LockContext value={session.lock}>
             <LockGate>
-              <SignedInApp services={session.services} />
+              <SignedInApp />
             </LockGate>
           </LockContext>
         </UserServicesContext>

@@ -5,10 +5,9 @@ import { NotificationRouter } from '@/components/notifications/NotificationRoute
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { SheetHost } from '@/components/ui/SheetHost';
 import { useOrganisation } from '@/hooks/useRecords';
-import { UserServicesContext, useUserServices } from '@/hooks/useServices';
+import { useUserServices } from '@/hooks/useServices';
 import { TimeFormatterContext } from '@/hooks/useTime';
 import { createTimeFormatter } from '@/lib/time/timeFormatter';
-import type { UserServices } from '@/stores/userServices';
 
 import { RootNavigator } from './navigation/RootNavigator';
 import { ThemedNavigationContainer } from './navigation/ThemedNavigationContainer';
@@ -16,21 +15,19 @@ import { ThemedNavigationContainer } from './navigation/ThemedNavigationContaine
 /** Applies only until the first pull brings the organisation's own. */
 const DEFAULT_TIME_ZONE = 'Australia/Sydney';
 
-export function SignedInApp({ services }: { services: UserServices }): ReactElement {
+export function SignedInApp(): ReactElement {
   return (
-    <UserServicesContext value={services}>
-      <QueryClientProvider client={services.queryClient}>
-        <TimeFormatterProvider>
-          <ThemedNavigationContainer>
-            <SheetHost>
-              <RootNavigator />
-              <NotificationRouter />
-              <ConfirmationSheet />
-            </SheetHost>
-          </ThemedNavigationContainer>
-        </TimeFormatterProvider>
-      </QueryClientProvider>
-    </UserServicesContext>
+    <QueryClientProvider client={useUserServices().queryClient}>
+      <TimeFormatterProvider>
+        <ThemedNavigationContainer>
+          <SheetHost>
+            <RootNavigator />
+            <NotificationRouter />
+            <ConfirmationSheet />
+          </SheetHost>
+        </ThemedNavigationContainer>
+      </TimeFormatterProvider>
+    </QueryClientProvider>
   );
 }
 

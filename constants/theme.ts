@@ -104,6 +104,9 @@ export const TEXT_STYLES = {
   },
 } as const;
 
+/** Replaces the size of `title` and `figure` when text is large, so they grow to 52 and not 68. */
+export const LARGE_TEXT_DISPLAY_SIZE = { fontSize: 26, lineHeight: 30 } as const;
+
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24 } as const;
 export const RADII = { badge: 8, input: 14, card: 18, hero: 24, sheet: 28, round: 999 } as const;
 export const SIZES = { target: 48, button: 56, tabBar: 68, content: 560 } as const;

@@ -46,7 +46,7 @@ test('a client’s offline message goes from pending to read', async ({ openApp 
 
   await client.getByLabel('Write a message').fill('Could Priya come at ten?');
   await getButton(client, 'Send').click();
-  await expect(getText(client, 'Pending. Sends when you’re back online')).toBeVisible();
+  await expect(getText(client, 'Pending. Sends when you’re online')).toBeVisible();
   await setConnected(client, true);
   await expect(getText(client, /^Sent$/)).toBeVisible();
   await openConversation(coordinator, /^Margaret Chen/);

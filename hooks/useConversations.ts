@@ -10,6 +10,7 @@ import { convertOutboxItem } from '@/lib/messages/outgoing';
 import type { Conversation } from '@/lib/messages/types';
 import { getReadSequences } from '@/lib/messages/unread';
 
+import { useLinkedClient } from './portal/useLinkedClients';
 import { useOutboxItems } from './useOutbox';
 import { useCurrentPerson, useRecordList, useRecordsById } from './useRecords';
 import { useUserServices } from './useServices';
@@ -36,5 +37,12 @@ export function useConversationSummaries(): ConversationSummary[] {
 
 export function useConversationTitle(conversation: Conversation): string {
   const { t } = useTranslation();
-  return getConversationTitle(conversation, useCurrentPerson(), useRecordsById('people'), t);
+  // A nominee sees the name that the rest of their screens use.
+  const title = useLinkedClient(conversation.id)?.firstName ?? conversation.title;
+  return getConversationTitle(
+    { ...conversation, title },
+    useCurrentPerson(),
+    useRecordsById('people'),
+    t,
+  );
 }

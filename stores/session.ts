@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Adapters } from '@/lib/adapters';
 import type { Unsubscribe } from '@/lib/adapters/clock';
-import { createApiClient, tokenPairSchema, type AccessEndReason } from '@/lib/api/apiClient';
+import { createApiClient, tokenPairSchema } from '@/lib/api/apiClient';
 import type { HttpClient } from '@/lib/api/httpClient';
 import type { Schemas } from '@/lib/api/types';
 import { watchBackgroundTimeout } from '@/lib/auth/backgroundTimeout';
@@ -23,6 +23,7 @@ import {
 } from '@/lib/auth/passcode';
 import { createRevocationQueue } from '@/lib/auth/revocationQueue';
 import type { AccountName } from '@/lib/auth/routes';
+import { getAccountHint, type SignOutReason } from '@/lib/auth/signOutReasons';
 import {
   deletePendingWipe,
   finishPendingWipe,
@@ -37,17 +38,10 @@ import { createLockStore, type LockStore } from './lock';
 import type { PreferencesStore } from './preferences';
 import { createUserServices, type UserServices } from './userServices';
 
-export type SignOutReason =
-  | AccessEndReason
-  | 'sign_in_expired'
-  | 'too_many_attempts'
-  | 'passcode_forgotten'
-  | 'passcode_missing';
-
 export type Session =
   | { status: 'loading' }
   | { status: 'unreadable' }
-  | { status: 'signedOut'; reason?: SignOutReason }
+  | { status: 'signedOut'; reason?: SignOutReason; accountHint?: Partial<AccountName> }
   | { status: 'signedIn'; account: Account; services: UserServices; lock: LockStore };
 
 type Login = AccountName & { password: string };
@@ -153,7 +147,8 @@ export function createSessionStore({ httpClient, ...options }: SessionOptions): 
         savePendingWipe(adapters, wipe).catch(reportFailure),
       ]);
       await runWipe(adapters, wipe);
-      set({ session: { status: 'signedOut', reason } });
+      const accountHint = getAccountHint(account, reason);
+      set({ session: { status: 'signedOut', reason, accountHint } });
       void revocations.flush();
     }
 

@@ -48,7 +48,7 @@ const ROUTES: [DemoUsername, Step[]][] = [
   [
     'grace.chen',
     [
-      ['tab', /^Messages/, 'Margaret Chen’s team'],
+      ['tab', /^Messages/, 'Maggie’s team'],
       ['tab', /^Home/, 'Coming up'],
       ['button', 'Switch', 'Who are you acting for?'],
     ],

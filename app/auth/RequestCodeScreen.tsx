@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { StackScreenProps } from '@react-navigation/stack';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -9,8 +9,9 @@ import { AccountFields } from '@/components/auth/AccountFields';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { StackScreen } from '@/components/ui/Screen';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Text } from '@/components/ui/Text';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useAction } from '@/hooks/useAction';
 import { useAppServices } from '@/hooks/useServices';
 import { buildAccountFields } from '@/lib/auth/formSchemas';
 import type { SignedOutRoutes } from '@/lib/auth/routes';
@@ -21,20 +22,15 @@ export function RequestCodeScreen({
 }: StackScreenProps<SignedOutRoutes, 'RequestCode'>): ReactElement {
   const { t } = useTranslation();
   const { session } = useAppServices();
-  const getErrorMessage = useErrorMessage();
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const action = useAction();
   const form = useForm({
     defaultValues: route.params,
     resolver: zodResolver(z.object(buildAccountFields(t))),
   });
 
   const requestCode = form.handleSubmit(async (account) => {
-    setErrorMessage(null);
-    try {
-      await session.getState().requestPasswordCode(account);
+    if (await action.run(() => session.getState().requestPasswordCode(account))) {
       navigation.navigate('SetPassword', { ...account, isCodeRequested: true });
-    } catch (error) {
-      setErrorMessage(getErrorMessage(error));
     }
   });
   const enterCode = form.handleSubmit((account) =>
@@ -45,15 +41,12 @@ export function RequestCodeScreen({
     <StackScreen
       title={t('auth.reset.title')}
       footer={
-        <>
-          {errorMessage && <Notice tone="danger" message={errorMessage} />}
-          <Button icon="mail" label={t('auth.reset.emailCode')} onPress={() => requestCode()} />
-          <Button
-            variant="secondary"
-            label={t('auth.reset.haveCode')}
-            onPress={() => enterCode()}
-          />
-        </>
+        <SubmitButton
+          action={action}
+          icon="mail"
+          label={t('auth.reset.emailCode')}
+          onPress={() => requestCode()}
+        />
       }
     >
       <Text variant="heading" role="heading">
@@ -63,6 +56,7 @@ export function RequestCodeScreen({
       <FormProvider {...form}>
         <AccountFields />
       </FormProvider>
+      <Button variant="secondary" label={t('auth.reset.haveCode')} onPress={() => enterCode()} />
       <Notice message={t('auth.reset.noEmail')} />
     </StackScreen>
   );

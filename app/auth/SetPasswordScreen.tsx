@@ -1,24 +1,21 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { StackScreenProps } from '@react-navigation/stack';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { NewPasswordField } from '@/components/auth/NewPasswordField';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import { StackScreen } from '@/components/ui/Screen';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Text } from '@/components/ui/Text';
 import { FormTextField } from '@/components/ui/TextField';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useAction } from '@/hooks/useAction';
 import { useAppServices } from '@/hooks/useServices';
-import { getErrorCode } from '@/lib/api/errors';
-import {
-  buildNewPasswordField,
-  buildPasswordCodeField,
-  MIN_PASSWORD_LENGTH,
-} from '@/lib/auth/formSchemas';
+import { buildNewPasswordField, buildPasswordCodeField } from '@/lib/auth/formSchemas';
 import type { SignedOutRoutes } from '@/lib/auth/routes';
+import { setFieldErrors } from '@/lib/fieldErrors';
 
 export function SetPasswordScreen({
   navigation,
@@ -27,8 +24,6 @@ export function SetPasswordScreen({
   const { t } = useTranslation();
   const { session } = useAppServices();
   const { isCodeRequested, ...account } = route.params;
-  const getErrorMessage = useErrorMessage();
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const { control, handleSubmit, setError, setFocus } = useForm({
     defaultValues: { code: '', password: '' },
     resolver: zodResolver(
@@ -36,26 +31,22 @@ export function SetPasswordScreen({
     ),
   });
 
-  const submit = handleSubmit(async (values) => {
-    setErrorMessage(null);
-    try {
-      await session.getState().resetPassword({ ...account, ...values });
-    } catch (error) {
-      const code = getErrorCode(error);
-      if (code === 'invalid_code') setError('code', { message: t('auth.reset.invalidCode') });
-      else if (code === 'weak_password') setError('password', { message: t('auth.weakPassword') });
-      else setErrorMessage(getErrorMessage(error));
-    }
+  const action = useAction({
+    showFieldErrors: (error) =>
+      setFieldErrors({ setError }, error, [
+        { name: 'code', code: 'invalid_code', message: t('auth.reset.invalidCode') },
+        { name: 'password', code: 'weak_password', message: t('auth.weakPassword') },
+      ]),
   });
+  const submit = handleSubmit((values) =>
+    action.run(() => session.getState().resetPassword({ ...account, ...values })),
+  );
 
   return (
     <StackScreen
       title={t('auth.reset.title')}
       footer={
-        <>
-          {errorMessage && <Notice tone="danger" message={errorMessage} />}
-          <Button label={t('auth.reset.submit')} onPress={() => submit()} />
-        </>
+        <SubmitButton action={action} label={t('auth.reset.submit')} onPress={() => submit()} />
       }
     >
       <Text variant="heading" role="heading">
@@ -74,17 +65,7 @@ export function SetPasswordScreen({
         enterKeyHint="next"
         onSubmitEditing={() => setFocus('password')}
       />
-      <FormTextField
-        control={control}
-        name="password"
-        label={t('auth.newPassword')}
-        hint={t('auth.newPasswordHint', { length: MIN_PASSWORD_LENGTH })}
-        icon="lock"
-        isPassword
-        autoComplete="new-password"
-        enterKeyHint="go"
-        onSubmitEditing={() => void submit()}
-      />
+      <NewPasswordField control={control} name="password" onSubmitEditing={() => void submit()} />
       <Button variant="link" label={t('auth.reset.newCode')} onPress={() => navigation.goBack()} />
     </StackScreen>
   );

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { StackScreenProps } from '@react-navigation/stack';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,9 +13,11 @@ import { Column } from '@/components/ui/Layout';
 import { Logo } from '@/components/ui/Logo';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Text } from '@/components/ui/Text';
 import { FormTextField } from '@/components/ui/TextField';
-import { SPACING } from '@/constants/theme';
+import { LARGE_TEXT_DISPLAY_SIZE, SPACING } from '@/constants/theme';
+import { useAction } from '@/hooks/useAction';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useIsTextLarge } from '@/hooks/useFontScale';
 import { useAppServices } from '@/hooks/useServices';
@@ -28,12 +30,11 @@ export function SignInScreen({
 }: StackScreenProps<SignedOutRoutes, 'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const { session, signIn } = useStore(useAppServices().session);
-  const reason = session.status === 'signedOut' ? session.reason : undefined;
+  const { reason, accountHint } = session.status === 'signedOut' ? session : {};
   const getErrorMessage = useErrorMessage();
   const isTextLarge = useIsTextLarge();
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const form = useForm({
-    defaultValues: { orgCode: '', username: '', password: '' },
+    defaultValues: { orgCode: '', username: '', password: '', ...accountHint },
     resolver: zodResolver(
       z.object({
         ...buildAccountFields(t),
@@ -42,22 +43,17 @@ export function SignInScreen({
     ),
   });
 
-  const submit = form.handleSubmit(async (values) => {
-    setErrorMessage(null);
-    try {
-      await signIn(values);
-    } catch (error) {
-      setErrorMessage(
-        getErrorKind(error) === 'offline'
-          ? t('auth.offline')
-          : getErrorMessage(error, {
-              invalid_credentials: t('auth.wrongCredentials'),
-              account_disabled: t('auth.reasons.account_disabled'),
-              too_many_requests: t('auth.throttled'),
-            }),
-      );
-    }
+  const action = useAction({
+    getErrorMessage: (error) =>
+      getErrorKind(error) === 'offline'
+        ? t('auth.offline')
+        : getErrorMessage(error, {
+            invalid_credentials: t('auth.wrongCredentials'),
+            account_disabled: t('auth.reasons.account_disabled'),
+            too_many_requests: t('auth.throttled'),
+          }),
   });
+  const submit = form.handleSubmit((values) => action.run(() => signIn(values)));
 
   function openPasswordReset(): void {
     const { orgCode, username } = form.getValues();
@@ -67,10 +63,12 @@ export function SignInScreen({
   return (
     <Screen
       footer={
-        <>
-          {errorMessage && <Notice tone="danger" message={errorMessage} />}
-          <Button label={t('auth.signIn')} trailingIcon="arrow-right" onPress={() => submit()} />
-        </>
+        <SubmitButton
+          action={action}
+          label={t('auth.signIn')}
+          trailingIcon="arrow-right"
+          onPress={() => submit()}
+        />
       }
     >
       <View style={styles.logo}>
@@ -81,7 +79,7 @@ export function SignInScreen({
         <Text
           variant="title"
           role="heading"
-          style={[styles.title, !isTextLarge && styles.heroTitle]}
+          style={[styles.title, isTextLarge ? LARGE_TEXT_DISPLAY_SIZE : styles.heroTitle]}
         >
           {t('auth.title')}
         </Text>

@@ -1,8 +1,8 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 
-import { STACK_OPTIONS } from '@/app/navigation/RootNavigator';
 import { ThemedNavigationContainer } from '@/app/navigation/ThemedNavigationContainer';
+import { useStackOptions } from '@/app/navigation/useStackOptions';
 import type { SignedOutRoutes } from '@/lib/auth/routes';
 
 import { RequestCodeScreen } from './RequestCodeScreen';
@@ -14,7 +14,7 @@ const Stack = createStackNavigator<SignedOutRoutes>();
 export function SignedOutApp(): ReactElement {
   return (
     <ThemedNavigationContainer>
-      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Navigator screenOptions={useStackOptions()}>
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="RequestCode" component={RequestCodeScreen} />
         <Stack.Screen name="SetPassword" component={SetPasswordScreen} />

@@ -12,6 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useAppState } from '@/hooks/useAppState';
+import { useIsTextLarge } from '@/hooks/useFontScale';
 import { useBiometricKind, useLock } from '@/hooks/useLock';
 import { useAppServices } from '@/hooks/useServices';
 import { useSyncProblem } from '@/hooks/useSyncSummary';
@@ -22,6 +23,8 @@ export function UnlockScreen(): ReactElement {
   const enrolledKind = useBiometricKind();
   const kind = isBiometricsEnabled ? enrolledKind : null;
   const isActive = useAppState() === 'active';
+  // With large text, a word such as "Fingerprint" does not fit in a key.
+  const isTextLarge = useIsTextLarge();
   const [isForgotOpen, setIsForgotOpen] = useState(false);
   const [isUnavailable, setIsUnavailable] = useState(false);
   const hasPrompted = useRef(false);
@@ -42,7 +45,7 @@ export function UnlockScreen(): ReactElement {
         message={t(isUnavailable ? 'auth.unlock.biometricsUnavailable' : 'auth.unlock.message')}
         onAttempt={unlockWithPasscode}
         cornerKey={
-          kind ? (
+          kind && !isTextLarge ? (
             <TextKey
               icon={<BiometricIcon kind={kind} size={24} />}
               label={t(`auth.biometrics.labels.${kind}`)}
@@ -51,6 +54,13 @@ export function UnlockScreen(): ReactElement {
           ) : undefined
         }
       />
+      {kind && isTextLarge && (
+        <Button
+          variant="secondary"
+          label={t(`auth.biometrics.labels.${kind}`)}
+          onPress={promptForBiometrics}
+        />
+      )}
       <Button
         variant="link"
         label={t('auth.unlock.forgot')}

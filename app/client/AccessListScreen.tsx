@@ -1,17 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/types';
 import { ActingFor } from '@/components/portal/ActingFor';
 import { Avatar } from '@/components/ui/Avatar';
+import { Badge } from '@/components/ui/Badge';
 import { ErrorState } from '@/components/ui/EmptyState';
+import { Row } from '@/components/ui/Layout';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { StackScreen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { useAccessList } from '@/hooks/portal/useContacts';
+import { SPACING } from '@/constants/theme';
+import { useAccessList } from '@/hooks/portal/useAccessList';
 import { useLinkedClient } from '@/hooks/portal/useLinkedClients';
 import type { Schemas } from '@/lib/api/types';
 import { formatDateWithYear } from '@/lib/time/plainDate';
@@ -60,15 +64,31 @@ function PeopleByRole({ people }: { people: readonly Person[] }): ReactElement {
 function PersonRow({ person }: { person: Person }): ReactElement {
   const { displayName, role, permissions, endDate } = person;
   const { t } = useTranslation();
-  const permissionList =
-    permissions.map((permission) => t(`portal.access.permissions.${permission}`)).join('\n') ||
-    t('portal.access.noPermissions');
   return (
-    <ListRow
-      leading={<Avatar name={displayName} />}
-      title={displayName}
-      value={endDate && t('portal.access.until', { date: formatDateWithYear(endDate) })}
-      subtitle={role === 'nominee' ? permissionList : null}
-    />
+    <>
+      <ListRow
+        leading={<Avatar name={displayName} />}
+        title={displayName}
+        value={endDate && t('portal.access.until', { date: formatDateWithYear(endDate) })}
+        subtitle={
+          role === 'nominee' && permissions.length === 0 ? t('portal.access.noPermissions') : null
+        }
+      />
+      {role === 'nominee' && permissions.length > 0 && (
+        <Row wrap gap="xs" style={styles.permissions}>
+          {permissions.map((permission) => (
+            <Badge
+              key={permission}
+              icon="check"
+              label={t(`portal.access.permissions.${permission}`)}
+            />
+          ))}
+        </Row>
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  permissions: { paddingHorizontal: 14, paddingBottom: SPACING.md },
+});

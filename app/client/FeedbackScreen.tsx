@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ScreenProps } from '@/app/navigation/types';
 import { ActingFor } from '@/components/portal/ActingFor';
 import { FeedbackCard } from '@/components/portal/FeedbackCard';
 import { FeedbackSheet } from '@/components/portal/FeedbackSheet';
@@ -12,7 +13,7 @@ import { StackScreen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { useActiveClient } from '@/hooks/portal/useLinkedClients';
+import { useLinkedClient } from '@/hooks/portal/useLinkedClients';
 import { useFeedbackList } from '@/hooks/portal/useProviderFeedback';
 import { useDeviceLinks } from '@/hooks/useDeviceLinks';
 import { formatPhoneNumber } from '@/lib/people/phoneNumbers';
@@ -22,10 +23,10 @@ const REGULATORS = [
   { key: 'agedCareCommission', phone: '+611800951822' },
 ] as const;
 
-export function FeedbackScreen(): ReactElement {
+export function FeedbackScreen({ route }: ScreenProps<'Feedback'>): ReactElement {
   const { t } = useTranslation();
   const { callPhone } = useDeviceLinks();
-  const client = useActiveClient();
+  const client = useLinkedClient(route.params.clientId);
   const { data, error, isPending, hasNextPage, fetchNextPage, refetch } = useFeedbackList();
   const [isWriting, setIsWriting] = useState(false);
   if (!client) return <UnavailableScreen title={t('portal.feedback.title')} />;
@@ -41,7 +42,7 @@ export function FeedbackScreen(): ReactElement {
         <Text variant="supporting">{t('portal.feedback.introduction')}</Text>
         {isPending && <Skeleton heights={[140]} />}
         {error && <ErrorState error={error} onRetry={refetch} />}
-        {!error && items?.length === 0 && (
+        {!error && !hasNextPage && items?.length === 0 && (
           <EmptyState
             icon="message-square"
             title={t('portal.feedback.emptyTitle')}
@@ -62,7 +63,7 @@ export function FeedbackScreen(): ReactElement {
                 key={key}
                 icon="phone"
                 title={t(`portal.feedback.${key}`)}
-                subtitle={t('portal.callNumber', { number: formatPhoneNumber(phone) })}
+                subtitle={t('common.callNumber', { number: formatPhoneNumber(phone) })}
                 onPress={() => void callPhone(phone)}
               />
             ))}

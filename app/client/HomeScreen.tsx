@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FundingSnapshot } from '@/components/funding/FundingSnapshot';
 import { NotificationsButton } from '@/components/notifications/NotificationsButton';
 import { HomeUpdates } from '@/components/portal/HomeUpdates';
+import { LateVisitNotice } from '@/components/portal/LateVisitNotice';
 import { NextVisitCard, NoVisitCard } from '@/components/portal/NextVisitCard';
 import { VisitRow } from '@/components/portal/VisitRow';
 import { DownloadGate } from '@/components/sync/DownloadGate';
@@ -14,21 +15,23 @@ import { TabScreen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useActiveClient } from '@/hooks/portal/useLinkedClients';
 import { useCachedVisits, useCurrentMinute } from '@/hooks/portal/useVisits';
+import { useProviderCall } from '@/hooks/useProviderCall';
 import { useCurrentPerson } from '@/hooks/useRecords';
 import { useUserServices } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useTime';
 import { getFirstName } from '@/lib/people/names';
 import { hasPermission, type LinkedClient } from '@/lib/portal/linkedClients';
-import { listUpcomingVisits } from '@/lib/portal/visits';
+import { splitUpcomingVisits, type Visit } from '@/lib/portal/visits';
 import { formatPlainDate } from '@/lib/time/plainDate';
 
-const LATER_VISIT_COUNT = 3;
+const MAX_SECTION_VISIT_COUNT = 3;
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const { syncEngine } = useUserServices();
   const { role, displayName } = useCurrentPerson();
   const client = useActiveClient();
+  const call = useProviderCall();
   const name = role === 'client' && client ? client.firstName : getFirstName(displayName);
 
   return (
@@ -46,6 +49,7 @@ export function HomeScreen(): ReactElement {
             icon="users"
             title={t('portal.noClientTitle')}
             message={t('portal.noClientMessage')}
+            action={call}
           />
         )}
       </DownloadGate>
@@ -55,31 +59,37 @@ export function HomeScreen(): ReactElement {
 
 function ClientOverview({ client }: { client: LinkedClient }): ReactElement {
   const { t } = useTranslation();
-  const visits = listUpcomingVisits(useCachedVisits(client.id), useCurrentMinute());
-  const nextVisit =
-    visits.find(({ status }) => status === 'in_progress') ??
-    visits.find(({ status }) => status !== 'cancelled');
-  const laterVisits = visits.filter((visit) => visit !== nextVisit).slice(0, LATER_VISIT_COUNT);
+  const { next, cancelled, later } = splitUpcomingVisits(
+    useCachedVisits(client.id),
+    useCurrentMinute(),
+  );
   const canViewVisits = hasPermission(client, 'view_visits');
 
   return (
     <>
-      {nextVisit && <NextVisitCard client={client} visit={nextVisit} />}
-      {!nextVisit && canViewVisits && <NoVisitCard client={client} />}
+      {next && <NextVisitCard client={client} visit={next} />}
+      {next && <LateVisitNotice visit={next} />}
+      {!next && canViewVisits && <NoVisitCard client={client} />}
       {!canViewVisits && (
         <Notice icon="lock" message={t('portal.home.limitedAccess', { name: client.firstName })} />
       )}
+      <VisitSection title={t('portal.home.cancelledVisits')} visits={cancelled} />
       <HomeUpdates client={client} />
       <NotificationsButton shownWhen="unread" />
       <FundingSnapshot client={client} />
-      {laterVisits.length > 0 && (
-        <Section title={t('portal.home.laterVisits')}>
-          {laterVisits.map((visit) => (
-            <VisitRow key={visit.id} visit={visit} />
-          ))}
-        </Section>
-      )}
+      <VisitSection title={t('portal.home.laterVisits')} visits={later} />
       <NotificationsButton shownWhen="allRead" />
     </>
+  );
+}
+
+function VisitSection(props: { title: string; visits: readonly Visit[] }): ReactElement | null {
+  if (props.visits.length === 0) return null;
+  return (
+    <Section title={props.title}>
+      {props.visits.slice(0, MAX_SECTION_VISIT_COUNT).map((visit) => (
+        <VisitRow key={visit.id} visit={visit} />
+      ))}
+    </Section>
   );
 }

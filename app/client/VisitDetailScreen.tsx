@@ -6,6 +6,7 @@ import { ContactTeamSheet } from '@/components/changeRequests/ContactTeamSheet';
 import { RequestChangeSheet } from '@/components/changeRequests/RequestChangeSheet';
 import { VisitRequests } from '@/components/changeRequests/VisitRequests';
 import { ActingFor } from '@/components/portal/ActingFor';
+import { LateVisitNotice } from '@/components/portal/LateVisitNotice';
 import { UnavailableScreen } from '@/components/portal/UnavailableScreen';
 import { VisitFacts, VisitSummary, type VisitSummaryProps } from '@/components/portal/VisitSummary';
 import { SyncNotice } from '@/components/sync/SyncNotice';
@@ -71,6 +72,7 @@ function VisitDetail({ client, visit, workerName }: VisitSummaryProps): ReactEle
     >
       <SyncNotice />
       <VisitSummary client={client} visit={visit} workerName={workerName} />
+      <LateVisitNotice visit={visit} />
       {isAhead && !isPermitted && (
         <Notice
           icon="lock"

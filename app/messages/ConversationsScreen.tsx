@@ -13,10 +13,12 @@ import { Notice } from '@/components/ui/Notice';
 import { TabScreen } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/theme';
 import { useConversationSummaries } from '@/hooks/useConversations';
+import { useProviderCall } from '@/hooks/useProviderCall';
 import { useCurrentPerson, useIsDownloaded } from '@/hooks/useRecords';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useUserServices } from '@/hooks/useServices';
-import { isStaff } from '@/lib/messages/conversations';
+import { useUnreadMessageCount } from '@/hooks/useUnreadMessageCount';
+import { isStaff } from '@/lib/people/roles';
 
 export function ConversationsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -33,7 +35,8 @@ export function ConversationsScreen(): ReactElement {
       ),
     [allSummaries, isStaffMember],
   );
-  const unreadCount = summaries.reduce((total, summary) => total + summary.unreadCount, 0);
+  const unreadCount = useUnreadMessageCount();
+  const call = useProviderCall();
   const status =
     unreadCount > 0 ? t('messages.unread', { count: unreadCount }) : t('messages.allRead');
 
@@ -81,6 +84,9 @@ export function ConversationsScreen(): ReactElement {
               title={t('messages.emergency')}
               message={t('messages.notMonitored')}
             />
+            {!isStaffMember && call && (
+              <Notice icon="help-circle" message={t('messages.callProvider')} action={call} />
+            )}
           </Column>
         }
       />

@@ -16,7 +16,7 @@ import { useDeviceLinks } from '@/hooks/useDeviceLinks';
 import { useNotifications, usePushPermission } from '@/hooks/useNotifications';
 import { useCurrentPerson } from '@/hooks/useRecords';
 import { useUserServices } from '@/hooks/useServices';
-import { isStaff } from '@/lib/messages/conversations';
+import { isStaff } from '@/lib/people/roles';
 
 export function NotificationsScreen(): ReactElement {
   const { t } = useTranslation();

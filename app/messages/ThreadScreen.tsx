@@ -5,10 +5,12 @@ import type { ScreenProps } from '@/app/navigation/types';
 import { AudienceBar } from '@/components/messages/AudienceBar';
 import { Composer } from '@/components/messages/Composer';
 import { MessageList, type MessageListHandle } from '@/components/messages/MessageList';
+import { ActingFor } from '@/components/portal/ActingFor';
 import { DownloadGate } from '@/components/sync/DownloadGate';
 import { SyncNotice } from '@/components/sync/SyncNotice';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackScreen } from '@/components/ui/Screen';
+import { useLinkedClient } from '@/hooks/portal/useLinkedClients';
 import { useConversationTitle } from '@/hooks/useConversations';
 import { useRecord } from '@/hooks/useRecords';
 import type { Conversation } from '@/lib/messages/types';
@@ -34,14 +36,18 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactElement {
 
 function OpenThread({ conversation }: { conversation: Conversation }): ReactElement {
   const list = useRef<MessageListHandle>(null);
+  // A client's conversation has the client's id.
+  const client = useLinkedClient(conversation.id);
   return (
-    <StackScreen
-      title={useConversationTitle(conversation)}
-      isScrollable={false}
-      footer={<Composer conversation={conversation} onSent={() => list.current?.showLatest()} />}
-    >
-      <AudienceBar conversation={conversation} />
-      <MessageList ref={list} conversation={conversation} />
-    </StackScreen>
+    <ActingFor client={client}>
+      <StackScreen
+        title={useConversationTitle(conversation)}
+        isScrollable={false}
+        footer={<Composer conversation={conversation} onSent={() => list.current?.showLatest()} />}
+      >
+        <AudienceBar conversation={conversation} />
+        <MessageList ref={list} conversation={conversation} />
+      </StackScreen>
+    </ActingFor>
   );
 }

@@ -1,10 +1,10 @@
-import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
+import { createStackNavigator } from '@react-navigation/stack';
 import type { ComponentType, ReactElement } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { SyncScreen } from '@/app/worker/SyncScreen';
 import { useCurrentPerson } from '@/hooks/useRecords';
 import type { RootRoutes } from '@/lib/navigation/routes';
+import { isStaff } from '@/lib/people/roles';
 
 import { FORM_SCREENS } from './formScreens';
 import { MEDIA_SCREENS } from './mediaScreens';
@@ -16,6 +16,7 @@ import { PROFILE_SCREENS } from './profileScreens';
 import { SHIFT_SCREENS } from './shiftScreens';
 import { StaffTabs } from './StaffTabs';
 import type { ScreenMap } from './types';
+import { useStackOptions } from './useStackOptions';
 
 const Stack = createStackNavigator<RootRoutes>();
 
@@ -31,20 +32,13 @@ const SCREENS: ScreenMap<RootRoutes> = {
   ...PORTAL_SCREENS,
 };
 
-export const STACK_OPTIONS: StackNavigationOptions = { headerShown: false, cardStyle: { flex: 1 } };
-
 function RoleTabs(): ReactElement {
-  const { role } = useCurrentPerson();
-  return role === 'client' || role === 'nominee' ? <PortalTabs /> : <StaffTabs />;
+  return isStaff(useCurrentPerson()) ? <StaffTabs /> : <PortalTabs />;
 }
 
 export function RootNavigator(): ReactElement {
-  const isMotionReduced = useReducedMotion();
   return (
-    <Stack.Navigator
-      initialRouteName="Tabs"
-      screenOptions={{ ...STACK_OPTIONS, ...(isMotionReduced && { animation: 'fade' }) }}
-    >
+    <Stack.Navigator initialRouteName="Tabs" screenOptions={useStackOptions()}>
       {Object.entries(SCREENS).map(([name, component]) => (
         <Stack.Screen
           key={name}

@@ -1,27 +1,25 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import type { ScreenProps } from '@/app/navigation/types';
-import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { NewPasswordField } from '@/components/auth/NewPasswordField';
 import { StackScreen } from '@/components/ui/Screen';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Text } from '@/components/ui/Text';
 import { FormTextField } from '@/components/ui/TextField';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useProfileActions } from '@/hooks/useProfile';
-import { getErrorCode } from '@/lib/api/errors';
-import { buildNewPasswordField, MIN_PASSWORD_LENGTH } from '@/lib/auth/formSchemas';
+import { buildNewPasswordField } from '@/lib/auth/formSchemas';
+import { setFieldErrors } from '@/lib/fieldErrors';
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>): ReactElement {
   const { t } = useTranslation();
   const { changePassword } = useProfileActions();
   const { showSuccess } = useFeedback();
-  const getErrorMessage = useErrorMessage();
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const { control, handleSubmit, setError, setFocus } = useForm({
     defaultValues: { currentPassword: '', newPassword: '' },
     resolver: zodResolver(
@@ -32,32 +30,27 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
     ),
   });
 
+  const action = useAction({
+    showFieldErrors: (error) =>
+      setFieldErrors({ setError }, error, [
+        {
+          name: 'currentPassword',
+          code: 'incorrect_password',
+          message: t('profile.password.incorrect'),
+        },
+        { name: 'newPassword', code: 'weak_password', message: t('auth.weakPassword') },
+      ]),
+  });
   const save = handleSubmit(async (passwords) => {
-    setErrorMessage(null);
-    try {
-      await changePassword(passwords);
-      showSuccess(t('profile.password.saved'));
-      navigation.goBack();
-    } catch (error) {
-      if (getErrorCode(error) === 'incorrect_password') {
-        setError('currentPassword', { message: t('profile.password.incorrect') });
-      } else if (getErrorCode(error) === 'weak_password') {
-        setError('newPassword', { message: t('auth.weakPassword') });
-      } else {
-        setErrorMessage(getErrorMessage(error));
-      }
-    }
+    if (!(await action.run(() => changePassword(passwords)))) return;
+    showSuccess(t('profile.password.saved'));
+    navigation.goBack();
   });
 
   return (
     <StackScreen
       title={t('profile.password.title')}
-      footer={
-        <>
-          {errorMessage && <Notice tone="danger" message={errorMessage} />}
-          <Button label={t('common.save')} onPress={() => save()} />
-        </>
-      }
+      footer={<SubmitButton action={action} label={t('common.save')} onPress={() => save()} />}
     >
       <Text color="secondary">{t('profile.password.intro')}</Text>
       <FormTextField
@@ -70,15 +63,8 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
         enterKeyHint="next"
         onSubmitEditing={() => setFocus('newPassword')}
       />
-      <FormTextField
-        control={control}
-        name="newPassword"
-        label={t('auth.newPassword')}
-        hint={t('auth.newPasswordHint', { length: MIN_PASSWORD_LENGTH })}
-        icon="key"
-        isPassword
-        autoComplete="new-password"
-      />
+      <NewPasswordField control={control} name="newPassword" onSubmitEditing={() => void save()} />
+      <Text variant="supporting">{t('profile.password.forgotten')}</Text>
     </StackScreen>
   );
 }

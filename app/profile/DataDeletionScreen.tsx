@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { StackScreen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Text } from '@/components/ui/Text';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useProfile, useProfileActions } from '@/hooks/useProfile';
 import { useTimeFormatter } from '@/hooks/useTime';
@@ -17,8 +17,7 @@ export function DataDeletionScreen(): ReactElement {
   const { requestDeletion } = useProfileActions();
   const { confirm } = useFeedback();
   const { formatDayAndTime } = useTimeFormatter();
-  const getErrorMessage = useErrorMessage();
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const action = useAction();
   const [acknowledgedAt, setAcknowledgedAt] = useState<string | null>(null);
   const requestedAt = useProfile()?.deletionRequestedAt ?? acknowledgedAt;
 
@@ -30,13 +29,7 @@ export function DataDeletionScreen(): ReactElement {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    setErrorMessage(null);
-    try {
-      const profile = await requestDeletion();
-      setAcknowledgedAt(profile.deletionRequestedAt);
-    } catch (error) {
-      setErrorMessage(getErrorMessage(error));
-    }
+    await action.run(async () => setAcknowledgedAt((await requestDeletion()).deletionRequestedAt));
   }
 
   return (
@@ -44,10 +37,12 @@ export function DataDeletionScreen(): ReactElement {
       title={t('profile.deletion.shortTitle')}
       footer={
         !requestedAt && (
-          <>
-            {errorMessage && <Notice tone="danger" message={errorMessage} />}
-            <Button variant="danger" label={t('profile.deletion.title')} onPress={confirmRequest} />
-          </>
+          <SubmitButton
+            action={action}
+            variant="danger"
+            label={t('profile.deletion.title')}
+            onPress={confirmRequest}
+          />
         )
       }
     >

@@ -1,7 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ErrorState } from '@/components/ui/EmptyState';
 import { IconTile } from '@/components/ui/Icon';
@@ -10,8 +9,9 @@ import { Notice } from '@/components/ui/Notice';
 import { StackScreen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Text } from '@/components/ui/Text';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useAuthSessions, useProfileActions } from '@/hooks/useProfile';
 import { useTimeFormatter } from '@/hooks/useTime';
@@ -58,8 +58,7 @@ function DeviceCard({ device, onRevoked }: DeviceCardProps): ReactElement {
   const { revokeAuthSession } = useProfileActions();
   const { confirm, showSuccess } = useFeedback();
   const { formatDayAndTime } = useTimeFormatter();
-  const getErrorMessage = useErrorMessage();
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const action = useAction();
   const name = device.deviceName ?? t('profile.devices.unnamed');
 
   async function revokeDevice(): Promise<void> {
@@ -69,13 +68,7 @@ function DeviceCard({ device, onRevoked }: DeviceCardProps): ReactElement {
       confirmLabel: t('profile.devices.revokeConfirm'),
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    setErrorMessage(null);
-    try {
-      await revokeAuthSession(device.id);
-    } catch (error) {
-      return setErrorMessage(getErrorMessage(error));
-    }
+    if (!isConfirmed || !(await action.run(() => revokeAuthSession(device.id)))) return;
     showSuccess(t('profile.devices.revoked', { name }));
     await onRevoked?.();
   }
@@ -96,9 +89,9 @@ function DeviceCard({ device, onRevoked }: DeviceCardProps): ReactElement {
           )}
         </Column>
       </Row>
-      {errorMessage && <Notice tone="danger" message={errorMessage} />}
       {onRevoked && (
-        <Button
+        <SubmitButton
+          action={action}
           variant="danger"
           isCompact
           label={t('profile.signOut.label')}

@@ -3,27 +3,25 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { DownloadGate } from '@/components/sync/DownloadGate';
-import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import { StackScreen } from '@/components/ui/Screen';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Text } from '@/components/ui/Text';
 import { FormTextField } from '@/components/ui/TextField';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useAction } from '@/hooks/useAction';
+import { useDiscardPrompt } from '@/hooks/useDiscardPrompt';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useProfile, useProfileActions } from '@/hooks/useProfile';
+import { useCurrentPerson } from '@/hooks/useRecords';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
-import { ApiError, getErrorCode } from '@/lib/api/errors';
 import type { Schemas } from '@/lib/api/types';
+import { setFieldErrors } from '@/lib/fieldErrors';
 import {
   buildContactChanges,
   buildContactForm,
   buildContactSchema,
 } from '@/lib/profile/contactDetails';
-
-const fieldErrorsSchema = z.object({ json: z.record(z.string(), z.unknown()) });
 
 export function OwnContactDetailsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -40,10 +38,10 @@ function ContactDetailsForm({ profile }: { profile: Schemas['Profile'] }): React
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { saveContactDetails } = useProfileActions();
-  const { confirm, showSuccess } = useFeedback();
-  const getErrorMessage = useErrorMessage();
+  const { showSuccess } = useFeedback();
+  const confirmDiscard = useDiscardPrompt();
+  const isClient = useCurrentPerson().role === 'client';
   const [initial] = useState(() => buildContactForm(profile));
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const [isSaved, setIsSaved] = useState(false);
   const { control, handleSubmit, setError, formState } = useForm({
     defaultValues: initial,
@@ -55,35 +53,26 @@ function ContactDetailsForm({ profile }: { profile: Schemas['Profile'] }): React
   });
 
   usePreventRemove(formState.isDirty && !isSaved, ({ data }) => {
-    void confirm({
-      title: t('profile.contact.discardTitle'),
-      confirmLabel: t('profile.contact.discard'),
-      isDestructive: true,
-    }).then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
+    void confirmDiscard().then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
   });
   useEffect(() => {
     if (isSaved) navigation.goBack();
   }, [isSaved, navigation]);
 
-  function showFailure(error: unknown): void {
-    const details = error instanceof ApiError ? error.details : undefined;
-    const { phone, email } = fieldErrorsSchema.safeParse(details).data?.json ?? {};
-    if (phone) setError('phone', { message: t('profile.contact.invalidPhone') });
-    if (email) setError('email', { message: t('profile.contact.invalidEmail') });
-    if (getErrorCode(error) === 'incorrect_password') {
-      setError('currentPassword', { message: t('profile.password.incorrect') });
-    } else if (!phone && !email) {
-      setErrorMessage(getErrorMessage(error));
-    }
-  }
-
+  const action = useAction({
+    showFieldErrors: (error) =>
+      setFieldErrors({ setError }, error, [
+        { name: 'phone', message: t('common.invalidPhone') },
+        { name: 'email', message: t('common.invalidEmail') },
+        {
+          name: 'currentPassword',
+          code: 'incorrect_password',
+          message: t('profile.password.incorrect'),
+        },
+      ]),
+  });
   const save = handleSubmit(async (form) => {
-    setErrorMessage(null);
-    try {
-      await saveContactDetails(buildContactChanges(form, initial));
-    } catch (error) {
-      return showFailure(error);
-    }
+    if (!(await action.run(() => saveContactDetails(buildContactChanges(form, initial))))) return;
     showSuccess(t('profile.contact.saved'));
     setIsSaved(true);
   });
@@ -91,14 +80,11 @@ function ContactDetailsForm({ profile }: { profile: Schemas['Profile'] }): React
   return (
     <StackScreen
       title={t('profile.contact.title')}
-      footer={
-        <>
-          {errorMessage && <Notice tone="danger" message={errorMessage} />}
-          <Button label={t('common.save')} onPress={() => save()} />
-        </>
-      }
+      footer={<SubmitButton action={action} label={t('common.save')} onPress={() => save()} />}
     >
-      <Text color="secondary">{t('profile.contact.intro')}</Text>
+      <Text color="secondary">
+        {t(isClient ? 'profile.contact.clientIntro' : 'profile.contact.intro')}
+      </Text>
       <FormTextField
         control={control}
         name="phone"

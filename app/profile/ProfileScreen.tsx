@@ -22,20 +22,20 @@ import { useCurrentPerson, useOrganisation } from '@/hooks/useRecords';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useUserServices } from '@/hooks/useServices';
 import { formatPhoneNumber } from '@/lib/people/phoneNumbers';
+import { isStaff } from '@/lib/people/roles';
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { adapters, syncEngine } = useUserServices();
-  const { role } = useCurrentPerson();
-  const isStaff = role === 'worker' || role === 'coordinator';
+  const isStaffMember = isStaff(useCurrentPerson());
   const profile = useProfile();
   const contactLines = [profile?.phone && formatPhoneNumber(profile.phone), profile?.email];
 
   return (
     <TabScreen title={t('common.tabs.Profile')} onRefresh={syncEngine.resume}>
       <IdentityCard />
-      {!isStaff && <PortalProfileSections />}
+      {!isStaffMember && <PortalProfileSections />}
       <Section title={t('profile.sections.details')}>
         <ListGroup>
           <ListRow
@@ -49,7 +49,7 @@ export function ProfileScreen(): ReactElement {
         </ListGroup>
       </Section>
       <SecuritySection />
-      <RemindersSection isStaff={isStaff} />
+      <RemindersSection isStaff={isStaffMember} />
       <AppearanceSection />
       <HelpSection />
       <Section title={t('profile.sections.privacy')}>

@@ -1,17 +1,20 @@
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
-import { FONTS, RADII, SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { FONTS, RADII, SIZES, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 import { useFeedback } from '@/hooks/useFeedback';
 import { PASSCODE_LENGTH } from '@/lib/auth/passcode';
 
 const DIGIT_ROWS = ['123', '456', '789'];
+/** A shorter window gets shorter keys, so that what follows the pad stays in view. */
+const MIN_TALL_WINDOW_HEIGHT = 640;
 
 interface PasscodePadProps {
   title: string;
@@ -33,13 +36,12 @@ export function PasscodePad({
 }: PasscodePadProps): ReactElement {
   const { t } = useTranslation();
   const { playSelection } = useFeedback();
+  const minHeight = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT ? SIZES.button : 76;
   // Two taps can arrive before one render.
   const digits = useRef('');
   const [digitCount, setDigitCount] = useState(0);
 
-  useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(error);
-  }, [error]);
+  useAnnouncement(error ?? title);
 
   function setDigits(value: string): void {
     digits.current = value;
@@ -61,7 +63,7 @@ export function PasscodePad({
 
   return (
     <Column gap="lg" style={styles.pad}>
-      <Column gap="xs">
+      <Column gap="xs" aria-live="polite">
         <Text variant="heading" role="heading" isCentered>
           {title}
         </Text>
@@ -77,11 +79,11 @@ export function PasscodePad({
       <Dots digitCount={digitCount} />
       <Column style={styles.keys}>
         {DIGIT_ROWS.map((row) => (
-          <Row key={row} align="stretch">
+          <Row key={row} align="stretch" style={{ minHeight }}>
             {[...row].map(renderDigit)}
           </Row>
         ))}
-        <Row align="stretch">
+        <Row align="stretch" style={{ minHeight }}>
           {cornerKey}
           {renderDigit('0')}
           <TextKey
@@ -98,16 +100,11 @@ export function PasscodePad({
 function Dots({ digitCount }: { digitCount: number }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const label = t('auth.passcode.progress', { entered: digitCount, length: PASSCODE_LENGTH });
+  useAnnouncement(digitCount > 0 ? label : null);
   const filledStyle = { backgroundColor: colors.text, borderColor: colors.text };
   return (
-    <Row
-      gap="lg"
-      accessible
-      role="img"
-      aria-live="polite"
-      aria-label={t('auth.passcode.progress', { entered: digitCount, length: PASSCODE_LENGTH })}
-      style={styles.dots}
-    >
+    <Row gap="lg" accessible role="img" aria-live="polite" aria-label={label} style={styles.dots}>
       {Array.from({ length: PASSCODE_LENGTH }, (_, index) => (
         <View
           key={index}
@@ -146,13 +143,12 @@ const styles = StyleSheet.create({
   pad: { flexGrow: 1, justifyContent: 'center' },
   // Two lines, so that an error does not move the keys under a finger.
   message: { minHeight: 48 },
-  dots: { justifyContent: 'center', marginTop: SPACING.sm, marginBottom: SPACING.xl },
+  dots: { justifyContent: 'center', marginBottom: SPACING.sm },
   dot: { width: 18, height: 18, borderRadius: RADII.round, borderWidth: 2 },
   keys: { width: '100%', maxWidth: 340, alignSelf: 'center' },
   emptyKey: { flex: 1, padding: 1 },
   key: {
     flex: 1,
-    minHeight: 76,
     gap: 2,
     alignItems: 'center',
     justifyContent: 'center',

@@ -7,6 +7,7 @@ import { FormSheet } from '@/components/portal/FormSheet';
 import { DateTimeField } from '@/components/ui/DateTimeFields';
 import { Notice } from '@/components/ui/Notice';
 import { FormTextField } from '@/components/ui/TextField';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { MAX_REASON_LENGTH } from '@/constants/limits';
 import { useChangeRequestForm } from '@/hooks/portal/useChangeRequestForm';
 import { useOrganisation } from '@/hooks/useRecords';
@@ -51,6 +52,7 @@ export function RequestChangeSheet(props: { visit: Visit; onClose(): void }): Re
         control={control}
         name="reason"
         label={t('portal.request.reason')}
+        hint={kind === 'other' ? t('portal.request.otherHint') : undefined}
         multiline
         minLines={2}
         maxLength={MAX_REASON_LENGTH}
@@ -82,6 +84,7 @@ function FeeWarning({ visit }: { visit: Visit }): ReactElement | null {
   const { t } = useTranslation();
   const noticeDays = useOrganisation()?.cancellationNoticeDays ?? 0;
   const mayBeCharged = useClockValue((now) => isShortNotice(visit, noticeDays, now));
+  useAnnouncement(mayBeCharged ? t('portal.request.feeTitle') : null);
   if (!mayBeCharged) return null;
   return (
     <Notice

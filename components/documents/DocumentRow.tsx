@@ -5,10 +5,13 @@ import { Badge } from '@/components/ui/Badge';
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/List';
 import { useIsDocumentSaved, useIsDocumentUnread } from '@/hooks/useDocuments';
+import { useCurrentPerson } from '@/hooks/useRecords';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useSyncProblem } from '@/hooks/useSyncSummary';
 import { useTimeFormatter } from '@/hooks/useTime';
 import type { ClientDocument } from '@/lib/documents/documents';
 import { formatFileSize } from '@/lib/media/fileTypes';
+import { isStaff } from '@/lib/people/roles';
 import { formatDateWithYear } from '@/lib/time/plainDate';
 
 const ICONS: Record<ClientDocument['kind'], IconName> = {
@@ -25,11 +28,14 @@ export function DocumentRow({ document }: { document: ClientDocument }): ReactEl
   const availability = useIsDocumentSaved(document.id)
     ? t('documents.isSaved')
     : t('documents.needsInternet', { size: formatFileSize(document.sizeBytes) });
+  // Staff check before they drive out of signal. Anyone else needs to know only once offline.
+  const isOffline = useSyncProblem() === 'offline';
+  const isAvailabilityShown = isStaff(useCurrentPerson()) || isOffline;
   return (
     <ListRow
       icon={ICONS[document.kind]}
       title={document.title}
-      subtitle={`${date}\n${availability}`}
+      subtitle={isAvailabilityShown ? `${date}\n${availability}` : date}
       value={useIsDocumentUnread(document.id) && <Badge tone="info" label={t('documents.isNew')} />}
       onPress={() => navigation.navigate('DocumentViewer', { documentId: document.id })}
     />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardTitle } from '@/components/portal/CardTitle';
@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Divider, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { useIsTextLarge } from '@/hooks/useFontScale';
 import { useTimeFormatter } from '@/hooks/useTime';
 import { getRemainingCents, isOverspent, type FundingCategory } from '@/lib/funding/categories';
 import { formatMoney } from '@/lib/funding/money';
@@ -49,12 +50,12 @@ export function FundingCard({ category, onAskTeam }: FundingCardProps): ReactEle
         <LedgerRow label={t('portal.funding.spent')} cents={spentCents} />
       </Column>
       <Divider />
-      <Row spread accessible>
+      <LedgerLine>
         <Text variant="rowTitle">{t('portal.funding.remaining')}</Text>
         <Text variant="heading" color={isNegative ? 'danger' : 'text'}>
           {formatMoney(getRemainingCents(category))}
         </Text>
-      </Row>
+      </LedgerLine>
       <Text variant="supporting">
         {t('portal.funding.updated', { date: formatDateWithYear(getDate(updatedAt)) })}
       </Text>
@@ -72,9 +73,22 @@ export function FundingCard({ category, onAskTeam }: FundingCardProps): ReactEle
 
 function LedgerRow({ label, cents }: { label: string; cents: number }): ReactElement {
   return (
-    <Row spread accessible>
+    <LedgerLine>
       <Text variant="supporting">{label}</Text>
       <Text>{formatMoney(cents)}</Text>
+    </LedgerLine>
+  );
+}
+
+/** With large text every line stacks, so that short and long amounts still line up. */
+function LedgerLine({ children }: { children: ReactNode }): ReactElement {
+  return useIsTextLarge() ? (
+    <Column gap="none" accessible>
+      {children}
+    </Column>
+  ) : (
+    <Row spread accessible>
+      {children}
     </Row>
   );
 }

@@ -9,8 +9,8 @@ import { Text } from '@/components/ui/Text';
 import { getTint, RADII, SIZES, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 import { useCurrentPerson } from '@/hooks/useRecords';
-import { isStaff } from '@/lib/messages/conversations';
 import type { Conversation } from '@/lib/messages/types';
+import { isStaff } from '@/lib/people/roles';
 
 import { MemberList } from './MemberList';
 

@@ -15,8 +15,8 @@ import { useColors } from '@/hooks/useColors';
 import { useComposer } from '@/hooks/useComposer';
 import { useIsTextLarge } from '@/hooks/useFontScale';
 import { useCurrentPerson } from '@/hooks/useRecords';
-import { isStaff } from '@/lib/messages/conversations';
 import type { Conversation } from '@/lib/messages/types';
+import { isStaff } from '@/lib/people/roles';
 
 interface ComposerProps {
   conversation: Conversation;

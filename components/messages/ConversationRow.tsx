@@ -15,9 +15,10 @@ import { useIsTextLarge } from '@/hooks/useFontScale';
 import { useCurrentPerson, useRecordsById } from '@/hooks/useRecords';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useTimeFormatter, useToday } from '@/hooks/useTime';
-import { isStaff, type ConversationSummary } from '@/lib/messages/conversations';
+import { type ConversationSummary } from '@/lib/messages/conversations';
 import { formatPreview } from '@/lib/messages/labels';
 import type { Conversation } from '@/lib/messages/types';
+import { isStaff } from '@/lib/people/roles';
 import { formatPlainDate } from '@/lib/time/plainDate';
 
 export const ConversationRow = memo(function ConversationRow({
@@ -55,8 +56,11 @@ export const ConversationRow = memo(function ConversationRow({
       <Row gap="md" align="flex-start">
         {!isTextLarge && <ConversationAvatar conversation={conversation} title={title} />}
         <Column gap="xs" fill>
-          <Row spread align="baseline">
-            <Text variant="rowTitle" style={isUnread && styles.unread}>
+          <Row spread={isTextLarge} align="baseline">
+            <Text
+              variant="rowTitle"
+              style={[!isTextLarge && styles.fill, isUnread && styles.unread]}
+            >
               {title}
             </Text>
             {time ? <Text variant="supporting">{time}</Text> : null}
@@ -66,7 +70,7 @@ export const ConversationRow = memo(function ConversationRow({
               variant="supporting"
               color={isUnread ? 'text' : 'secondary'}
               numberOfLines={2}
-              style={styles.preview}
+              style={styles.fill}
             >
               {preview}
             </Text>
@@ -119,5 +123,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   unread: { fontFamily: FONTS.bold },
-  preview: { flex: 1 },
+  fill: { flex: 1 },
 });

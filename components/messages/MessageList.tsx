@@ -97,7 +97,7 @@ export function MessageList({ conversation, ref }: MessageListProps): ReactEleme
       }
       ListFooterComponent={
         <Text variant="badge" color="secondary" isCentered style={styles.emergency}>
-          {t('messages.notMonitored')} {t('messages.emergency')}
+          {t('messages.thread.emergency')}
         </Text>
       }
     />

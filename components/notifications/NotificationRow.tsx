@@ -6,7 +6,9 @@ import { Card } from '@/components/ui/Card';
 import { IconTile, type IconName } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { useLinkedClient } from '@/hooks/portal/useLinkedClients';
 import { useOpenNotification } from '@/hooks/useNotifications';
+import { useCurrentPerson } from '@/hooks/useRecords';
 import { useTimeFormatter } from '@/hooks/useTime';
 import {
   isUrgent,
@@ -47,6 +49,8 @@ export const NotificationRow = memo(function NotificationRow({
   const { t } = useTranslation();
   const { formatDayAndTime } = useTimeFormatter();
   const openNotification = useOpenNotification();
+  const isNominee = useCurrentPerson().role === 'nominee';
+  const client = useLinkedClient(notification.clientId ?? undefined);
   const { id, kind, recordId, eventAt, createdAt, readAt } = notification;
   const { icon, timeLabel } = APPEARANCES[kind];
   const tone = isUrgent(notification) ? 'danger' : 'warning';
@@ -56,10 +60,10 @@ export const NotificationRow = memo(function NotificationRow({
       <Row gap="md" align="flex-start">
         <IconTile name={icon} color={tone === 'danger' ? tone : 'text'} />
         <Column gap="xs" fill>
-          <Row spread>
-            <Text variant="rowTitle">{t(`notifications.kinds.${kind}.title`)}</Text>
-            {readAt === null && <Badge tone={tone} label={t('notifications.new')} />}
-          </Row>
+          <Text variant="rowTitle">{t(`notifications.kinds.${kind}.title`)}</Text>
+          {isNominee && client && (
+            <Text variant="label">{t('notifications.forClient', { name: client.name })}</Text>
+          )}
           <Text variant="supporting" color="text">
             {t(`notifications.kinds.${kind}.body`)}
           </Text>
@@ -68,7 +72,12 @@ export const NotificationRow = memo(function NotificationRow({
               {t(`notifications.${timeLabel}`, { time: formatDayAndTime(eventAt) })}
             </Text>
           ) : null}
-          <Text variant="supporting">{formatDayAndTime(createdAt)}</Text>
+          <Row spread>
+            <Text variant="supporting">
+              {t('notifications.sentTime', { time: formatDayAndTime(createdAt) })}
+            </Text>
+            {readAt === null && <Badge tone={tone} label={t('notifications.new')} />}
+          </Row>
         </Column>
       </Row>
     </Card>

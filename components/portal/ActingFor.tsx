@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { SIZES, SPACING } from '@/constants/theme';
 import { useLinkedClients } from '@/hooks/portal/useLinkedClients';
 import { useColors } from '@/hooks/useColors';
+import { useIsTextLarge } from '@/hooks/useFontScale';
 import { useCurrentPerson } from '@/hooks/useRecords';
 import { useUserServices } from '@/hooks/useServices';
 import type { LinkedClient } from '@/lib/portal/linkedClients';
@@ -27,6 +28,7 @@ export function ActingFor({ client, canSwitch, children }: ActingForProps): Reac
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const isTextLarge = useIsTextLarge();
   const isNominee = useCurrentPerson().role === 'nominee';
   const hasBar = isNominee && client !== undefined;
   const barStyle = {
@@ -44,7 +46,7 @@ export function ActingFor({ client, canSwitch, children }: ActingForProps): Reac
           <Row style={styles.content}>
             <Avatar name={client.name} size={32} />
             <Text variant="label" aria-live="polite" style={styles.fill}>
-              {t('portal.actingFor', { name: client.name })}
+              {t(isTextLarge ? 'portal.actingForShort' : 'portal.actingFor', { name: client.name })}
             </Text>
             {canSwitch && <ClientSwitcher activeClientId={client.id} />}
           </Row>

@@ -6,7 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import type { OnlineForm } from '@/hooks/portal/useOnlineAction';
-import { useFeedback } from '@/hooks/useFeedback';
+import { useDiscardPrompt } from '@/hooks/useDiscardPrompt';
+import { useSyncProblem } from '@/hooks/useSyncSummary';
 
 interface FormSheetProps<Values extends object> {
   title: string;
@@ -29,24 +30,17 @@ export function FormSheet<Values extends object>({
   ...heading
 }: FormSheetProps<Values>): ReactElement {
   const { t } = useTranslation();
-  const { confirm } = useFeedback();
+  const confirmDiscard = useDiscardPrompt();
+  const isOffline = useSyncProblem() === 'offline';
   const { isDirty } = useFormState({ control: form.control });
 
   async function close(): Promise<void> {
-    const isConfirmed =
-      !isDirty ||
-      (await confirm({
-        title: t('portal.discardTitle'),
-        body: t('portal.discardBody'),
-        confirmLabel: t('portal.discardConfirm'),
-        cancelLabel: t('portal.keepEditing'),
-        isDestructive: true,
-      }));
-    if (isConfirmed) onClose();
+    if (!isDirty || (await confirmDiscard())) onClose();
   }
 
   return (
     <Sheet {...heading} isOpen isPersistent onClose={() => void close()}>
+      {isOffline && <Notice icon="wifi-off" message={t('portal.needsInternet')} />}
       {children}
       {errorMessage && <Notice tone="danger" message={errorMessage} />}
       <Button label={submitLabel} onPress={submit} />

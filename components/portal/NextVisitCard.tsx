@@ -11,10 +11,18 @@ import { useRecord } from '@/hooks/useRecords';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useClockValue } from '@/hooks/useTime';
 import type { LinkedClient } from '@/lib/portal/linkedClients';
-import { getVisitState, type Visit } from '@/lib/portal/visits';
+import { getVisitState, type Visit, type VisitState } from '@/lib/portal/visits';
 
 import { VisitTime } from './VisitTime';
 import { WorkerSummary } from './WorkerSummary';
+
+const HEADING_KEYS: Partial<
+  Record<VisitState, 'portal.home.currentVisit' | 'portal.home.dueVisit'>
+> = {
+  in_progress: 'portal.home.currentVisit',
+  notStarted: 'portal.home.dueVisit',
+  missed: 'portal.home.dueVisit',
+};
 
 export function NextVisitCard({
   client,
@@ -35,11 +43,7 @@ export function NextVisitCard({
       onPress={() => navigation.navigate('VisitDetail', { shiftId: visit.id })}
     >
       <HeroCard>
-        <Text variant="section">
-          {state === 'in_progress'
-            ? t('portal.home.currentVisit')
-            : t('portal.home.nextVisit', wording)}
-        </Text>
+        <Text variant="section">{t(HEADING_KEYS[state] ?? 'portal.home.nextVisit', wording)}</Text>
         <VisitTime client={client} visit={visit} />
         <Divider />
         <Row>

@@ -6,24 +6,15 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { useRecordList } from '@/hooks/useRecords';
-import type { Schemas } from '@/lib/api/types';
-
-type Document = Schemas['Document'];
+import { useCachedDocuments } from '@/hooks/useDocuments';
+import type { ClientDocument } from '@/lib/documents/documents';
 
 const KINDS = ['care_plan', 'service_agreement', 'statement', 'other'] as const;
 const PAGE_SIZE = 6;
 
-/** Returns the client's documents, newest first. */
-function useClientDocuments(clientId: string): Document[] {
-  return useRecordList('documents')
-    .filter((document) => document.clientId === clientId)
-    .sort((first, second) => Date.parse(second.publishedAt) - Date.parse(first.publishedAt));
-}
-
 export function PlanDocuments({ clientId }: { clientId: string }): ReactElement {
   const { t } = useTranslation();
-  const documents = useClientDocuments(clientId);
+  const documents = useCachedDocuments(clientId);
   if (documents.length === 0) {
     return (
       <EmptyState
@@ -47,7 +38,7 @@ export function PlanDocuments({ clientId }: { clientId: string }): ReactElement 
 
 export function Statements({ clientId }: { clientId: string }): ReactElement {
   const { t } = useTranslation();
-  const statements = useClientDocuments(clientId).filter(({ kind }) => kind === 'statement');
+  const statements = useCachedDocuments(clientId).filter(({ kind }) => kind === 'statement');
   return (
     <Section title={t('portal.plan.kinds.statement')}>
       {statements.length > 0 ? (
@@ -59,7 +50,7 @@ export function Statements({ clientId }: { clientId: string }): ReactElement {
   );
 }
 
-function DocumentGroup({ documents }: { documents: readonly Document[] }): ReactElement {
+function DocumentGroup({ documents }: { documents: readonly ClientDocument[] }): ReactElement {
   const { t } = useTranslation();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   return (

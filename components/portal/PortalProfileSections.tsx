@@ -47,7 +47,7 @@ function CareSection({ client }: { client: LinkedClient }): ReactElement {
         <ListRow
           icon="message-square"
           title={t('portal.feedback.row')}
-          onPress={() => navigation.navigate('Feedback')}
+          onPress={() => navigation.navigate('Feedback', { clientId: client.id })}
         />
       </ListGroup>
       {isEditing && <ContactDetailsSheet client={client} onClose={() => setIsEditing(false)} />}

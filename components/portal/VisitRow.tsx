@@ -45,9 +45,14 @@ export const VisitRow = memo(function VisitRow({ visit, workerName }: VisitRowPr
       {!isTextLarge && <DateTile date={formatter.getDate(visit.startAt)} />}
       <Column gap="none" fill>
         <Text variant="rowTitle">{day}</Text>
-        <Text variant="supporting">
-          {name ? t('portal.visits.withWorker', { span, name: getFirstName(name) }) : span}
-        </Text>
+        <Row wrap gap="xs" style={styles.details}>
+          <Text variant="supporting">{span}</Text>
+          {name ? (
+            <Text variant="supporting">
+              {t('portal.visits.withWorker', { name: getFirstName(name) })}
+            </Text>
+          ) : null}
+        </Row>
         {state !== 'scheduled' && state !== 'completed' && (
           <Row style={styles.badge}>
             <VisitBadge state={state} />
@@ -84,5 +89,6 @@ function DateTile({ date }: { date: PlainDate }): ReactElement {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
   tile: { width: 52, paddingVertical: 6, borderRadius: RADII.input, alignItems: 'center' },
+  details: { rowGap: 0 },
   badge: { marginTop: 6 },
 });

@@ -2,19 +2,17 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { ListGroup, ListRow } from '@/components/ui/List';
+import { DetailRow, ListGroup, ListRow } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { useAppServices, useUserServices } from '@/hooks/useServices';
 import { useSyncProblem } from '@/hooks/useSyncSummary';
 import { useUnsentCounts } from '@/hooks/useUnsentCounts';
 
-/** Asks first if work would be deleted, or if the user could not sign in again. */
+/** Always asks first, because one stray tap would cost the user a whole sign-in. */
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation();
   const { signOut } = useAppServices().session.getState();
-  const { totalCount } = useUnsentCounts();
-  const isOffline = useSyncProblem() === 'offline';
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
@@ -23,7 +21,7 @@ export function SignOutButton(): ReactElement {
         variant="secondary"
         icon="log-out"
         label={t('profile.signOut.label')}
-        onPress={() => (totalCount > 0 || isOffline ? setIsSheetOpen(true) : signOut())}
+        onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && <SignOutSheet onSignOut={signOut} onClose={() => setIsSheetOpen(false)} />}
     </>
@@ -35,6 +33,7 @@ function SignOutSheet(props: { onSignOut(): Promise<void>; onClose(): void }): R
   const { syncEngine } = useUserServices();
   const { recordCount, uploadCount, draftCount, pendingCount, totalCount } = useUnsentCounts();
   const problem = useSyncProblem();
+  const { session } = useAppServices().session.getState();
   const hasUnsent = totalCount > 0;
 
   return (
@@ -70,6 +69,12 @@ function SignOutSheet(props: { onSignOut(): Promise<void>; onClose(): void }): R
           )}
         </ListGroup>
       )}
+      {!hasUnsent && session.status === 'signedIn' && (
+        <ListGroup>
+          <DetailRow label={t('auth.orgCode')} value={session.account.orgCode} />
+          <DetailRow label={t('auth.username')} value={session.account.user.username} />
+        </ListGroup>
+      )}
       {problem && (
         <Notice
           tone="warning"
@@ -77,7 +82,11 @@ function SignOutSheet(props: { onSignOut(): Promise<void>; onClose(): void }): R
         />
       )}
       {pendingCount > 0 ? (
-        <Button icon="refresh-cw" label={t('sync.syncNow')} onPress={syncEngine.resume} />
+        <Button
+          icon="refresh-cw"
+          label={t('profile.signOut.sendNow')}
+          onPress={syncEngine.resume}
+        />
       ) : (
         <Button label={t('profile.signOut.stay')} onPress={props.onClose} />
       )}

@@ -26,6 +26,8 @@ export interface ButtonProps {
   variant?: ButtonVariant;
   icon?: IconName;
   trailingIcon?: IconName;
+  /** Shows progress for work that something other than a press started. */
+  isBusy?: boolean;
   busyLabel?: string;
   /** Disables the button, and is shown above it. */
   disabledReason?: string | null;
@@ -41,6 +43,7 @@ export function Button({
   variant = 'primary',
   icon,
   trailingIcon,
+  isBusy: isBusyElsewhere = false,
   busyLabel = label,
   disabledReason,
   accessibilityLabel,
@@ -48,7 +51,8 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const colors = useColors();
-  const [isBusy, setIsBusy] = useState(false);
+  const [isPressPending, setIsPressPending] = useState(false);
+  const isBusy = isPressPending || isBusyElsewhere;
   // A second tap can arrive before the state above has rendered.
   const isRunning = useRef(false);
   const isTextLarge = useIsTextLarge();
@@ -67,10 +71,10 @@ export function Button({
     const result = onPress();
     if (!(result instanceof Promise)) return;
     isRunning.current = true;
-    setIsBusy(true);
+    setIsPressPending(true);
     await result.finally(() => {
       isRunning.current = false;
-      setIsBusy(false);
+      setIsPressPending(false);
     });
   }
 
@@ -127,6 +131,12 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: SIZES.target, paddingHorizontal: SPACING.lg },
   largeText: { paddingHorizontal: SPACING.md },
-  link: { minHeight: SIZES.target, paddingHorizontal: 0, borderWidth: 0, alignSelf: 'flex-start' },
+  link: {
+    minWidth: SIZES.target,
+    minHeight: SIZES.target,
+    paddingHorizontal: 0,
+    borderWidth: 0,
+    alignSelf: 'flex-start',
+  },
   linkLabel: { textDecorationLine: 'underline' },
 });

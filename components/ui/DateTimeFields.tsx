@@ -114,6 +114,8 @@ function TimePartsInputs({
   onChange,
 }: PartsFieldProps<TimeParts>): ReactElement {
   const { t } = useTranslation();
+  // A 24-hour time such as 14:00 overrides the chosen period.
+  const period = convertTimeToParts(parseTypedTime(parts)).period ?? parts.period;
   return (
     <Row wrap align="flex-end">
       {(['hour', 'minute'] as const).map((name) => (
@@ -134,8 +136,8 @@ function TimePartsInputs({
             { value: 'am', label: 'am' },
             { value: 'pm', label: 'pm' },
           ]}
-          value={parts.period}
-          onChange={(period) => onChange({ ...parts, period })}
+          value={period}
+          onChange={(value) => onChange({ ...parts, period: value })}
         />
       </View>
     </Row>

@@ -30,7 +30,7 @@ interface NoticeProps {
   action?: { label: string; onPress(): unknown };
 }
 
-/** A tinted message. A screen reader announces it when it changes. */
+/** A tinted message. TalkBack announces any change, and VoiceOver one in the danger tone. */
 export function Notice({
   tone = 'neutral',
   icon = DEFAULT_ICONS[tone],

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SIZES, SPACING } from '@/constants/theme';
+import { LARGE_TEXT_DISPLAY_SIZE, SIZES, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 import { useIsTextLarge } from '@/hooks/useFontScale';
 
@@ -93,11 +93,12 @@ export function TabScreen({
   children,
   ...props
 }: ScreenProps & TabHeaderProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   const header = (
     <Row spread align="flex-end" style={styles.tabHeader}>
       <Column gap="none" style={styles.shrink}>
         {overline ? <Text variant="section">{overline}</Text> : null}
-        <Text variant="title" role="heading">
+        <Text variant="title" role="heading" style={isTextLarge && LARGE_TEXT_DISPLAY_SIZE}>
           {title}
         </Text>
       </Column>

@@ -4,6 +4,7 @@ import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useIsTextLarge } from '@/hooks/useFontScale';
 
 import type { OptionsProps } from './Choices';
 import { Pressable } from './Pressable';
@@ -19,6 +20,7 @@ export function SegmentedControl<Value extends string>({
 }: OptionsProps<Value>): ReactElement {
   const colors = useColors();
   const { playSelection } = useFeedback();
+  const hasEqualWidths = !useIsTextLarge() && options.length === 2;
   const [frames, setFrames] = useState<Partial<Record<Value, LayoutRectangle>>>({});
   const selectedFrame = value ? frames[value] : undefined;
 
@@ -43,7 +45,7 @@ export function SegmentedControl<Value extends string>({
             playSelection();
             onChange(option.value);
           }}
-          style={styles.segment}
+          style={[styles.segment, hasEqualWidths && styles.equalWidth]}
         >
           <Text variant="label" color={option.value === value ? 'onAction' : 'text'} isCentered>
             {option.label}
@@ -65,4 +67,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  equalWidth: { flexBasis: 0 },
 });

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SIZES, SPACING } from '@/constants/theme';
@@ -12,6 +12,9 @@ import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
 import { SelectionIndicator } from './SelectionIndicator';
 import { Text } from './Text';
+
+/** Below this window width, the bar takes part of its margins to keep each tab a full target. */
+const MIN_WIDE_WINDOW_WIDTH = 360;
 
 export interface TabItem {
   key: string;
@@ -32,11 +35,13 @@ export function TabBar({ tabs, selectedKey, onSelect, action }: TabBarProps): Re
   const { t } = useTranslation();
   const colors = useColors();
   const bottom = Math.max(useSafeAreaInsets().bottom, SPACING.lg);
+  const isNarrow = useWindowDimensions().width < MIN_WIDE_WINDOW_WIDTH;
+  const paddingHorizontal = isNarrow ? SPACING.xs : SPACING.lg;
   const [frames, setFrames] = useState<Record<string, LayoutRectangle>>({});
   const selectedFrame = frames[selectedKey ?? ''];
 
   return (
-    <View style={[styles.overlay, { paddingBottom: bottom }]}>
+    <View style={[styles.overlay, { paddingHorizontal, paddingBottom: bottom }]}>
       <BottomFade height={bottom + SIZES.tabBar + SPACING.xl} />
       <View style={styles.bar}>
         <View
@@ -109,7 +114,6 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     bottom: 0,
-    paddingHorizontal: SPACING.lg,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
@@ -123,7 +127,13 @@ const styles = StyleSheet.create({
     borderRadius: RADII.round,
     boxShadow: SHADOW,
   },
-  tab: { flexGrow: 1, gap: 2, alignItems: 'center', justifyContent: 'center' },
+  tab: {
+    flexGrow: 1,
+    minWidth: SIZES.target,
+    gap: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   count: { position: 'absolute', top: 2, left: '50%', marginLeft: 2 },
   action: {
     width: SIZES.tabBar,

@@ -23,7 +23,7 @@ export interface InputProps extends Omit<TextInputProps, 'style' | 'secureTextEn
   ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
-/** A text box without a visible label. Most screens want `TextField`. */
+/** A text box without a visible label. Most screens use `TextField`. */
 export function Input({
   label,
   icon,

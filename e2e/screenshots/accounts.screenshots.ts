@@ -4,9 +4,10 @@ import { capture } from './capture';
 
 test('setting a password', async ({ installApp }) => {
   const page = await installApp();
+  await submitCredentials(page, { orgCode: 'banksia', username: 'priya.nair', password: 'wrong' });
+  await expect(getText(page, 'is not right')).toBeVisible();
+  await capture(page, 'sign-in-refused');
   await getButton(page, 'Set or reset your password').click();
-  await page.getByRole('textbox', { name: 'Organisation code' }).fill('banksia');
-  await page.getByRole('textbox', { name: 'Username' }).fill('priya.nair');
   await capture(page, 'password-request-code');
   await getButton(page, 'Email me a code').click();
   await getButton(page, 'Set password and sign in').click();
@@ -58,8 +59,9 @@ test('profile', async ({ openApp }) => {
     await capture(page, name);
     await getButton(page, 'Back').click();
   }
-  await getText(page, /not a medical device/).scrollIntoViewIfNeeded();
-  await capture(page, 'profile-end');
+  await capture(page, 'profile-end', { isScrolledToEnd: true });
+  await getButton(page, 'Sign out').click();
+  await capture(page, 'sign-out-confirm');
 });
 
 test('a client’s profile', async ({ openApp }) => {

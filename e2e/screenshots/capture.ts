@@ -21,7 +21,11 @@ const VARIANTS = [
  * Saves the page in each variant, and all of them side by side as screenshots/<name>.png.
  * An accessibility violation fails the test, after the pictures are saved.
  */
-export async function capture(page: Page, name: string): Promise<void> {
+export async function capture(
+  page: Page,
+  name: string,
+  { isScrolledToEnd = false } = {},
+): Promise<void> {
   const images: Buffer[] = [];
   await page.addStyleTag({ content: '[data-testid="toast-container"] { display: none }' });
   for (const variant of VARIANTS) {
@@ -31,6 +35,7 @@ export async function capture(page: Page, name: string): Promise<void> {
     await page.waitForTimeout(RENDER_DELAY_MS);
     await page.evaluate(scaleText, variant.textScale);
     await page.waitForTimeout(LAYOUT_DELAY_MS);
+    if (isScrolledToEnd) await page.evaluate(scrollToEnd);
     // Only a warning, because an email address or a long name may have to break.
     const brokenWords = await page.evaluate(listBrokenWords);
     if (brokenWords.length > 0)
@@ -73,6 +78,13 @@ function scaleText(scale: number): void {
   const style = Object.assign(document.createElement('style'), { id: 'text-scale' });
   style.textContent = rules.join('\n');
   document.head.append(style);
+}
+
+/** Runs in the page. */
+function scrollToEnd(): void {
+  document.querySelectorAll('div:not([aria-hidden="true"] *)').forEach((element) => {
+    if (getComputedStyle(element).overflowY === 'auto') element.scrollTop = element.scrollHeight;
+  });
 }
 
 /** Runs in the page. Lists the words that wrap onto a second line. */

@@ -54,8 +54,21 @@ test('a nominee’s messages', async ({ openApp }) => {
   const page = await openApp('grace.chen');
   await page.getByRole('tab', { name: /Messages/ }).click();
   await capture(page, 'messages-nominee');
-  await getButton(page, /^Margaret Chen’s team/).click();
+  await getButton(page, /^Maggie’s team/).click();
   await capture(page, 'thread-nominee');
+});
+
+test('a client’s messages', async ({ openApp }) => {
+  const page = await openApp('maggie.chen');
+  await page.getByRole('tab', { name: /Messages/ }).click();
+  await capture(page, 'messages-client');
+});
+
+test('no notifications', async ({ openApp, organisation }) => {
+  await organisation.executeSql('DELETE FROM notifications');
+  const page = await openApp('maggie.chen');
+  await getButton(page, 'Notifications').click();
+  await capture(page, 'notifications-empty');
 });
 
 test('notifications', async ({ openApp, organisation }) => {

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,16 +7,15 @@ import { useFeedback } from '@/hooks/useFeedback';
 import { useRecordList } from '@/hooks/useRecords';
 import { useUserServices } from '@/hooks/useServices';
 import type { Schemas } from '@/lib/api/types';
+import { setFieldErrors } from '@/lib/fieldErrors';
 import { formatPhoneNumber } from '@/lib/people/phoneNumbers';
 import {
   promoteContact,
   sortContacts,
   type EmergencyContact,
 } from '@/lib/portal/emergencyContacts';
-import { hasFieldError } from '@/lib/portal/fieldErrors';
 import { createEmergencyContactSchema, type ContactDetailsValues } from '@/lib/portal/formSchemas';
 import type { LinkedClient } from '@/lib/portal/linkedClients';
-import { PORTAL_QUERY_KEY } from '@/stores/portal/services';
 
 import { useOnlineAction, type OnlineForm } from './useOnlineAction';
 
@@ -65,11 +63,9 @@ export function useEmergencyContactForm(
     resolver: zodResolver(createEmergencyContactSchema(t)),
     defaultValues: { name, relationship, phone: formatPhoneNumber(phone) },
   });
-  const { errorMessage, run } = useOnlineAction((error) => {
-    const isPhoneInvalid = hasFieldError(error, 'phone');
-    if (isPhoneInvalid) form.setError('phone', { message: t('portal.invalid.phone') });
-    return isPhoneInvalid;
-  });
+  const { errorMessage, run } = useOnlineAction((error) =>
+    setFieldErrors(form, error, [{ name: 'phone', message: t('common.invalidPhone') }]),
+  );
   const path = { client_id: clientId, contact_id: contactId };
 
   async function save(body: ContactValues): Promise<void> {
@@ -105,11 +101,12 @@ export function useContactDetailsForm(
   const form = useForm<ContactDetailsValues>({
     defaultValues: { phone: formatPhoneNumber(client.phone ?? ''), email: client.email ?? '' },
   });
-  const { errorMessage, run } = useOnlineAction((error) => {
-    const names = (['phone', 'email'] as const).filter((name) => hasFieldError(error, name));
-    for (const name of names) form.setError(name, { message: t(`portal.invalid.${name}`) });
-    return names.length > 0;
-  });
+  const { errorMessage, run } = useOnlineAction((error) =>
+    setFieldErrors(form, error, [
+      { name: 'phone', message: t('common.invalidPhone') },
+      { name: 'email', message: t('common.invalidEmail') },
+    ]),
+  );
 
   async function save({ phone, email }: ContactDetailsValues): Promise<void> {
     const sendRequest = () =>
@@ -121,13 +118,4 @@ export function useContactDetailsForm(
   }
 
   return { form, errorMessage, submit: form.handleSubmit(save) };
-}
-
-export function useAccessList(clientId: string): UseQueryResult<Schemas['AccessList']> {
-  const { apiClient } = useUserServices();
-  return useQuery({
-    queryKey: [PORTAL_QUERY_KEY, 'access', clientId],
-    queryFn: () =>
-      apiClient.request('get', '/clients/{client_id}/access', { path: { client_id: clientId } }),
-  });
 }

@@ -1,7 +1,7 @@
-import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useAction, type Action } from '@/hooks/useAction';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useUserServices } from '@/hooks/useServices';
@@ -13,19 +13,21 @@ export interface OnlineForm<Values extends object> {
   submit(): Promise<unknown>;
 }
 
-interface OnlineAction {
-  errorMessage: string | null;
+interface OnlineAction extends Pick<Action, 'errorMessage'> {
   /** Resolves to whether `sendRequest` succeeded, once the screens' data includes its result. */
   run(sendRequest: () => Promise<unknown>, successMessage: string): Promise<boolean>;
 }
 
-/** For a write that needs a connection. `showFieldError` returns true if it showed the error. */
-export function useOnlineAction(showFieldError?: (error: unknown) => boolean): OnlineAction {
+/** For a write that needs a connection, and changes what the screens show. */
+export function useOnlineAction(showFieldErrors?: (error: unknown) => boolean): OnlineAction {
   const { t } = useTranslation();
   const { syncEngine, queryClient } = useUserServices();
   const { showSuccess } = useFeedback();
   const getErrorMessage = useErrorMessage();
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const { errorMessage, run } = useAction({
+    showFieldErrors,
+    getErrorMessage: (error) => getErrorMessage(error, t('portal.errors', { returnObjects: true })),
+  });
 
   async function refreshData(): Promise<void> {
     await Promise.all([syncEngine.sync(), queryClient.invalidateQueries()]);
@@ -33,20 +35,17 @@ export function useOnlineAction(showFieldError?: (error: unknown) => boolean): O
 
   return {
     errorMessage,
-    async run(sendRequest, successMessage) {
-      setErrorMessage(null);
-      try {
-        await sendRequest();
-      } catch (error) {
-        if (showFieldError?.(error)) return false;
-        setErrorMessage(getErrorMessage(error, t('portal.errors', { returnObjects: true })));
-        // A refusal usually means that the screen is out of date.
-        if (getErrorKind(error) === 'refused') await refreshData();
-        return false;
-      }
-      await refreshData();
-      showSuccess(successMessage);
-      return true;
-    },
+    run: (sendRequest, successMessage) =>
+      run(async () => {
+        try {
+          await sendRequest();
+        } catch (error) {
+          // A refusal usually means that the screen is out of date.
+          if (getErrorKind(error) === 'refused') await refreshData();
+          throw error;
+        }
+        await refreshData();
+        showSuccess(successMessage);
+      }),
   };
 }

@@ -1,5 +1,7 @@
 import type { TFunction } from 'i18next';
 
+import { isStaff } from '@/lib/people/roles';
+
 import type { OutgoingMessage } from './outgoing';
 import type { Conversation, Message, Participant, ParticipantsById } from './types';
 import { countUnread } from './unread';
@@ -18,10 +20,6 @@ interface ConversationSources {
   messages: readonly Message[];
   outgoingMessages: readonly OutgoingMessage[];
   readSequences: ReadonlyMap<string, number>;
-}
-
-export function isStaff({ role }: Pick<Participant, 'role'>): boolean {
-  return role === 'worker' || role === 'coordinator';
 }
 
 /** Returns the conversations with the most recent first, and those without messages last. */

@@ -2,7 +2,7 @@ export type PortalRoutes = {
   VisitDetail: { shiftId: string };
   EmergencyContacts: { clientId: string };
   AccessList: { clientId: string };
-  Feedback: undefined;
+  Feedback: { clientId: string };
   ChangeRequestReview: { changeRequestId: string };
   FeedbackReview: { feedbackId: string };
 };

@@ -5,13 +5,13 @@ export const auth = {
   username: 'Username',
   password: 'Password',
   signIn: 'Sign in',
-  orgCodeRequired: 'Enter the code that your provider gave you.',
+  orgCodeRequired: 'Enter the organisation code from your provider.',
   usernameRequired: 'Enter your username.',
   passwordRequired: 'Enter your password.',
   wrongCredentials: 'The organisation code, username or password is not right.',
   throttled: 'Too many tries. Wait a while, or reset your password to get in now.',
   offline: 'You are offline. Connect to the internet to sign in.',
-  offlineWarning: 'You are offline. You will not be able to sign in until you have internet.',
+  offlineWarning: 'You are offline. You need the internet to sign in again.',
   unreadableTitle: 'Verandah could not open',
   unreadableMessage: 'Your records are safe. Make sure your phone is unlocked, then try again.',
   reasons: {
@@ -19,26 +19,26 @@ export const auth = {
     session_revoked: 'This phone was signed out. Sign in again to keep going.',
     sign_in_expired: 'Sign in again to send what is saved on this phone.',
     too_many_attempts:
-      'The passcode was wrong five times, so records were cleared from this phone. Anything you had not sent is safe, and will send when you sign in.',
+      'The passcode was wrong five times. Sign in to choose a new one. Anything you had not sent is safe.',
     passcode_forgotten: 'Sign in to choose a new passcode. Anything you had not sent is safe.',
     passcode_missing: 'Sign in again to finish choosing your passcode.',
   },
 
   newPassword: 'New password',
-  newPasswordHint: 'At least {{length}} characters. Three unrelated words work well.',
+  newPasswordHint: 'Use {{length}} or more characters, such as three random words.',
   passwordTooShort: 'Use at least {{length}} characters.',
-  weakPassword: 'That password is too easy to guess. Try three unrelated words.',
+  weakPassword: 'That password is too easy to guess. Try three random words.',
   reset: {
     open: 'Set or reset your password',
     title: 'Your password',
     requestHeading: 'First, you need a code',
-    requestMessage: 'New here, or forgotten your password? A one-time code lets you set one.',
+    requestMessage: 'A one-time code lets you choose a new password.',
     noEmail: 'No email address? Ask your provider for a code.',
     emailCode: 'Email me a code',
     haveCode: 'I already have a code',
     checkEmail: 'Check your email',
     emailedMessage:
-      'If {{username}} has an email address at {{orgCode}}, a code is on its way. It works for 10 minutes.',
+      'If we have an email address for {{username}}, we have sent a code to it. The code works for 10 minutes.',
     enterCode: 'Enter your code',
     issuedMessage: 'Use the code for {{username}} at {{orgCode}}.',
     code: 'One-time code',
@@ -50,7 +50,7 @@ export const auth = {
 
   passcode: {
     chooseTitle: 'Choose a passcode',
-    chooseMessage: 'Six digits that open Verandah on this phone, even with no signal.',
+    chooseMessage: 'Six digits to open Verandah on this phone.',
     confirmTitle: 'Enter it again',
     confirmMessage: 'Type the same six digits.',
     guessable: 'That is too easy to guess. Avoid repeats and digits in order.',
@@ -98,7 +98,7 @@ export const auth = {
   expired: {
     title: 'Connect to see your records',
     message:
-      'This phone has not reached your provider for {{dayCount}} days. Your records come back as soon as it does.',
+      'This phone has not connected for {{dayCount}} days. Connect to the internet to get them back.',
   },
   crash: {
     title: 'Something went wrong',

@@ -46,11 +46,20 @@ export const common = {
   period: 'am or pm',
   invalidDate: 'That date does not exist. Check the day and month.',
 
+  invalidPhone: 'Check the number. A landline needs its area code.',
+  invalidEmail: 'Check the email address.',
+  callNumber: 'Call {{number}}',
   loading: 'Loading',
   offlineTitle: 'You are offline',
   loadFailedTitle: 'This did not load',
   cannotCall: 'This device cannot make calls. The number is {{number}}.',
   cannotOpenMaps: 'There is no maps app on this phone.',
+  discard: {
+    title: 'Close without saving?',
+    body: 'What you entered will be lost.',
+    confirm: 'Close without saving',
+    cancel: 'Keep going',
+  },
   errors: {
     offline: 'This needs the internet. Check your connection and try again.',
     timeout: 'The connection is too slow right now. Try again in a moment.',

@@ -1,11 +1,5 @@
 export const documents = {
   title: 'Document',
-  kinds: {
-    care_plan: 'Care plan',
-    service_agreement: 'Service agreement',
-    statement: 'Statement',
-    other: 'Document',
-  },
   isNew: 'New',
   isSaved: 'Saved on this phone',
   needsInternet: 'Needs internet, {{size}}',

@@ -4,6 +4,7 @@ export const messages = {
   allRead: 'All read',
   emergency: 'If someone is in danger, call Triple Zero (000).',
   notMonitored: 'Messages are not checked all the time.',
+  callProvider: 'Need a quick answer? Call your provider.',
   you: 'You',
   someone: 'Someone',
   titles: {
@@ -40,7 +41,7 @@ export const messages = {
     staffDescription: 'Clients and their families cannot see this conversation.',
     clientDescription:
       'Everyone here sees every message. Support workers are not in this conversation.',
-    upToDate: 'Has read it all',
+    upToDate: 'Up to date',
   },
 
   thread: {
@@ -51,6 +52,7 @@ export const messages = {
     emptyMessage: 'Write the first message below.',
     sender: '{{name}}, {{role}}',
     documentDetail: 'PDF, {{size}}',
+    emergency: 'Replies can take a while. In danger? Call Triple Zero (000).',
     newMessages: 'New messages',
     showEarlier: 'Show earlier messages',
     earlierOffline: 'Earlier messages need the internet.',
@@ -60,7 +62,7 @@ export const messages = {
 
   status: {
     sending: 'Pending',
-    waiting: 'Pending. Sends when you’re back online',
+    waiting: 'Pending. Sends when you’re online',
     sent: 'Sent',
     readAt: 'Read {{time}}',
     readByOne: 'Read by {{first}}',
@@ -75,7 +77,7 @@ export const messages = {
   composer: {
     label: 'Write a message',
     shortLabel: 'Write',
-    clientLabel: 'Write to the client',
+    clientLabel: 'Write to client',
     send: 'Send',
     attach: 'Attach a photo or file',
     empty: 'Write a message first.',

@@ -10,6 +10,8 @@ export const notifications = {
   emptyPortal: 'Answers to your requests and new documents will appear here.',
   deniedTitle: 'Notifications are off on this phone.',
   deniedMessage: 'You will only see them here, when you open the app.',
+  forClient: 'For {{name}}',
+  sentTime: 'Sent: {{time}}',
   shiftTime: 'Shift: {{time}}',
   visitTime: 'Visit: {{time}}',
   deadlineTime: 'Due: {{time}}',
@@ -18,7 +20,7 @@ export const notifications = {
   kinds: {
     incident_reported: {
       title: 'Incident needs review',
-      body: 'A serious or reportable incident was reported.',
+      body: 'It is serious or reportable.',
     },
     incident_escalated: {
       title: 'Incident not acknowledged',
@@ -48,7 +50,7 @@ export const notifications = {
       body: 'Your team could not make the change.',
     },
     feedback_received: { title: 'New feedback', body: 'A client or nominee sent feedback.' },
-    feedback_answered: { title: 'Reply to your feedback', body: 'Your team has replied.' },
+    feedback_answered: { title: 'Your feedback was seen', body: 'Open it to read any reply.' },
     document_published: { title: 'New document', body: 'There is a new document to read.' },
   },
 } as const;

@@ -1,5 +1,12 @@
 import { canRequestChange, getProposedTimes, isShortNotice } from '@/lib/portal/changeRequests';
-import { getVisitState, listPastVisits, listUpcomingVisits, type Visit } from '@/lib/portal/visits';
+import {
+  getVisitState,
+  isWorkerLate,
+  listPastVisits,
+  listUpcomingVisits,
+  splitUpcomingVisits,
+  type Visit,
+} from '@/lib/portal/visits';
 import noticeCases from '@/test-cases/change-request-notice.json';
 
 function buildVisit(overrides: Partial<Visit> = {}): Visit {
@@ -59,4 +66,30 @@ test('a past visit that is both cached and downloaded appears once, as cached', 
   const visits = listPastVisits([cachedVisit], [buildVisit()], Date.parse('2027-02-01'));
 
   expect(visits).toEqual([cachedVisit]);
+});
+
+test.each([
+  ['scheduled', '09:09', false],
+  ['scheduled', '09:10', true],
+  ['missed', '11:29', true],
+  ['missed', '11:30', false],
+  ['in_progress', '09:30', false],
+  ['cancelled', '09:30', false],
+] as const)(
+  'the worker of a %s visit from 9:00 to 11:30 is late at %s: %s',
+  (status, time, expected) => {
+    const now = Date.parse(`2027-01-11T${time}:00+11:00`);
+
+    expect(isWorkerLate(buildVisit({ status }), now)).toBe(expected);
+  },
+);
+
+test('a visit that is cancelled before the next one is listed apart from later visits', () => {
+  const [cancelled, next, later] = (['cancelled', 'scheduled', 'cancelled'] as const).map(
+    (status, index) => buildVisit({ status, startAt: `2027-01-11T0${index + 7}:00:00+11:00` }),
+  ) as [Visit, Visit, Visit];
+
+  const schedule = splitUpcomingVisits([later, next, cancelled], Date.parse('2027-01-10'));
+
+  expect(schedule).toEqual({ next, cancelled: [cancelled], later: [later] });
 });

@@ -1,0 +1,11 @@
+import type { StackNavigationOptions } from '@react-navigation/stack';
+import { useReducedMotion } from 'react-native-reanimated';
+
+export function useStackOptions(): StackNavigationOptions {
+  const isMotionReduced = useReducedMotion();
+  return {
+    headerShown: false,
+    cardStyle: { flex: 1 },
+    ...(isMotionReduced && { animation: 'fade' }),
+  };
+}

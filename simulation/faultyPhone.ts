@@ -4,8 +4,8 @@ import { createNetworkError, type RequestInterceptor } from '@/dev/standIns/netw
 import { createApiClient, type ApiClient, type TokenPair } from '@/lib/api/apiClient';
 import { createHttpClient } from '@/lib/api/httpClient';
 import { createI18n } from '@/lib/i18n';
-import { createCoreServices, type CoreServices } from '@/stores/coreServices';
 import { createPreferencesStore } from '@/stores/preferences';
+import { createUserServices, type UserServices } from '@/stores/userServices';
 
 import type { Random } from './random';
 import type { SimulatedRoster } from './roster';
@@ -21,15 +21,19 @@ const NETWORK_FAULTS: RequestInterceptor[] = [
   async (config) => buildResponse(config, 200, '<html>Sign in to this network</html>'),
 ];
 
-/** The app's real storage, stores and engine, on a device that misbehaves on request. */
+/** The app's real storage, stores, engine and uploader, on a device that misbehaves on request. */
 export interface FaultyPhone {
   device: FakeDevice;
-  services: CoreServices;
+  services: UserServices;
   hasNetworkFaults: boolean;
   expireAccessToken(): void;
   /** After `writeCount` more storage writes, nothing that the app does has any effect. */
   scheduleKill(writeCount: number): void;
   isKilled(): boolean;
+  /** After `writeCount` more storage writes, the disk is full. `Infinity` empties it. */
+  scheduleFullDisk(writeCount: number): void;
+  /** Ends the app, and opens its storage again without starting any background work. */
+  relaunch(): Promise<void>;
   restart(): Promise<void>;
 }
 
@@ -45,14 +49,16 @@ export async function startFaultyPhone(
   const expiredHeaders = new Set<unknown>();
   let storedTokens: TokenPair = login;
   let lastHeader: unknown;
-  let remainingWriteCount = Infinity;
+  let writesUntilKill = Infinity;
+  let writesUntilFullDisk = Infinity;
 
   function countWrite(): void {
-    remainingWriteCount -= 1;
+    writesUntilKill -= 1;
+    phone.scheduleFullDisk(writesUntilFullDisk - 1);
     if (phone.isKilled()) throw new Error('The app was killed');
   }
 
-  function launch(): Promise<CoreServices> {
+  function launch(): Promise<UserServices> {
     const apiClient = createApiClient({
       httpClient,
       tokens: storedTokens,
@@ -64,7 +70,7 @@ export async function startFaultyPhone(
         throw new Error(`Access ended: reason=${reason}`);
       },
     });
-    return createCoreServices({
+    return createUserServices({
       adapters: device,
       apiUrl,
       apiClient: wrapApiClient(apiClient),
@@ -80,18 +86,28 @@ export async function startFaultyPhone(
     services: await launch(),
     hasNetworkFaults: true,
     expireAccessToken: () => void expiredHeaders.add(lastHeader),
-    scheduleKill: (writeCount) => void (remainingWriteCount = writeCount),
-    isKilled: () => remainingWriteCount < 0,
-    async restart() {
+    scheduleKill: (writeCount) => void (writesUntilKill = writeCount),
+    isKilled: () => writesUntilKill < 0,
+    scheduleFullDisk(writeCount) {
+      writesUntilFullDisk = writeCount;
+      device.storage.isFull = device.files.isFull = writeCount < 0;
+    },
+    async relaunch() {
       await phone.services.dispose();
-      remainingWriteCount = Infinity;
+      writesUntilKill = Infinity;
       phone.services = await launch();
+    },
+    async restart() {
+      await phone.relaunch();
+      phone.services.start();
     },
   };
 
   device.storage.onWrite = countWrite;
+  device.files.onWrite = countWrite;
   device.network.intercept = async (config, send) => {
-    if (phone.isKilled()) throw createNetworkError();
+    // The socket stays closed, because no record may depend on its hints.
+    if (phone.isKilled() || config.url === '/socket-tokens') throw createNetworkError();
     const header = config.headers.Authorization;
     if (header) lastHeader = header;
     // The server refuses a damaged token as it does an expired one, so the real refresh runs.
@@ -99,5 +115,6 @@ export async function startFaultyPhone(
     const hasFault = phone.hasNetworkFaults && random.getInteger(1, 3) === 1;
     return hasFault ? random.pickItem(NETWORK_FAULTS)(config, send) : send(config);
   };
+  phone.services.start();
   return phone;
 }

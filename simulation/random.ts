@@ -6,7 +6,7 @@ export interface Random {
   pickItem<Item>(items: readonly Item[]): Item;
 }
 
-export function createRandom(seed: number): Random {
+export function createRandom(seed: string): Random {
   let drawCount = 0;
   function getInteger(min: number, max: number): number {
     const digest = createHash('sha256').update(`${seed}/${drawCount++}`).digest();

@@ -1,99 +1,102 @@
-import { deepStrictEqual, ok } from 'node:assert';
+import { deepStrictEqual } from 'node:assert';
 
+import { waitUntil } from '@/__tests__/support/waitUntil';
 import type { TestOrganisation } from '@/dev/testing/testOrganisation';
 import type { ApiClient } from '@/lib/api/apiClient';
-import type { NewOutboxItem, OutboxItem } from '@/lib/sync/outboxItem';
-import { applyPull, type CachedRecords } from '@/lib/sync/records';
+import { StorageError } from '@/lib/storage/encryptedStorage';
 
+import { checkCache, checkPhotoContent, checkRecords } from './checks';
 import { startFaultyPhone } from './faultyPhone';
 import { createRandom } from './random';
 import { createRoster } from './roster';
-import { STEPS, type World } from './steps';
+import { STEPS } from './steps';
+import { submitReopenedNotes } from './workerSteps';
+import type { World } from './world';
 
-const STEP_COUNT = 40;
+const STEP_COUNT = 50;
 
 /**
  * Runs random steps, ends the faults, and throws if a record was lost or the cache is wrong.
  * The seed fixes the steps; how requests in flight overlap with them depends on timing.
- * Returns the number of records that were submitted.
+ * Returns the kind of each record that was submitted.
  */
 export async function simulate(
   organisation: TestOrganisation,
   seed: number,
   wrapApiClient?: (apiClient: ApiClient) => ApiClient,
-): Promise<number> {
+): Promise<string[]> {
   const roster = await createRoster(organisation);
   const phone = await startFaultyPhone(
     organisation.apiUrl,
     roster,
-    createRandom(-seed),
+    createRandom(`${seed}/network`),
     wrapApiClient,
   );
-  const random = createRandom(seed);
-  const world: World = { organisation, roster, phone, random, submittedItems: [] };
+  const world: World = {
+    organisation,
+    roster,
+    phone,
+    random: createRandom(`${seed}`),
+    submittedItems: [],
+    submittedPhotos: [],
+    invalidIds: new Set(),
+    replacedIds: new Map(),
+  };
   try {
-    for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex += 1) {
-      await random.pickItem(STEPS)(world);
-      if (phone.isKilled()) await phone.restart();
+    for (let index = 0; index < STEP_COUNT; index += 1) {
+      // A step's choices depend on timing, so they must not shift those of the next step.
+      world.random = createRandom(`${seed}/${index}`);
+      await runStep(world);
     }
     await recover(world);
     await checkRecords(world);
     await checkCache(world);
+    await checkPhotoContent(world);
   } finally {
     await phone.services.dispose();
   }
-  return world.submittedItems.length;
+  return [
+    ...world.submittedItems.map(({ entity }) => entity),
+    ...world.submittedPhotos.map(() => 'photo'),
+  ];
 }
 
-async function recover({ phone }: World): Promise<void> {
-  await phone.restart();
+async function runStep(world: World): Promise<void> {
+  try {
+    await world.random.pickItem(STEPS)(world);
+  } catch (error) {
+    // The app tells the worker that this was not saved.
+    if (!(error instanceof StorageError) && !world.phone.isKilled()) throw error;
+  }
+  if (world.phone.isKilled()) await world.phone.restart();
+}
+
+async function recover(world: World): Promise<void> {
+  const { phone } = world;
+  await phone.relaunch();
   phone.hasNetworkFaults = false;
-  phone.device.storage.isFull = false;
+  phone.scheduleFullDisk(Infinity);
   phone.device.network.setConnected(true);
-  await phone.services.syncEngine.sync();
+  phone.services.start();
+  await submitReopenedNotes(world);
+  await drainQueues(world);
   deepStrictEqual(phone.services.syncStatus.getState().problem, null, 'The last sync failed');
   // The checks then read what storage holds, not what was only in memory.
-  await phone.restart();
+  await phone.relaunch();
 }
 
-async function checkRecords({ organisation, roster, phone, submittedItems }: World): Promise<void> {
-  const rows = await organisation.executeSql<{ id: string; text: string }>(
-    `SELECT id, body AS text FROM notes WHERE author_id = :id
-     UNION ALL SELECT id, reason FROM clock_events WHERE author_id = :id`,
-    { id: roster.workerId },
-  );
-  const outboxItems = phone.services.outbox.getState().items;
-  for (const item of submittedItems) {
-    const storedIds = rows.filter((row) => row.text === getText(item)).map((row) => row.id);
-    const outboxItem = outboxItems.find(({ recordId }) => recordId === item.recordId);
-    if (outboxItem) {
-      ok(isFailedOrBlocked(outboxItem, outboxItems), `Never sent: recordId=${item.recordId}`);
-      deepStrictEqual(getText(outboxItem), getText(item));
-    } else {
-      deepStrictEqual(storedIds, [item.recordId], `Not stored once: recordId=${item.recordId}`);
-    }
-  }
-}
-
-async function checkCache({ phone }: World): Promise<void> {
-  const { apiClient, records } = phone.services;
-  const freshRecords = applyPull({}, await apiClient.request('get', '/sync/pull', {}));
-  deepStrictEqual(normaliseRecords(records.getState().records), normaliseRecords(freshRecords));
-}
-
-/** Each record's text is unique, so a copy under another id would be noticed. */
-function getText(item: NewOutboxItem): unknown {
-  return 'body' in item.payload
-    ? item.payload.body
-    : 'reason' in item.payload && item.payload.reason;
-}
-
-function isFailedOrBlocked(item: OutboxItem, items: readonly OutboxItem[]): boolean {
-  const dependency = items.find(({ recordId }) => recordId === item.dependsOn);
-  return item.state === 'failed' || (!!dependency && isFailedOrBlocked(dependency, items));
-}
-
-function normaliseRecords(records: CachedRecords): unknown {
-  const entries = Object.entries(records).filter(([, byId]) => Object.keys(byId).length > 0);
-  return JSON.parse(JSON.stringify(Object.fromEntries(entries)));
+/** Repeats until nothing changes, because records and files wait for each other. */
+async function drainQueues({ phone }: World): Promise<void> {
+  const { media, outbox, syncEngine } = phone.services;
+  const describeQueues = (): string =>
+    [...outbox.getState().items, ...media.uploads.getState().uploads]
+      .map(({ id, state }) => `${id}=${state}`)
+      .join();
+  let previousQueues: string;
+  do {
+    previousQueues = describeQueues();
+    await syncEngine.sync();
+    media.resumeUploads();
+    await waitUntil(() => media.uploadProgress.getState().uploadId === null);
+  } while (describeQueues() !== previousQueues);
 }

@@ -6,6 +6,8 @@ import { createMemoryPartition, type DeviceMemory } from './memory';
 
 export interface FakeFileAdapter extends FileAdapter {
   isFull: boolean;
+  /** Runs before a document is written or deleted; throwing simulates a failure at that point. */
+  onWrite: (path: string) => void;
   listPaths(): string[];
   listTemporaryUris(): string[];
 }
@@ -30,13 +32,20 @@ export function createFakeFileAdapter(deviceMemory: DeviceMemory): FakeFileAdapt
 
   const adapter: FakeFileAdapter = {
     isFull: false,
+    onWrite: () => undefined,
     listPaths: documents.listKeys,
     listTemporaryUris: temporaryFiles.listKeys,
 
-    writeFile: async (path, bytes) => writeBytes(documents, path, bytes),
+    async writeFile(path, bytes) {
+      adapter.onWrite(path);
+      writeBytes(documents, path, bytes);
+    },
     readFile: async (path) => readBytes(documents, path),
     listFileNames: async (path) => listDirectory(path).map((key) => key.slice(path.length + 1)),
-    deleteFile: async (path) => documents.removeItem(path),
+    async deleteFile(path) {
+      adapter.onWrite(path);
+      documents.removeItem(path);
+    },
     deleteDirectory: async (path) => listDirectory(path).forEach(documents.removeItem),
 
     async writeTemporaryFile(name, _mime, bytes) {

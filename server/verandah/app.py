@@ -32,6 +32,13 @@ MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 # Upload routes raise it for their own request.
 MAX_REQUEST_BYTES = 5 * 1024 * 1024
 REDIS_TIMEOUT_SECONDS = 1
+DATABASE_SETTINGS = [
+    f"role={APPLICATION_ROLE}",
+    "timezone=UTC",
+    "jit=off",
+    # The default, 4, suits spinning disks and makes PostgreSQL scan whole tables for a few rows.
+    "random_page_cost=1.1",
+]
 
 
 class JsonProvider(DefaultJSONProvider):
@@ -91,7 +98,7 @@ def _build_flask_settings(config: Config) -> dict[str, Any]:
         "SQLALCHEMY_DATABASE_URI": config.database_url,
         "SQLALCHEMY_ENGINE_OPTIONS": {
             "connect_args": {
-                "options": f"-c role={APPLICATION_ROLE} -c timezone=UTC -c jit=off",
+                "options": " ".join(f"-c {setting}" for setting in DATABASE_SETTINGS),
                 "connect_timeout": 5,
             },
             "pool_size": config.database_pool_size,

@@ -16,8 +16,9 @@ class SyncedCollection:
     """One key of a pull's `changed` and `removed`.
 
     `select_records` is called once per role with a `Viewer` of bind parameters, so it must not
-    run a query or branch on anything but `viewer.role`. `schema` may read only the record's own
-    row and immutable rows, because no other change alters `row_version`.
+    run a query or branch on anything but `viewer.role`. Only its `id`, `row_version` and person
+    id columns are read. `schema` may read only the record's own row and immutable rows, because
+    no other change alters `row_version`.
     """
 
     name: str

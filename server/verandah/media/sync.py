@@ -1,3 +1,5 @@
+from typing import Any
+
 from sqlalchemy import Select, select, true
 
 from verandah.access.clients import select_working_set_client_ids
@@ -11,10 +13,10 @@ from verandah.working_set import SyncedCollection
 RECENT_MEDIA_COUNT = 30
 
 
-def select_recent_media(viewer: Viewer) -> Select[MediaItem]:
+def select_recent_media(viewer: Viewer) -> Select[Any]:
     clients = select_working_set_client_ids(viewer).distinct().subquery()
     latest_items = (
-        select(MediaItem.id)
+        select(MediaItem.id, MediaItem.row_version, MediaItem.uploader_id)
         .where(
             MediaItem.org_id == viewer.org_id,
             MediaItem.client_id == clients.c.client_id,
@@ -25,8 +27,7 @@ def select_recent_media(viewer: Viewer) -> Select[MediaItem]:
         .correlate(clients)
         .lateral()
     )
-    item_ids = select(latest_items.c.id).select_from(clients).join(latest_items, true())
-    return select(MediaItem).where(MediaItem.org_id == viewer.org_id, MediaItem.id.in_(item_ids))
+    return select(latest_items).select_from(clients).join(latest_items, true())
 
 
 COLLECTIONS = [

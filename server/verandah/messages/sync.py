@@ -1,7 +1,7 @@
 from datetime import datetime, timedelta
+from typing import Any
 
 from sqlalchemy import ColumnElement, Select, Subquery, case, select, true, union_all
-from sqlalchemy.orm import aliased
 
 from verandah.access.conversations import select_visible_conversations
 from verandah.access.viewer import Viewer
@@ -36,38 +36,34 @@ def select_conversations(viewer: Viewer) -> Select[Conversation]:
     )
 
 
-def select_messages(viewer: Viewer) -> Select[Message]:
-    conversations, message = _build_conversation_subquery(viewer), aliased(Message)
+def select_messages(viewer: Viewer) -> Select[Any]:
+    conversations = _build_conversation_subquery(viewer)
     latest = (
-        select(message.id)
-        .where(message.org_id == viewer.org_id, message.conversation_id == conversations.c.id)
-        .order_by(message.sequence.desc())
+        select(Message.id, Message.row_version, Message.author_id)
+        .where(Message.org_id == viewer.org_id, Message.conversation_id == conversations.c.id)
+        .order_by(Message.sequence.desc())
         .limit(conversations.c.message_count)
         .correlate(conversations)
         .lateral()
     )
-    message_ids = select(latest.c.id).select_from(conversations).join(latest, true())
-    return select(Message).where(Message.org_id == viewer.org_id, Message.id.in_(message_ids))
+    return select(latest).select_from(conversations).join(latest, true())
 
 
-def select_read_cursors(viewer: Viewer) -> Select[ReadCursor]:
+def select_read_cursors(viewer: Viewer) -> Select[Any]:
     """Select the viewer's cursor, and those of the members who have read furthest."""
-    conversations, cursor = _build_conversation_subquery(viewer), aliased(ReadCursor)
+    conversations = _build_conversation_subquery(viewer)
     cursors = (
-        select(cursor.id)
-        .where(cursor.org_id == viewer.org_id, cursor.conversation_id == conversations.c.id)
+        select(ReadCursor.id, ReadCursor.row_version, ReadCursor.user_id)
+        .where(ReadCursor.org_id == viewer.org_id, ReadCursor.conversation_id == conversations.c.id)
         .correlate(conversations)
     )
     selected = union_all(
-        cursors.where(cursor.user_id == viewer.user_id),
-        cursors.where(cursor.user_id != viewer.user_id)
-        .order_by(cursor.sequence.desc(), cursor.read_at, cursor.id)
+        cursors.where(ReadCursor.user_id == viewer.user_id),
+        cursors.where(ReadCursor.user_id != viewer.user_id)
+        .order_by(ReadCursor.sequence.desc(), ReadCursor.read_at, ReadCursor.id)
         .limit(OTHER_READER_COUNT),
     ).lateral()
-    cursor_ids = select(selected.c.id).select_from(conversations).join(selected, true())
-    return select(ReadCursor).where(
-        ReadCursor.org_id == viewer.org_id, ReadCursor.id.in_(cursor_ids)
-    )
+    return select(selected).select_from(conversations).join(selected, true())
 
 
 def _build_conversation_subquery(viewer: Viewer) -> Subquery:

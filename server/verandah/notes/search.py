@@ -8,14 +8,14 @@ from sqlalchemy import ColumnElement, Select, func, or_, select
 from sqlalchemy.orm import aliased, lazyload
 
 from verandah.access.caller import Caller
-from verandah.access.clients import select_visible_clients
+from verandah.access.clients import select_visible_client_ids, select_visible_clients
 from verandah.access.notes import select_visible_notes
 from verandah.access.teams import select_coordinated_team_ids
 from verandah.extensions import db
 from verandah.models.clients import Client
 from verandah.models.notes import IncidentDetail, Note, NoteType
 from verandah.models.teams import TeamMembership
-from verandah.models.users import User
+from verandah.models.users import Role, User
 from verandah.notes.threads import Name, NoteThread, load_threads
 from verandah.pagination import PagePosition, fetch_page, format_cursor
 
@@ -46,6 +46,10 @@ class NoteThreadPage:
 
 def list_threads(caller: Caller, query: NoteQuery) -> NoteThreadPage:
     notes = _filter_notes(select_visible_notes(caller.viewer), caller, query)
+    if caller.user.role is Role.WORKER and query.client_id is None:
+        # Without their ids, PostgreSQL reads through every client's notes to find a worker's few.
+        client_ids = db.session.scalars(select_visible_client_ids(caller.viewer)).all()
+        notes = notes.where(Note.client_id.in_(set(client_ids)))
     words = query.search.split()
     scan_end = _fetch_scan_end(caller, query) if words else None
     if scan_end is not None:

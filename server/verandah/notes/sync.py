@@ -1,7 +1,6 @@
-from uuid import UUID
+from typing import Any
 
-from sqlalchemy import CompoundSelect, Select, any_, func, select, true, union, union_all
-from sqlalchemy.orm import aliased
+from sqlalchemy import Select, any_, func, select, true, union, union_all
 
 from verandah.access.clients import select_working_set_client_ids
 from verandah.access.notes import is_readable_type, is_retracted
@@ -15,10 +14,10 @@ from verandah.working_set import SyncedCollection
 RECENT_NOTE_COUNT = 20
 
 
-def select_working_set_note_ids(viewer: Viewer) -> CompoundSelect[UUID]:
+def select_notes(viewer: Viewer) -> Select[Any]:
     """Select each client's latest notes, the viewer's own on cached shifts, and their addenda."""
-    readable_originals = select(Note.id).where(
-        Note.org_id == viewer.org_id,
+    notes = select(Note.id, Note.row_version, Note.author_id).where(Note.org_id == viewer.org_id)
+    readable_originals = notes.where(
         Note.parent_note_id.is_(None),
         is_readable_type(viewer),
         ~is_retracted(),
@@ -33,26 +32,15 @@ def select_working_set_note_ids(viewer: Viewer) -> CompoundSelect[UUID]:
     )
     shift_ids = select_working_set_shift_ids(viewer).scalar_subquery()
     originals = union(
-        select(latest_notes.c.id).select_from(clients).join(latest_notes, true()),
+        select(latest_notes).select_from(clients).join(latest_notes, true()),
         readable_originals.where(
             Note.author_id == viewer.user_id,
             # As a join, stale statistics can make PostgreSQL scan the shifts for each note.
             Note.shift_id == any_(func.array(shift_ids)),
         ).correlate(None),
     ).cte()
-    addendum = aliased(Note)
-    return union_all(
-        select(originals.c.id),
-        select(addendum.id)
-        .join(originals, addendum.parent_note_id == originals.c.id)
-        .where(addendum.org_id == viewer.org_id),
-    )
-
-
-def select_notes(viewer: Viewer) -> Select[Note]:
-    return select(Note).where(
-        Note.org_id == viewer.org_id, Note.id.in_(select_working_set_note_ids(viewer))
-    )
+    addenda = notes.join(originals, Note.parent_note_id == originals.c.id)
+    return select(union_all(select(originals), addenda).subquery())
 
 
 COLLECTIONS = [

@@ -9,12 +9,13 @@ from typing import Any
 from uuid import UUID
 
 from marshmallow import ValidationError
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.exc import InterfaceError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from verandah.errors import ApiError, ForbiddenError, InvalidInputError
 from verandah.extensions import db
+from verandah.locks import acquire_lock
 from verandah.push import PushContext, PushHandler, PushItem
 from verandah.sync.registry import PUSH_HANDLERS
 from verandah.sync.schemas import PushItemSchema, PushStatus
@@ -91,8 +92,8 @@ def _commit_entries(context: PushContext, entries: Sequence[_Entry]) -> dict[int
 
 def _apply_entries(context: PushContext, entries: Sequence[_Entry]) -> dict[int, Outcome]:
     # One push per user at a time, so a repeat on a second connection sees the first one's rows.
-    lock_key = int.from_bytes(context.caller.user.id.bytes[:8], signed=True)
-    db.session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    user = context.caller.user
+    acquire_lock(user.org_id, f"push/{user.id}")
     outcomes: dict[int, Outcome] = {}
     for handler in PUSH_HANDLERS:
         if handler_entries := [entry for entry in entries if entry.handler is handler]:

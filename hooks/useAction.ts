@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 import { useErrorMessage } from './useErrorMessage';
 
@@ -7,6 +7,7 @@ export interface Action {
   isRunning: boolean;
   /** Resolves to whether `perform` succeeded. A call made during another is ignored. */
   run(perform: () => Promise<unknown>): Promise<boolean>;
+  clearError(): void;
 }
 
 interface ActionOptions {
@@ -24,11 +25,13 @@ export function useAction(options: ActionOptions = {}): Action {
   // The keyboard's submit key and the button can both fire before the state has rendered.
   const isStarted = useRef(false);
 
+  const clearError = useCallback(() => setErrorMessage(null), []);
+
   async function run(perform: () => Promise<unknown>): Promise<boolean> {
     if (isStarted.current) return false;
     isStarted.current = true;
     setIsRunning(true);
-    setErrorMessage(null);
+    clearError();
     try {
       await perform();
       return true;
@@ -41,5 +44,5 @@ export function useAction(options: ActionOptions = {}): Action {
     }
   }
 
-  return { errorMessage, isRunning, run };
+  return { errorMessage, isRunning, run, clearError };
 }

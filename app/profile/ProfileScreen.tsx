@@ -67,7 +67,7 @@ export function ProfileScreen(): ReactElement {
         </ListGroup>
       </Section>
       <Column gap="md" style={styles.closing}>
-        <SignOutButton />
+        <SignOutButton onShowUnsent={() => navigation.navigate('Sync')} />
         <Text variant="supporting" isCentered>
           {t('common.disclaimer')}
         </Text>

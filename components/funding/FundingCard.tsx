@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Column, Divider, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useIsTextLarge } from '@/hooks/useFontScale';
-import { useTimeFormatter } from '@/hooks/useTime';
+import { useTimeFormatter, useToday } from '@/hooks/useTime';
 import { getRemainingCents, isOverspent, type FundingCategory } from '@/lib/funding/categories';
 import { formatMoney } from '@/lib/funding/money';
 import { formatDateWithYear, formatPlainDate } from '@/lib/time/plainDate';
@@ -26,6 +26,8 @@ export function FundingCard({ category, onAskTeam }: FundingCardProps): ReactEle
   const { getDate } = useTimeFormatter();
   const { name, periodStart, periodEnd, allocatedCents, spentCents, updatedAt } = category;
   const isNegative = isOverspent(category);
+  // Money from a period that has ended must not read as still available.
+  const hasEnded = periodEnd < useToday();
   const isOneYear = periodStart.slice(0, 4) === periodEnd.slice(0, 4);
   const start = isOneYear
     ? formatPlainDate(periodStart, 'd MMMM')
@@ -51,7 +53,9 @@ export function FundingCard({ category, onAskTeam }: FundingCardProps): ReactEle
       </Column>
       <Divider />
       <LedgerLine>
-        <Text variant="rowTitle">{t('portal.funding.remaining')}</Text>
+        <Text variant="rowTitle">
+          {t(hasEnded && !isNegative ? 'portal.funding.unspent' : 'portal.funding.remaining')}
+        </Text>
         <Text variant="heading" color={isNegative ? 'danger' : 'text'}>
           {formatMoney(getRemainingCents(category))}
         </Text>

@@ -5,7 +5,7 @@ import { useIsLocked, useUserServices } from '@/hooks/useServices';
 
 /** Registers for notifications and opens the screen of a tapped one, both only once unlocked. */
 export function NotificationRouter(): null {
-  const { adapters, user } = useUserServices();
+  const { adapters, reminders, user } = useUserServices();
   const isLocked = useIsLocked();
   const openNotification = useOpenNotification();
   const hasRegistered = useRef(false);
@@ -13,9 +13,13 @@ export function NotificationRouter(): null {
   useEffect(() => {
     if (isLocked || hasRegistered.current) return;
     hasRegistered.current = true;
-    // The list of notifications works without the system's help.
-    adapters.push.register(user.id).catch(() => undefined);
-  }, [adapters, user.id, isLocked]);
+    // Reminders wait for the permission that this asks for. The list of notifications works
+    // without the system's help.
+    adapters.push
+      .register(user.id)
+      .then(reminders.updateSchedule)
+      .catch(() => undefined);
+  }, [adapters, reminders, user.id, isLocked]);
 
   useEffect(
     () => (isLocked ? undefined : adapters.push.onOpen(openNotification)),

@@ -19,7 +19,7 @@ import {
 interface Appearance {
   icon: IconName;
   /** The label of `eventAt`. */
-  timeLabel?: 'shiftTime' | 'visitTime' | 'deadlineTime';
+  timeLabel?: 'shiftTime' | 'visitTime' | 'originalVisitTime' | 'deadlineTime';
 }
 
 const APPEARANCES: Record<NotificationKind, Appearance> = {
@@ -34,7 +34,7 @@ const APPEARANCES: Record<NotificationKind, Appearance> = {
   shift_times_corrected: { icon: 'edit-3', timeLabel: 'shiftTime' },
   roster_changed: { icon: 'calendar' },
   change_requested: { icon: 'repeat', timeLabel: 'visitTime' },
-  change_request_approved: { icon: 'check-circle', timeLabel: 'visitTime' },
+  change_request_approved: { icon: 'check-circle', timeLabel: 'originalVisitTime' },
   change_request_declined: { icon: 'x-circle', timeLabel: 'visitTime' },
   feedback_received: { icon: 'message-square' },
   feedback_answered: { icon: 'message-square' },

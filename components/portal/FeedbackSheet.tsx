@@ -15,6 +15,7 @@ export function FeedbackSheet(props: { clientId: string; onClose(): void }): Rea
   const options = FEEDBACK_KINDS.map((value) => ({
     value,
     label: t(`portal.feedback.kinds.${value}`),
+    description: t(`portal.feedback.kindHints.${value}`),
   }));
 
   return (

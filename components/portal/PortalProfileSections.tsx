@@ -23,6 +23,8 @@ function CareSection({ client }: { client: LinkedClient }): ReactElement {
   const contactCount = useEmergencyContacts(client.id).length;
   const [isEditing, setIsEditing] = useState(false);
   const details = [client.phone && formatPhoneNumber(client.phone), client.email].filter(Boolean);
+  const summary = details.join('\n') || t('portal.details.none');
+  const isEditable = hasPermission(client, 'edit_contacts');
 
   return (
     <Section title={t('portal.profile.section', wording)}>
@@ -30,8 +32,8 @@ function CareSection({ client }: { client: LinkedClient }): ReactElement {
         <ListRow
           icon="phone"
           title={t('portal.details.title')}
-          subtitle={details.join('\n') || t('portal.details.none')}
-          onPress={hasPermission(client, 'edit_contacts') ? () => setIsEditing(true) : undefined}
+          subtitle={isEditable ? summary : `${summary}\n${t('portal.details.readOnly')}`}
+          onPress={isEditable ? () => setIsEditing(true) : undefined}
         />
         <ListRow
           icon="heart"

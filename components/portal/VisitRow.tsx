@@ -45,7 +45,7 @@ export const VisitRow = memo(function VisitRow({ visit, workerName }: VisitRowPr
       {!isTextLarge && <DateTile date={formatter.getDate(visit.startAt)} />}
       <Column gap="none" fill>
         <Text variant="rowTitle">{day}</Text>
-        <Row wrap gap="xs" style={styles.details}>
+        <Row wrap gap="none" style={styles.details}>
           <Text variant="supporting">{span}</Text>
           {name ? (
             <Text variant="supporting">
@@ -89,6 +89,6 @@ function DateTile({ date }: { date: PlainDate }): ReactElement {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
   tile: { width: 52, paddingVertical: 6, borderRadius: RADII.input, alignItems: 'center' },
-  details: { rowGap: 0 },
+  details: { rowGap: 0, columnGap: SPACING.xs },
   badge: { marginTop: 6 },
 });

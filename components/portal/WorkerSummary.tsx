@@ -29,7 +29,7 @@ export function WorkerSummary({ workerName, state }: WorkerSummaryProps): ReactE
             ? t(`portal.visits.worker.${state}`, { name: getFirstName(workerName) })
             : t('portal.visits.noWorker')}
         </Text>
-        <Text variant="supporting">{t('portal.visits.workerRole')}</Text>
+        {workerName ? <Text variant="supporting">{t('portal.visits.workerRole')}</Text> : null}
       </Column>
     </Row>
   );

@@ -9,10 +9,14 @@ import { useAppServices, useUserServices } from '@/hooks/useServices';
 import { useSyncProblem } from '@/hooks/useSyncSummary';
 import { useUnsentCounts } from '@/hooks/useUnsentCounts';
 
+interface SignOutButtonProps {
+  /** Opens the list of unsent work. Absent while the records are hidden. */
+  onShowUnsent?(): void;
+}
+
 /** Always asks first, because one stray tap would cost the user a whole sign-in. */
-export function SignOutButton(): ReactElement {
+export function SignOutButton({ onShowUnsent }: SignOutButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { signOut } = useAppServices().session.getState();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
@@ -23,23 +27,28 @@ export function SignOutButton(): ReactElement {
         label={t('profile.signOut.label')}
         onPress={() => setIsSheetOpen(true)}
       />
-      {isSheetOpen && <SignOutSheet onSignOut={signOut} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <SignOutSheet onShowUnsent={onShowUnsent} onClose={() => setIsSheetOpen(false)} />
+      )}
     </>
   );
 }
 
-function SignOutSheet(props: { onSignOut(): Promise<void>; onClose(): void }): ReactElement {
+function SignOutSheet({
+  onShowUnsent,
+  onClose,
+}: SignOutButtonProps & { onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const { syncEngine } = useUserServices();
   const { recordCount, uploadCount, draftCount, pendingCount, totalCount } = useUnsentCounts();
   const problem = useSyncProblem();
-  const { session } = useAppServices().session.getState();
+  const { session, signOut } = useAppServices().session.getState();
   const hasUnsent = totalCount > 0;
 
   return (
     <Sheet
       isOpen
-      onClose={props.onClose}
+      onClose={onClose}
       title={
         hasUnsent
           ? t('profile.signOut.unsentTitle', { count: totalCount })
@@ -88,12 +97,22 @@ function SignOutSheet(props: { onSignOut(): Promise<void>; onClose(): void }): R
           onPress={syncEngine.resume}
         />
       ) : (
-        <Button label={t('profile.signOut.stay')} onPress={props.onClose} />
+        <Button label={t('profile.signOut.stay')} onPress={onClose} />
+      )}
+      {hasUnsent && onShowUnsent && (
+        <Button
+          variant="secondary"
+          label={t('profile.signOut.showUnsent')}
+          onPress={() => {
+            onClose();
+            onShowUnsent();
+          }}
+        />
       )}
       <Button
         variant={hasUnsent ? 'danger' : 'secondary'}
         label={t(hasUnsent ? 'profile.signOut.confirm' : 'profile.signOut.signOutNow')}
-        onPress={props.onSignOut}
+        onPress={signOut}
       />
     </Sheet>
   );

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RADII } from '@/constants/theme';
+import { RADII, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useIsTextLarge } from '@/hooks/useFontScale';
 
 import { Icon } from './Icon';
 import { ListGroup, ListRow, type ListRowProps } from './List';
@@ -73,7 +74,11 @@ export function CheckboxRow(props: ToggleRowProps): ReactElement {
   return (
     <ListRow
       {...useToggle('checkbox', props)}
-      leading={<CheckMark isChecked={props.isChecked} borderRadius={RADII.badge} />}
+      leading={
+        <View style={useIsTextLarge() && styles.largeTextCheckbox}>
+          <CheckMark isChecked={props.isChecked} borderRadius={RADII.badge} />
+        </View>
+      }
       trailing={null}
     />
   );
@@ -116,6 +121,7 @@ function CheckMark(props: { isChecked: boolean; borderRadius: number }): ReactEl
 
 const styles = StyleSheet.create({
   mark: { width: 26, height: 26, borderWidth: 2, alignItems: 'center', justifyContent: 'center' },
+  largeTextCheckbox: { marginRight: SPACING.sm },
   track: { width: 52, padding: 3, borderWidth: 2, borderRadius: RADII.round },
   thumb: {
     width: 22,

@@ -52,7 +52,7 @@ export const messages = {
     emptyMessage: 'Write the first message below.',
     sender: '{{name}}, {{role}}',
     documentDetail: 'PDF, {{size}}',
-    emergency: 'Replies can take a while. In danger? Call Triple Zero (000).',
+    emergency: 'Replies can take a while.\nIn danger? Call Triple Zero (000).',
     newMessages: 'New messages',
     showEarlier: 'Show earlier messages',
     earlierOffline: 'Earlier messages need the internet.',

@@ -14,6 +14,7 @@ export const notifications = {
   sentTime: 'Sent: {{time}}',
   shiftTime: 'Shift: {{time}}',
   visitTime: 'Visit: {{time}}',
+  originalVisitTime: 'First booked for: {{time}}',
   deadlineTime: 'Due: {{time}}',
   message: { title: 'New message', body: 'Open Verandah to read it.' },
   summary: { title: '{{count}} new notifications', body: 'Open Verandah to see them.' },

@@ -44,7 +44,7 @@ export const profile = {
     intro: 'Changing your password signs you out on your other devices.',
     current: 'Current password',
     incorrect: 'That is not your current password.',
-    forgotten: 'Forgotten it? Sign out, then tap “Set or reset your password”.',
+    forgotten: 'Forgotten your password? Sign out, then tap “Set or reset your password”.',
     saved: 'Password changed',
   },
   passcode: {
@@ -107,6 +107,7 @@ export const profile = {
     confirm: 'Delete and sign out',
     signOutNow: 'Sign out now',
     sendNow: 'Send now',
+    showUnsent: 'See what is not sent',
     stay: 'Stay signed in',
   },
 } as const;

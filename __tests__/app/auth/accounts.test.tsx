@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, Platform } from 'react-native';
 
 import { createFakeDevice, type FakeDevice } from '@/dev/standIns';
 
@@ -68,6 +68,19 @@ describe('the sign-in form', () => {
     const expectedCalls =
       Platform.OS === 'ios' ? errors.map((text) => [text, { queue: true }]) : [];
     await waitFor(() => expect(announce.mock.calls).toEqual(expectedCalls));
+  });
+
+  // Jest's window reports a font scale of 2.
+  test('with large text, removes a refusal when the keyboard returns', async () => {
+    await enterCredentials(createFakeDevice());
+    await enterText('Password', 'not the password');
+    await press('Sign in');
+    await screen.findByText(/is not right/);
+
+    await waitFor(() => {
+      DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500 } });
+      expect(screen.queryByText(/is not right/)).toBeNull();
+    });
   });
 
   test('signs in once when the keyboard and the button both submit it', async () => {
@@ -269,7 +282,7 @@ describe('signing out', () => {
     expect(await screen.findByLabelText('Organisation code')).toHaveDisplayValue('');
   });
 
-  test('counts unsent records and drafts, and recounts after a sync', async () => {
+  async function startSignOutWithUnsentWork(): Promise<FakeDevice> {
     const { device, services, stop } = await startPhone(organisation);
     device.network.setConnected(false);
     await services.submit(buildNoteItem(organisation));
@@ -278,8 +291,20 @@ describe('signing out', () => {
     await launchApp(organisation, device);
     await openTabs();
     await press('Profile', 'tab');
-
     await press('Sign out');
+    return device;
+  }
+
+  test('leads to the list of unsent work', async () => {
+    await startSignOutWithUnsentWork();
+
+    await press('See what is not sent');
+
+    expect(await screen.findByText(/^Progress note/)).toBeOnTheScreen();
+  });
+
+  test('counts unsent records and drafts, and recounts after a sync', async () => {
+    const device = await startSignOutWithUnsentWork();
     await screen.findByText('2 items have not been sent');
     await press('Send now');
     device.network.setConnected(true);

@@ -180,6 +180,15 @@ test('a coordinator acknowledges feedback from the Team tab', async () => {
   expect(await screen.findByText('Seen')).toBeOnTheScreen();
 });
 
+test('funding from a period that has ended is not called remaining', async () => {
+  await renderApp(organisation, 'maggie.chen');
+  await press('My plan', 'tab');
+
+  await press('Show past funding');
+
+  expect(await screen.findByText('Not spent')).toBeOnTheScreen();
+});
+
 describe('a statement that is not on the phone', () => {
   test('says nothing of the internet while there is a connection', async () => {
     await renderApp(organisation, 'maggie.chen');
@@ -309,7 +318,7 @@ describe('Profile', () => {
     await renderApp(organisation, 'maggie.chen');
     await openProfileRow(/Feedback and complaints/);
     await press('Give feedback');
-    await press('Complaint', 'radio');
+    await press(/^Complaint/, 'radio');
     await enterText('What would you like to tell us?', 'Nobody rang me back.');
 
     await press('Send feedback');

@@ -29,7 +29,7 @@ class RosterEntry:
     start_at: datetime
     end_at: datetime
     is_cancelled: bool
-    client_id: UUID | None = None
+    client_id: UUID
 
 
 @dataclass(frozen=True)

@@ -2952,7 +2952,7 @@ export interface components {
             /** Format: date-time */
             withdrawnAt: string | null;
         };
-        DocumentWithdrawal: {
+        DocumentReference: {
             externalId: string;
         };
         ImportUpload: {
@@ -5538,7 +5538,7 @@ export interface operations {
         };
         requestBody: {
             content: {
-                "application/json": components["schemas"]["DocumentWithdrawal"];
+                "application/json": components["schemas"]["DocumentReference"];
             };
         };
         responses: {
@@ -5660,6 +5660,7 @@ export interface operations {
                 from: string;
                 to: string;
                 format?: "csv" | "xlsx";
+                /** @description The external id, or a full name that only one client has. */
                 clientExternalId?: string | null;
             };
             header?: never;
@@ -5687,6 +5688,7 @@ export interface operations {
     downloadClientArchive: {
         parameters: {
             query: {
+                /** @description The external id, or a full name that only one client has. */
                 clientExternalId: string;
             };
             header?: never;

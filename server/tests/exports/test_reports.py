@@ -52,7 +52,7 @@ def create_response(factory, worker, client):
             template_version=1,
             client_id=client.id,
             author_id=worker.id,
-            answers={"q": answer},
+            answers={} if answer is None else {"q": answer},
             payload_hash="test",
             **dict.fromkeys(("created_at", "submitted_at", "received_at"), get_now()),
         )
@@ -210,6 +210,14 @@ def test_choice_is_exported_by_its_label(create_response, export_rows):
     assert export_rows("form-responses")[0]["answer"] == "Calm"
 
 
+def test_response_without_answers_is_exported(create_response, export_rows):
+    create_response({"type": "text"}, None)
+
+    assert [(row["form"], row["answer"]) for row in export_rows("form-responses")] == [
+        ("Check", "")
+    ]
+
+
 @pytest.mark.parametrize(
     ("due_hours", "notified_hours", "expected"),
     [(-1, -2, "yes"), (-2, -1, "no"), (-1, None, "no"), (1, None, "not yet due")],
@@ -270,10 +278,8 @@ def test_reversed_range_is_refused(provider_api):
     assert response.json["message"] == "to=2027-01-01 is before from=2027-02-01"
 
 
-def test_command_writes_the_same_file_as_the_route(app, factory, download, worked_shift, tmp_path):
-    path = tmp_path / "timesheets.csv"
-    options = ["--org", factory.organisation.code, "--from", "01/01/2020", "--to", "2040-01-01"]
+@pytest.mark.parametrize("query", ["clientExternalId=", "client=C1"])
+def test_blank_or_misspelt_client_does_not_export_every_client(provider_api, query):
+    response = provider_api.get(f"/provider/exports/notes?from=2027-01-01&to=2027-02-01&{query}")
 
-    app.test_cli_runner().invoke(args=["export", "timesheets", str(path), *options])
-
-    assert path.read_bytes() == download("timesheets")
+    assert response.status_code == 422

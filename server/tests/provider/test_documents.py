@@ -78,5 +78,11 @@ def test_unknown_client_is_named(office):
     assert "'C404'" in response.json["details"]["files"]["clientExternalId"][0]
 
 
+def test_unknown_field_publishes_nothing(factory, office):
+    response = upload_document(office, dryRun="true")
+
+    assert (response.status_code, factory.list_records(Document)) == (422, [])
+
+
 def test_file_that_is_not_a_pdf_is_refused(office):
     assert upload_document(office, b"<html>").json["code"] == "unsupported_file_type"

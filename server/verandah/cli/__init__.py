@@ -1,5 +1,11 @@
 """Commands for a provider's administrator."""
 
-from verandah.cli import accounts, exports, imports, organisations
+from verandah.cli import accounts, deletion_requests, exports, imports, organisations
 
-COMMANDS = [*organisations.COMMANDS, *accounts.COMMANDS, *imports.COMMANDS, *exports.COMMANDS]
+COMMANDS = [
+    *organisations.COMMANDS,
+    *accounts.COMMANDS,
+    *deletion_requests.COMMANDS,
+    *imports.COMMANDS,
+    *exports.COMMANDS,
+]

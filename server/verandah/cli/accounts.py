@@ -1,40 +1,20 @@
 from datetime import UTC, datetime
-from typing import Any
 
 import click
-from marshmallow import ValidationError, fields
 
 from verandah.audit import update_record
 from verandah.auth import administration
 from verandah.auth.accounts import disable_user
 from verandah.auth.password_changes import replace_password
 from verandah.auth.password_codes import ISSUED_CODE_LIFETIME
-from verandah.cli.context import with_organisation
-from verandah.cli.deletion_requests import deletion_requests
-from verandah.database import run_after_commit
+from verandah.cli.context import echo_after_commit, with_organisation
+from verandah.cli.parameters import NAME, FieldType
 from verandah.models.clients import Permission
 from verandah.models.organisations import Organisation
 from verandah.models.users import STAFF_ROLES, Role, User, UserStatus, normalise_identifier
 from verandah.phone_numbers import PhoneNumber
-from verandah.schemas import EmailAddress, Text
+from verandah.schemas import EmailAddress
 
-
-class FieldType(click.ParamType[Any]):
-    """Validates a parameter with the Marshmallow field that the API uses."""
-
-    name = "text"
-
-    def __init__(self, field: fields.Field[Any]) -> None:
-        self._field = field
-
-    def convert(self, value: str, param: click.Parameter | None, ctx: click.Context | None) -> Any:
-        try:
-            return self._field.deserialize(value.strip())
-        except ValidationError as error:
-            self.fail(f"{value!r}: {' '.join(error.messages)}", param, ctx)
-
-
-NAME = FieldType(Text(200, required=True))
 print_code_option = click.option(
     "--print-code", is_flag=True, help="Print the code to hand over, instead of emailing it."
 )
@@ -52,8 +32,12 @@ def accounts() -> None:
 @click.option("--email", type=FieldType(EmailAddress()))
 @click.option("--phone", type=FieldType(PhoneNumber()))
 @click.option("--external-id", type=NAME, help="The person's id in the provider's platform.")
-@click.option("--team", help="Staff: the team's name or external id, if there are several.")
-@click.option("--client", metavar="EXTERNAL_ID", help="Client or nominee: the client to link.")
+@click.option(
+    "--team", type=NAME, help="Staff: the team's name or external id, if there are several."
+)
+@click.option(
+    "--client", type=NAME, metavar="EXTERNAL_ID", help="Client or nominee: the client to link."
+)
 @click.option(
     "--permission",
     "permissions",
@@ -110,7 +94,7 @@ def invite_accounts(organisation: Organisation, print_code: bool) -> None:
 
 
 @accounts.command("reset")
-@click.argument("username")
+@click.argument("username", type=NAME)
 @print_code_option
 @with_organisation
 def reset_account(organisation: Organisation, username: str, print_code: bool) -> None:
@@ -121,23 +105,23 @@ def reset_account(organisation: Organisation, username: str, print_code: bool) -
 
 
 @accounts.command("disable")
-@click.argument("username")
+@click.argument("username", type=NAME)
 @with_organisation
 def disable_account(organisation: Organisation, username: str) -> None:
     """End access at once. The account's phones wipe their cache at their next contact."""
     user = administration.get_user(organisation, username)
     disable_user(user, datetime.now(UTC))
-    _echo_after_commit(f"{user.username} is disabled.")
+    echo_after_commit(f"{user.username} is disabled.")
 
 
 @accounts.command("enable")
-@click.argument("username")
+@click.argument("username", type=NAME)
 @with_organisation
 def enable_account(organisation: Organisation, username: str) -> None:
     """Let a disabled account sign in again."""
     user = administration.get_user(organisation, username)
     update_record(user, status=UserStatus.ACTIVE)
-    _echo_after_commit(f"{user.username} is active.")
+    echo_after_commit(f"{user.username} is active.")
 
 
 @accounts.command("list")
@@ -153,11 +137,7 @@ def list_accounts(organisation: Organisation) -> None:
 def _issue_code(user: User, print_code: bool) -> None:
     code = administration.issue_code(user, datetime.now(UTC), hand_over=print_code)
     delivery = f"Code: {code}" if code else f"A code will be emailed to {user.email}"
-    _echo_after_commit(f"{user.username}\t{delivery} (valid for {ISSUED_CODE_LIFETIME.days} days)")
+    echo_after_commit(f"{user.username}\t{delivery} (valid for {ISSUED_CODE_LIFETIME.days} days)")
 
 
-def _echo_after_commit(message: str) -> None:
-    run_after_commit(lambda: click.echo(message))
-
-
-COMMANDS: list[click.Command] = [accounts, deletion_requests]
+COMMANDS: list[click.Command] = [accounts]

@@ -7,9 +7,12 @@ from typing import Any
 
 import click
 from flask.cli import with_appcontext
+from psycopg.errors import UndefinedTable
 from sqlalchemy import select
+from sqlalchemy.exc import OperationalError, ProgrammingError
 
-from verandah.database import set_organisation
+from verandah.cli.parameters import NAME
+from verandah.database import run_after_commit, set_organisation
 from verandah.errors import ApiError
 from verandah.extensions import db
 from verandah.models.organisations import Organisation
@@ -18,14 +21,25 @@ from verandah.models.users import normalise_identifier
 
 @contextmanager
 def command_transaction() -> Iterator[None]:
-    """Commit on success, and report an `ApiError` as the command's failure."""
+    """Commit on success, and report an `ApiError` or an unusable database in one line."""
     try:
         yield
         db.session.commit()
     except ApiError as error:
         raise click.ClickException(error.message) from error
+    except OperationalError as error:
+        cause = str(error.orig).splitlines()[0]
+        raise click.ClickException(f"PostgreSQL at DATABASE_URL failed: {cause}") from error
+    except ProgrammingError as error:
+        if isinstance(error.orig, UndefinedTable):
+            raise click.ClickException("a table is missing; run `flask db upgrade`") from error
+        raise
     finally:
         db.session.close()
+
+
+def echo_after_commit(message: str) -> None:
+    run_after_commit(lambda: click.echo(message))
 
 
 def with_organisation(command: Callable[..., None]) -> Callable[..., None]:
@@ -35,7 +49,9 @@ def with_organisation(command: Callable[..., None]) -> Callable[..., None]:
     directly above the function.
     """
 
-    @click.option("--org", "org_code", required=True, metavar="CODE", help="Organisation code.")
+    @click.option(
+        "--org", "org_code", type=NAME, required=True, metavar="CODE", help="Organisation code."
+    )
     @with_appcontext
     @wraps(command)
     def run_command(org_code: str, **options: Any) -> None:

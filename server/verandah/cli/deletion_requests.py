@@ -3,7 +3,8 @@ from datetime import UTC, datetime
 import click
 
 from verandah.auth.administration import get_user
-from verandah.cli.context import with_organisation
+from verandah.cli.context import echo_after_commit, with_organisation
+from verandah.cli.parameters import NAME
 from verandah.extensions import db
 from verandah.models.organisations import Organisation
 from verandah.models.users import PORTAL_ROLES
@@ -32,17 +33,17 @@ def list_requests(organisation: Organisation, include_fulfilled: bool) -> None:
 
 
 @deletion_requests.command("record")
-@click.argument("username")
+@click.argument("username", type=NAME)
 @with_organisation
 def record_request(organisation: Organisation, username: str) -> None:
     """Record a request that the person made to the provider instead of in the app."""
     user = get_user(organisation, username)
     deletion.request_deletion(organisation, user, datetime.now(UTC))
-    click.echo(f"{user.username} has a deletion request.")
+    echo_after_commit(f"{user.username} has a deletion request.")
 
 
 @deletion_requests.command("fulfil")
-@click.argument("username")
+@click.argument("username", type=NAME)
 @click.option("--yes", "is_confirmed", is_flag=True, help="Do not ask for confirmation.")
 @with_organisation
 def fulfil_request(organisation: Organisation, username: str, is_confirmed: bool) -> None:
@@ -62,3 +63,6 @@ def fulfil_request(organisation: Organisation, username: str, is_confirmed: bool
     for table_name, row_count in deletion.count_retained_records(user).items():
         click.echo(f"  {table_name.replace('_', ' ')}: {row_count}")
     click.echo("Audit events hold the earlier values of any contact detail that was edited.")
+
+
+COMMANDS: list[click.Command] = [deletion_requests]

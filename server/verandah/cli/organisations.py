@@ -8,12 +8,12 @@ from flask.cli import AppGroup
 from marshmallow import ValidationError
 from sqlalchemy import select
 
-from verandah.cli.context import command_transaction, with_organisation
+from verandah.cli.context import command_transaction, echo_after_commit, with_organisation
+from verandah.cli.parameters import NAME
 from verandah.database import run_after_commit
 from verandah.extensions import db
 from verandah.models.organisations import AustralianState, Organisation
 from verandah.provider import api_keys, organisations
-from verandah.schemas import replace_unstorable_characters
 
 organisation_commands = AppGroup("organisations", help="Create and configure organisations.")
 api_key_commands = AppGroup("api-keys", help="Issue and revoke keys for the Provider API.")
@@ -80,18 +80,20 @@ def configure_organisation(organisation: Organisation, **options: Any) -> None:
 @organisation_commands.command("list")
 def list_organisations() -> None:
     """Print each organisation's code, time zone and name, separated by tabs."""
-    for organisation in db.session.scalars(select(Organisation).order_by(Organisation.code)):
-        click.echo(f"{organisation.code}\t{organisation.timezone}\t{organisation.name}")
+    with command_transaction():
+        for organisation in db.session.scalars(select(Organisation).order_by(Organisation.code)):
+            click.echo(f"{organisation.code}\t{organisation.timezone}\t{organisation.name}")
 
 
 @api_key_commands.command("issue")
-@click.option("--name", default="Provider platform", show_default=True, help="Who uses the key.")
+@click.option(
+    "--name", type=NAME, default="Provider platform", show_default=True, help="Who uses the key."
+)
 @with_organisation
 def issue_api_key(organisation: Organisation, name: str) -> None:
     """Print a new key. It cannot be shown again."""
-    name = replace_unstorable_characters(name)
     api_key = api_keys.issue_api_key(organisation.id, name, datetime.now(UTC))
-    run_after_commit(lambda: click.echo(api_key))
+    echo_after_commit(api_key)
 
 
 @api_key_commands.command("list")
@@ -110,7 +112,7 @@ def list_api_keys(organisation: Organisation) -> None:
 def revoke_api_key(organisation: Organisation, api_key_id: UUID) -> None:
     """Revoke the key whose ID `api-keys list` prints."""
     api_keys.revoke_api_key(organisation.id, api_key_id, datetime.now(UTC))
-    run_after_commit(lambda: click.echo(f"Key {api_key_id} is revoked."))
+    echo_after_commit(f"Key {api_key_id} is revoked.")
 
 
 COMMANDS: list[click.Command] = [organisation_commands, api_key_commands]

@@ -7,12 +7,13 @@ from functools import wraps
 from typing import Concatenate, ParamSpec, TypeVar, cast
 from uuid import UUID
 
+from flask import request
 from sqlalchemy import select
 
 from verandah.access.caller import get_bearer_token
 from verandah.audit import set_audit_actor
 from verandah.database import set_organisation
-from verandah.errors import UnauthorizedError
+from verandah.errors import InvalidInputError, UnauthorizedError
 from verandah.extensions import db
 from verandah.models.organisations import Organisation
 from verandah.models.provider import ApiKey
@@ -64,6 +65,10 @@ def require_api_key(view: Callable[Concatenate[ProviderCaller, P], R]) -> Callab
 
     @wraps(view)
     def call_view(*args: P.args, **kwargs: P.kwargs) -> R:
-        return view(authenticate_api_key(get_bearer_token()), *args, **kwargs)
+        caller = authenticate_api_key(get_bearer_token())
+        # Ignoring `?dryRun=true` would write what the caller only meant to check.
+        if request.method == "POST" and request.args:
+            raise InvalidInputError("options must be in the body, not in query parameters")
+        return view(caller, *args, **kwargs)
 
     return cast(Callable[P, R], Blueprint.doc(security=[{"apiKey": []}])(call_view))

@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import IO, Any
 from uuid import UUID
 
-from marshmallow import fields
+from marshmallow import RAISE, fields
 from sqlalchemy import select
 
 from verandah.documents.service import publish_document, withdraw_document
@@ -18,17 +18,20 @@ from verandah.provider.records.schemas import MAX_PARAGRAPH_LENGTH, build_name_f
 from verandah.schemas import Choice, RequestSchema, ResponseSchema, Text, Timestamp
 
 
-class DocumentUploadSchema(RequestSchema):
+class DocumentReferenceSchema(RequestSchema):
+    class Meta:
+        # A misspelt summary would otherwise be dropped, and a dryRun field would publish.
+        unknown = RAISE
+
     external_id = build_name_field(required=True)
+
+
+class DocumentUploadSchema(DocumentReferenceSchema):
     client_external_id = build_name_field(required=True)
     kind = Choice(DocumentKind, required=True)
     title = build_name_field(required=True)
     summary = Text(MAX_PARAGRAPH_LENGTH, load_default=None)
     file = FileContent(required=True, metadata={"description": "A PDF of at most 25 MB."})
-
-
-class DocumentWithdrawalSchema(RequestSchema):
-    external_id = build_name_field(required=True)
 
 
 class ProviderDocumentSchema(ResponseSchema):

@@ -13,7 +13,7 @@ add_batch_routes(blueprint)
 @blueprint.post("/provider/documents")
 @require_api_key
 @accept_upload
-@blueprint.arguments(documents.DocumentUploadSchema, location="files")
+@blueprint.arguments(documents.DocumentUploadSchema, location="files", unknown=None)
 @blueprint.response(200, documents.ProviderDocumentSchema)
 def upload_document(caller: ProviderCaller, upload: dict[str, Any]) -> Document:
     """Publish a PDF for a client. Other content under the same external id replaces it."""
@@ -22,7 +22,7 @@ def upload_document(caller: ProviderCaller, upload: dict[str, Any]) -> Document:
 
 @blueprint.post("/provider/documents/withdraw")
 @require_api_key
-@blueprint.arguments(documents.DocumentWithdrawalSchema)
+@blueprint.arguments(documents.DocumentReferenceSchema, unknown=None)
 @blueprint.response(200, documents.ProviderDocumentSchema)
 def withdraw_document(caller: ProviderCaller, withdrawal: dict[str, Any]) -> Document:
     """Remove a document from every phone. The server retains it."""

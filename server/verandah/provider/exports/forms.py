@@ -46,7 +46,9 @@ def iterate_answer_records(scope: ExportScope) -> Iterator[AnswerRecord]:
 
         for response in responses:
             version = versions[response.template_id, response.template_version]
-            entries = [(response, *answer) for answer in _iterate_answers(response, version)] + [
+            # A form whose fields are all optional can be submitted without an answer.
+            answers = list(_iterate_answers(response, version)) or [(None, None, "", None)]
+            entries = [(response, *answer) for answer in answers] + [
                 (addendum, None, None, "Addendum", addendum.body)
                 for addendum in addenda_by_response[response.id]
             ]

@@ -52,7 +52,7 @@ def create_provider_media_url(caller: ProviderCaller, media_id: UUID) -> dict[st
     parameters=[{"name": "kind", "in": "path", "schema": {"enum": list(service.EXPORTS)}}],
 )
 @require_api_key
-@blueprint.arguments(ExportQuerySchema, location="query")
+@blueprint.arguments(ExportQuerySchema, location="query", unknown=None)
 @blueprint.doc(responses=describe_download("text/csv", XLSX_MIME))
 def download_export(caller: ProviderCaller, query: dict[str, Any], kind: str) -> Response:
     """Download a report for a range of local dates, both inclusive."""
@@ -82,6 +82,6 @@ def download_export(caller: ProviderCaller, query: dict[str, Any], kind: str) ->
 def download_client_archive(caller: ProviderCaller, query: dict[str, Any]) -> Response:
     """Download one client's whole record with its files."""
     file = TemporaryFile()  # noqa: SIM115 (the response closes it)
-    service.export_client(caller.organisation, query["client_external_id"], file)
+    service.export_client(caller.organisation, query["client_reference"], file)
     file.seek(0)
     return send_file(file, ZIP_MIME, as_attachment=True, download_name="client-record.zip")

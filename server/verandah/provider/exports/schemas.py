@@ -1,25 +1,39 @@
 from typing import Any
 from uuid import UUID
 
-from marshmallow import Schema, ValidationError, fields, validate
+from marshmallow import RAISE, Schema, ValidationError, fields, validate
 
 from verandah.provider.exports.record_types import RECORD_TYPES
 from verandah.provider.exports.service import ExportFormat
+from verandah.provider.records.schemas import build_name_field
 from verandah.schemas import DATE_RANGE, Choice, RequestSchema, ResponseSchema, Text, Timestamp
 
 MAX_FEED_PAGE_SIZE = 1000
 _MAX_TRANSACTION_ID = 2**63 - 1
 
 
+def _build_client_field(**kwargs: Any) -> Text:
+    return build_name_field(
+        data_key="clientExternalId",
+        validate=validate.Length(min=1),
+        metadata={"description": "The external id, or a full name that only one client has."},
+        **kwargs,
+    )
+
+
 class ExportQuerySchema(RequestSchema):
+    class Meta:
+        # A misspelt client filter would otherwise export every client.
+        unknown = RAISE
+
     from_date = fields.Date(required=True, data_key="from", validate=DATE_RANGE)
     to_date = fields.Date(required=True, data_key="to", validate=DATE_RANGE)
     format = Choice(ExportFormat, load_default=ExportFormat.CSV)
-    client_external_id = Text(200, load_default=None)
+    client_reference = _build_client_field(load_default=None)
 
 
 class ArchiveQuerySchema(RequestSchema):
-    client_external_id = Text(200, required=True)
+    client_reference = _build_client_field(required=True)
 
 
 class FeedCursor(fields.String):

@@ -1,7 +1,6 @@
 from typing import Any
 from uuid import UUID
 
-from flask import request
 from marshmallow import ValidationError
 
 from verandah.errors import InvalidInputError
@@ -28,9 +27,6 @@ _KINDS = ", ".join(repr(kind.value) for kind in ImportKind)
 @blueprint.response(202, ImportJobSchema)
 def start_import(caller: ProviderCaller, upload: dict[str, Any], kind: str) -> ImportJob:
     """Queue a CSV or XLSX file for import."""
-    # Ignoring `?dryRun=true` would write a file that the caller only meant to check.
-    if request.args:
-        raise InvalidInputError("options must be form fields, not query parameters")
     options = ImportOptionsSchema().dump(upload)
     try:
         load_import_options(ImportKind(kind), options)

@@ -61,11 +61,14 @@ def main() -> None:
         pickle.dump(_convert_workbook(sys.stdin.buffer.read(), sheet_name), sys.stdout.buffer)
     except (MemoryError, TextLimitError):
         sys.exit(TOO_LARGE_EXIT_CODE)
-    # A Rust panic is a BaseException, and each of the three parsers has errors of its own.
-    except BaseException as error:
+    # zipfile, ElementTree and calamine each have errors of their own.
+    except Exception as error:
         # calamine has no exception type for a sheet whose cells are too far apart.
         is_too_large = str(error).startswith("Cell limit exceeded")
         sys.exit(TOO_LARGE_EXIT_CODE if is_too_large else DAMAGED_EXIT_CODE)
+    # calamine panics when it cannot allocate a Python object, and a panic is no `Exception`.
+    except BaseException:
+        sys.exit(TOO_LARGE_EXIT_CODE)
 
 
 def _limit_resources() -> None:

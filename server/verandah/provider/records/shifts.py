@@ -15,7 +15,11 @@ from verandah.provider.records.changes import Change, Values, WriteContext, Writ
 from verandah.provider.records.client_details import ClientDetailWriter
 from verandah.provider.records.matching import match_by_key
 from verandah.provider.records.queries import check_deferred_constraints, match_any
-from verandah.provider.records.references import load_form_template_index, load_staff_index
+from verandah.provider.records.references import (
+    load_form_template_index,
+    load_staff_index,
+    normalise_name,
+)
 from verandah.provider.records.schemas import RosterStatus, ShiftRecordSchema
 from verandah.provider.records.shift_protection import (
     load_approved_requests,
@@ -146,6 +150,15 @@ class ShiftWriter(ClientDetailWriter[Shift]):
         if name == "status":
             return RosterStatus.CANCELLED if record.cancelled_at else RosterStatus.SCHEDULED
         return getattr(record, name)
+
+    def compare_values(self, change: Change[Shift]) -> None:
+        values = change.sent_values
+        if change.stored is not None and "address" in values and "site_lat" not in values:
+            address, stored_address = values["address"] or "", change.stored.address or ""
+            if normalise_name(address) != normalise_name(stored_address):
+                # The previous outing's coordinates would flag a clock-in at the new address.
+                values.update(site_lat=None, site_lng=None)
+        super().compare_values(change)
 
     def protect_app_edits(self, change: Change[Shift], record: Shift) -> None:
         protect_clock_evidence(change, record)

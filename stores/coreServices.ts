@@ -82,13 +82,13 @@ export async function createCoreServices({
     },
     cache: {
       getCursor: () => records.getState().cursor,
-      storePull(pull, deviceTime) {
+      storePull(pull, roundTrip) {
         serverClock.markSynced();
         // A closed screen's data can belong to a client whom the user may no longer see.
         if (pull.reset || pull.removed.clients?.length)
           queryClient.removeQueries({ type: 'inactive' });
         void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
-        return records.getState().storePull(pull, deviceTime);
+        return records.getState().storePull(pull, roundTrip);
       },
     },
     onStatusChange: syncStatus.setState,

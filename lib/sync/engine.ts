@@ -2,6 +2,7 @@ import type { ClockAdapter } from '@/lib/adapters/clock';
 import type { ApiClient } from '@/lib/api/apiClient';
 import { ApiError, getErrorKind } from '@/lib/api/errors';
 import { StorageError } from '@/lib/storage/encryptedStorage';
+import type { RoundTrip } from '@/lib/time/serverClock';
 
 import { getRetryDelayMs } from './backoff';
 import { fetchPull } from './pull';
@@ -25,8 +26,7 @@ export interface SyncEngineOptions {
   outbox: PushQueue & { remove(ids: readonly string[]): Promise<void> };
   cache: {
     getCursor(): string | null;
-    /** `deviceTime` is the phone's clock at about the moment of `pull.serverTime`. */
-    storePull(pull: PullResponse, deviceTime: number): Promise<void>;
+    storePull(pull: PullResponse, roundTrip: RoundTrip): Promise<void>;
   };
   onStatusChange(status: Partial<SyncStatus>): void;
 }
@@ -55,10 +55,9 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
       .getItems()
       .filter((item) => item.state === 'acknowledged')
       .map((item) => item.id);
-    const startedAt = clock.getMonotonicTime();
+    const sentAt = clock.getDeviceTime();
     const pull = await fetchPull(apiClient, cache.getCursor());
-    const roundTripMs = clock.getMonotonicTime() - startedAt;
-    await cache.storePull(pull, clock.getDeviceTime() - roundTripMs / 2);
+    await cache.storePull(pull, { sentAt, receivedAt: clock.getDeviceTime() });
     await outbox.remove(acknowledgedIds);
   }
 

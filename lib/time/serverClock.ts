@@ -3,6 +3,14 @@ import type { SyncTime } from '@/lib/sync/cacheStorage';
 
 /** A smaller step backwards is the phone's own time service at work. */
 const MAX_CLOCK_DRIFT_MS = 60_000;
+/** A longer request may have waited while the phone slept, so it does not reveal the time. */
+const MAX_ROUND_TRIP_MS = 60_000;
+
+/** When a request left and its response came, by the phone's clock. */
+export interface RoundTrip {
+  sentAt: number;
+  receivedAt: number;
+}
 
 export interface EventTime {
   occurredAt: string;
@@ -17,6 +25,18 @@ export interface ServerClock {
   getEventTime(): EventTime;
   /** Marks the moment from which a clock that is set backwards is detected. */
   markSynced(): void;
+}
+
+/** Returns how far the server's clock is ahead of the phone's. */
+export function measureClockOffset(
+  serverTime: number,
+  { sentAt, receivedAt }: RoundTrip,
+  previousOffsetMs: number | undefined,
+): number {
+  const isReliable = Math.abs(receivedAt - sentAt) <= MAX_ROUND_TRIP_MS;
+  if (isReliable) return Math.round(serverTime - (sentAt + receivedAt) / 2);
+  // The server reads its clock before the download, which is what makes a first pull slow.
+  return previousOffsetMs ?? Math.round(serverTime - sentAt);
 }
 
 export function createServerClock(

@@ -10,7 +10,7 @@ import {
   type Phone,
   type TestOrganisation,
 } from '../../support/phone';
-import { buildResponse, interceptUrl } from '../../support/responses';
+import { buildResponse, holdResponse, interceptUrl } from '../../support/responses';
 
 let organisation: TestOrganisation;
 
@@ -125,6 +125,22 @@ test('a phone that runs 2 hours fast stores the true clock-in time', async () =>
 
   const { clockInAt } = getCache(phone).records.shifts![organisation.shiftIds.next]!;
   expect(Math.abs(Date.parse(clockInAt!) - Date.now())).toBeLessThan(60_000);
+});
+
+test('a pull whose response waited while the phone slept does not move the time', async () => {
+  const phone = await startPhone(organisation);
+  const pull = holdResponse(phone.device, '/sync/pull');
+  const sync = phone.services.syncEngine.sync();
+  await pull.answered;
+
+  // Sleep moves the phone's clock, and stops its monotonic clock and timers.
+  phone.device.clock.changeDeviceTime(2 * HOUR_MS);
+  phone.device.network.setConnected(false);
+  pull.release();
+  await sync;
+
+  const errorMs = phone.services.serverClock.getNow() - phone.device.clock.getDeviceTime();
+  expect(Math.abs(errorMs)).toBeLessThan(60_000);
 });
 
 test('a clock set back for the clock-in and then restored opens a review', async () => {

@@ -1,7 +1,7 @@
-import type { AxiosResponse, InternalAxiosRequestConfig } from 'axios';
-
 import type { FakeDevice } from '@/dev/standIns';
 import type { FakeFile } from '@/dev/standIns/mediaPicker';
+
+import { buildResponse, interceptUrl } from './responses';
 
 /** Adds `:itemCount` rows without objects, captioned from "Scan 1", which is the newest. */
 export const ADD_MEDIA_ITEMS_SQL = `
@@ -25,17 +25,7 @@ export function answerUploadsWith(
   data: unknown,
   headers = {},
 ): () => void {
-  const { intercept } = device.network;
-  const answer = (config: InternalAxiosRequestConfig): AxiosResponse => ({
-    status,
-    statusText: '',
-    data,
-    headers,
-    config,
-  });
-  device.network.intercept = async (config, send) =>
-    config.url === '/media' ? answer(config) : send(config);
-  return () => {
-    device.network.intercept = intercept;
-  };
+  return interceptUrl(device, '/media', async (config) =>
+    buildResponse(config, status, data, headers),
+  );
 }

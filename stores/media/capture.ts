@@ -70,7 +70,6 @@ export function createCapture(
         await store.getState().stage(draft, file);
         result.stagedCount += 1;
       }
-      await files.deleteTemporaryFile(pickedFile.uri);
     }
     return result;
   }
@@ -86,13 +85,14 @@ export function createCapture(
     onPickerOpen: pickerOpenings.subscribe,
 
     async pick(source, draft, options) {
+      let pickedFiles: PickedFile[] = [];
       try {
         if (source === 'camera' && !(await mediaPicker.requestCameraPermission())) {
           return { stagedCount: 0, problem: 'cameraDenied' };
         }
         pickerOpenings.emit(draft);
         await storage.write({ [OPEN_PICKER_KEY]: draft });
-        const pickedFiles = await openPicker(source, options);
+        pickedFiles = await openPicker(source, options);
         await storage.remove([OPEN_PICKER_KEY]);
         // Older Android pickers ignore the selection limit.
         return await stageFiles(draft, pickedFiles.slice(0, options.maxCount), options.photosOnly);
@@ -100,6 +100,9 @@ export function createCapture(
         if (error instanceof StorageError) return { stagedCount: 0, problem: 'storageFull' };
         reportError(adapters.crashReporter, error);
         return { stagedCount: 0, problem: 'pickerFailed' };
+      } finally {
+        // The next launch deletes a plain copy that remains.
+        await Promise.allSettled(pickedFiles.map(({ uri }) => files.deleteTemporaryFile(uri)));
       }
     },
     async recoverInterruptedPhotos() {

@@ -47,7 +47,7 @@ export async function createMediaServices(core: CoreServices): Promise<MediaServ
   function queueSubmittedDrafts(): Promise<void> {
     const stagedUploads = uploads.getState().uploads.filter(({ state }) => state === 'staged');
     const draftIds = stagedUploads.map(({ draftId }) => draftId).filter(core.isSubmitted);
-    return uploads.getState().queueDrafts(draftIds);
+    return uploads.getState().queueDrafts(draftIds).catch(ignoreError);
   }
 
   /** Makes a message wait in the outbox until its attachment has arrived. */
@@ -89,7 +89,7 @@ export async function createMediaServices(core: CoreServices): Promise<MediaServ
   // The interrupted photo is among the temporary files.
   await capture.recoverInterruptedPhotos().catch(reportFailure);
   await adapters.files.deleteAllTemporaryFiles().catch(reportFailure);
-  await queueSubmittedDrafts().catch(ignoreError);
+  await queueSubmittedDrafts();
   holdDependentRecords();
 
   return {
@@ -115,12 +115,14 @@ export async function createMediaServices(core: CoreServices): Promise<MediaServ
         uploads.subscribe(holdDependentRecords),
         uploads.subscribe(uploader.run),
         // A photo can finish converting after its note was submitted.
-        uploads.subscribe(() => void queueSubmittedDrafts().catch(ignoreError)),
+        uploads.subscribe(queueSubmittedDrafts),
         outbox.subscribe((state, previousState) => {
           if (state.items === previousState.items) return;
-          queueSubmittedDrafts().catch(ignoreError);
+          void queueSubmittedDrafts();
           uploader.run();
         }),
+        // After a full disk, a pull is the last chance: the record then leaves the outbox.
+        records.subscribe(queueSubmittedDrafts),
         watchRetryTriggers(adapters, uploader.resume),
         subscribeToSyncs(),
       ];

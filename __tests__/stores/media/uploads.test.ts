@@ -163,6 +163,17 @@ describe('staging', () => {
     expect([result.problem, listStates()]).toEqual(['storageFull', []]);
   });
 
+  test('no plain copy remains of photos that could not be stored', async () => {
+    phone.device.mediaPicker.chosenFiles = [SAMPLE_PHOTO, SAMPLE_PHOTO];
+    phone.device.files.onWrite = () => {
+      throw new Error('No space left on device');
+    };
+
+    await phone.services.media.pick('library', captureDraft, OPTIONS);
+
+    expect(phone.device.files.listTemporaryUris()).toEqual([]);
+  });
+
   test('discarding a draft deletes its files', async () => {
     const note = await stageNotePhoto();
 
@@ -195,6 +206,22 @@ describe('a photo of a note', () => {
     await phone.services.outbox.getState().enqueue(note);
 
     await phone.restart();
+    await waitForEmptyQueue();
+
+    expect(await listStoredMedia()).toMatchObject([{ note_id: note.recordId }]);
+  });
+
+  test('is sent when the disk was full after Submit and the client has since left the roster', async () => {
+    const { storage } = phone.device;
+    const note = await stageNotePhoto();
+    storage.onWrite = (key) => (storage.isFull = !key.includes('/outbox/'));
+    await organisation.executeSql('UPDATE shifts SET worker_id = NULL');
+    await phone.services.submit(note);
+    await phone.services.syncEngine.sync();
+
+    storage.onWrite = () => undefined;
+    storage.isFull = false;
+    await phone.services.syncEngine.sync();
     await waitForEmptyQueue();
 
     expect(await listStoredMedia()).toMatchObject([{ note_id: note.recordId }]);

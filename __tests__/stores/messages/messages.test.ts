@@ -136,6 +136,27 @@ describe('a thread', () => {
   });
 });
 
+test('a message with a photo waits for the messages before it', async () => {
+  const { media, messages, syncEngine } = worker.services;
+  async function sendPhoto(body: string, bytes: Uint8Array): Promise<void> {
+    const id = crypto.randomUUID();
+    const draft = { draftId: id, target: { conversationId: teamId } };
+    const file = { kind: 'photo', fileName: 'photo.jpg', mime: 'image/jpeg', bytes } as const;
+    await media.uploads.getState().stage(draft, file);
+    const mediaId = media.uploads.getState().uploads.at(-1)?.id;
+    await messages.sendMessage({ id, conversationId: teamId, body, mediaId });
+  }
+
+  await sendPhoto('Damaged', SAMPLE_PHOTO.bytes.slice(0, 40));
+  await sendPhoto('Whole', SAMPLE_PHOTO.bytes);
+  await waitUntil(() =>
+    media.uploads.getState().uploads.every(({ state }) => ['done', 'failed'].includes(state)),
+  );
+  await syncEngine.sync();
+
+  expect(listCachedBodies(worker)).not.toContain('Whole');
+});
+
 describe('the socket', () => {
   test('reconnects after its backoff, and the phone fetches what it missed', async () => {
     const { network, clock } = worker.device;

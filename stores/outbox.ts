@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CryptoAdapter } from '@/lib/adapters/crypto';
 import type { EncryptedStorage, StorageKey } from '@/lib/storage/encryptedStorage';
 import {
+  isUserRecord,
   replaceParentId,
   storedOutboxItemSchema,
   type NewOutboxItem,
@@ -30,6 +31,8 @@ export interface OutboxState {
 export type OutboxStore = StoreApi<OutboxState>;
 
 const getKey = (id: string): StorageKey => `outbox/${id}`;
+const isRefusedReadMark = (item: OutboxItem): boolean =>
+  item.state === 'failed' && !isUserRecord(item);
 
 export async function createOutboxStore(
   storage: EncryptedStorage,
@@ -37,9 +40,13 @@ export async function createOutboxStore(
   serverClock: ServerClock,
 ): Promise<OutboxStore> {
   const stored = await storage.readAll('outbox/', storedOutboxItemSchema);
-  const storedItems = ([...stored.values.values()] as OutboxItem[]).sort(
-    (first, second) => first.sequence - second.sequence,
-  );
+  const allItems = [...stored.values.values()] as OutboxItem[];
+  const storedItems = allItems
+    .filter((item) => !isRefusedReadMark(item))
+    .sort((first, second) => first.sequence - second.sequence);
+  // Not sooner than at launch, or the screen that made a mark would make it again at once.
+  const refusedMarkKeys = allItems.filter(isRefusedReadMark).map(({ id }) => getKey(id));
+  await storage.remove(refusedMarkKeys).catch(() => undefined);
   let lastSequence = storedItems.at(-1)?.sequence ?? 0;
   const writesByRecordId = new Map(storedItems.map((item) => [item.recordId, Promise.resolve()]));
 

@@ -11,7 +11,12 @@ export async function readDeviceSetting<Value>(
   schema: z.ZodType<Value>,
 ): Promise<Value | undefined> {
   const [json] = await adapter.getItems([getKey(name)]);
-  return json ? schema.safeParse(JSON.parse(json)).data : undefined;
+  try {
+    return json ? schema.parse(JSON.parse(json)) : undefined;
+  } catch {
+    // A damaged setting must not keep the app from opening.
+    return undefined;
+  }
 }
 
 export function writeDeviceSetting(

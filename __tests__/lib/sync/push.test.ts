@@ -210,6 +210,43 @@ test('an addendum waits while its note is failed', async () => {
   expect(getStates()).toEqual(['failed', 'pending']);
 });
 
+test('a refused read mark is deleted at the next launch', async () => {
+  const payload = { conversationId: crypto.randomUUID(), sequence: -1 };
+  await enqueueAndSync({ entity: 'read_cursor', recordId: crypto.randomUUID(), payload });
+  expect(getStates()).toEqual(['failed']);
+
+  await phone.restart();
+
+  const keys = await phone.device.storage.listKeys();
+  expect([getItems(), keys.filter((key) => key.includes('/outbox/'))]).toEqual([[], []]);
+});
+
+test('a form response keeps its template version after a restart', async () => {
+  const [templateVersion] = Object.values(
+    phone.services.records.getState().records.formTemplateVersions!,
+  );
+  const now = new Date().toISOString();
+  const payload = {
+    templateId: templateVersion!.templateId,
+    templateVersion: templateVersion!.version,
+    clientId: organisation.clientIds.maggie,
+    answers: {},
+    createdAt: now,
+    submittedAt: now,
+  };
+  phone.device.network.setConnected(false);
+  await enqueue({
+    entity: 'form_response',
+    recordId: crypto.randomUUID(),
+    payload,
+    templateVersion,
+  });
+
+  await phone.restart();
+
+  expect(getItems()).toMatchObject([{ templateVersion }]);
+});
+
 test('an acknowledged note stays in the outbox until a pull has been stored', async () => {
   interceptUrl(phone.device, '/sync/pull', () => Promise.reject(createNetworkError()));
 

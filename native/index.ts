@@ -12,7 +12,6 @@ import { createNativeImageAdapter } from './images';
 import { createNativeLocationAdapter } from './location';
 import { createNativeMediaPickerAdapter } from './mediaPicker';
 import { createNativeNetworkAdapter } from './network';
-import { createNotificationPermissionRequest } from './notificationPermission';
 import { createNativePushService } from './push';
 import { createNativeReminderAdapter } from './reminders';
 import { createNativeScreenPrivacyAdapter } from './screenPrivacy';
@@ -21,8 +20,6 @@ import { createNativeStorageAdapter } from './storage';
 import { PdfViewer } from './PdfViewer';
 
 export function createNativeAdapters(apiUrl: string): Adapters {
-  const requestNotificationPermission = createNotificationPermissionRequest();
-
   return {
     storage: createNativeStorageAdapter(),
     secureStorage: createNativeSecureStorageAdapter(),
@@ -39,8 +36,8 @@ export function createNativeAdapters(apiUrl: string): Adapters {
     biometrics: createNativeBiometricsAdapter(),
     screenPrivacy: createNativeScreenPrivacyAdapter(),
     crashReporter: createNativeCrashReporter(),
-    reminders: createNativeReminderAdapter(requestNotificationPermission),
-    push: createNativePushService(requestNotificationPermission),
+    reminders: createNativeReminderAdapter(),
+    push: createNativePushService(),
     PdfViewer,
   };
 }

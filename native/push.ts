@@ -3,13 +3,9 @@ import * as Notifications from 'expo-notifications';
 import { notificationTargetSchema, type PushService } from '@/lib/adapters/push';
 import { ENGLISH } from '@/locales';
 
-import type { NotificationPermissionRequest } from './notificationPermission';
-
 const ANDROID_CHANNEL_ID = 'alerts';
 
-export function createNativePushService(
-  requestPermission: NotificationPermissionRequest,
-): PushService {
+export function createNativePushService(): PushService {
   const shownIds = new Set<string>();
 
   // Without a handler, the system hides notifications while the app is in the foreground.
@@ -29,7 +25,9 @@ export function createNativePushService(
         name: ENGLISH.notifications.channelName,
         importance: Notifications.AndroidImportance.HIGH,
       });
-      await requestPermission();
+      const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+      // Android 13 reports `denied` before the first request, so `status` cannot decide this.
+      if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
     },
 
     getPermission: async () =>

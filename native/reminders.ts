@@ -2,15 +2,11 @@ import * as Notifications from 'expo-notifications';
 
 import type { ReminderAdapter } from '@/lib/adapters/reminders';
 
-import type { NotificationPermissionRequest } from './notificationPermission';
-
 const CHANNEL_ID = 'reminders';
 
-export function createNativeReminderAdapter(
-  requestPermission: NotificationPermissionRequest,
-): ReminderAdapter {
+export function createNativeReminderAdapter(): ReminderAdapter {
   return {
-    requestPermission,
+    hasPermission: async () => (await Notifications.getPermissionsAsync()).granted,
 
     // Every other notification is shown at once, so only reminders are ever scheduled.
     cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),

@@ -49,6 +49,26 @@ describe('media picker', () => {
     expect(await picker.pickPhotos(3)).toEqual([]);
   });
 
+  test('returns no files when the camera is cancelled', async () => {
+    jest.mocked(ImagePicker.launchCameraAsync).mockResolvedValue({ canceled: true, assets: null });
+
+    expect(await picker.takePhoto()).toEqual([]);
+  });
+
+  test('returns no files when the file picker is cancelled', async () => {
+    jest
+      .mocked(DocumentPicker.getDocumentAsync)
+      .mockResolvedValue({ canceled: true, assets: null });
+
+    expect(await picker.pickFile(['application/pdf'])).toEqual([]);
+  });
+
+  test('rejects on a device without a camera', async () => {
+    jest.mocked(ImagePicker.launchCameraAsync).mockRejectedValue(new Error('Camera not available'));
+
+    await expect(picker.takePhoto()).rejects.toThrow('not available');
+  });
+
   test('returns a file whose provider reports no type or size', async () => {
     const asset = { uri: 'file:///cache/DocumentPicker/1', name: 'scan', lastModified: 0 };
     jest
@@ -90,6 +110,17 @@ describe('image converter', () => {
     expect(await convert()).toBe('file:///cache/ImageManipulator/1.jpeg');
   });
 
+  test('limits both edges while decoding', async () => {
+    mockContext(jest.fn().mockResolvedValue({ uri: '' }));
+
+    await convert();
+
+    expect(ImageManipulator.manipulate).toHaveBeenLastCalledWith(HEIC_ASSET.uri, {
+      maxWidth: 2048,
+      maxHeight: 2048,
+    });
+  });
+
   test('releases the bitmaps when saving fails', async () => {
     const { image, context } = mockContext(jest.fn().mockRejectedValue(new Error('disk is full')));
 
@@ -119,6 +150,10 @@ describe('files', () => {
 
     expect(await files.listFileNames('users/b/cache')).toEqual([]);
     expect(await files.listFileNames('users/c/cache')).toEqual(['1']);
+  });
+
+  test('reading a missing file rejects', async () => {
+    await expect(files.readFile('users/a/uploads/missing')).rejects.toThrow();
   });
 
   test('deleting a missing file succeeds', async () => {

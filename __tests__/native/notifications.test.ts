@@ -1,6 +1,5 @@
 import * as Notifications from 'expo-notifications';
 
-import { createNotificationPermissionRequest } from '@/native/notificationPermission';
 import { createNativePushService } from '@/native/push';
 import { createNativeReminderAdapter } from '@/native/reminders';
 
@@ -12,6 +11,7 @@ jest.mock('expo-notifications', () => ({
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
+  cancelAllScheduledNotificationsAsync: jest.fn(),
   addNotificationReceivedListener: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
   getLastNotificationResponse: jest.fn(),
@@ -21,8 +21,6 @@ jest.mock('expo-notifications', () => ({
 const library = jest.mocked(Notifications);
 const TARGET = { kind: 'message', recordId: 'conversation' };
 const NOTIFICATION = { id: 'shown', title: 'New message', body: 'Open it.', target: TARGET };
-
-const createPushService = () => createNativePushService(createNotificationPermissionRequest());
 
 function setPermission(granted: boolean, canAskAgain: boolean): void {
   library.getPermissionsAsync.mockResolvedValue({ granted, canAskAgain } as never);
@@ -43,7 +41,7 @@ describe('the push service', () => {
   ])('registering asks for permission as needed: %j', async (state) => {
     setPermission(state.granted, state.canAskAgain);
 
-    await createPushService().register('user');
+    await createNativePushService().register('user');
 
     expect(library.requestPermissionsAsync).toHaveBeenCalledTimes(state.expectedCount);
   });
@@ -51,17 +49,23 @@ describe('the push service', () => {
   test('a refused permission is reported', async () => {
     setPermission(false, false);
 
-    expect(await createPushService().getPermission()).toBe('denied');
+    expect(await createNativePushService().getPermission()).toBe('denied');
   });
 
   test('a shown notification carries its target', async () => {
-    await createPushService().show(NOTIFICATION);
+    await createNativePushService().show(NOTIFICATION);
 
     expect(library.scheduleNotificationAsync.mock.calls[0]?.[0].content.data).toEqual(TARGET);
   });
 
+  test('a failure to show reaches the caller', async () => {
+    library.scheduleNotificationAsync.mockRejectedValue(new Error('Notifications are off'));
+
+    await expect(createNativePushService().show(NOTIFICATION)).rejects.toThrow('are off');
+  });
+
   test('the app’s own notifications are not reported as received', async () => {
-    const push = createPushService();
+    const push = createNativePushService();
     const listener = jest.fn();
     push.onReceive(listener);
     await push.show(NOTIFICATION);
@@ -79,7 +83,7 @@ describe('the push service', () => {
     setLastTap(TARGET);
     const listener = jest.fn();
 
-    createPushService().onOpen(listener);
+    createNativePushService().onOpen(listener);
 
     expect(listener).toHaveBeenCalledWith(TARGET);
     expect(library.clearLastNotificationResponse).toHaveBeenCalled();
@@ -89,7 +93,7 @@ describe('the push service', () => {
     setLastTap({});
     const listener = jest.fn();
 
-    createPushService().onOpen(listener);
+    createNativePushService().onOpen(listener);
 
     expect(listener).not.toHaveBeenCalled();
   });
@@ -102,40 +106,26 @@ describe('reminders', () => {
     deviceTime: 1_800_000_000_000,
     shiftId: 'shift',
   };
-  let adapter: ReturnType<typeof createNativeReminderAdapter>;
+  const adapter = createNativeReminderAdapter();
 
-  beforeEach(() => {
-    adapter = createNativeReminderAdapter(createNotificationPermissionRequest());
+  test.each([true, false])('a permission with granted=%s is reported', async (granted) => {
+    setPermission(granted, true);
+
+    expect(await adapter.hasPermission()).toBe(granted);
   });
 
-  test('permission is requested at first use, which Android 13 reports as denied', async () => {
-    library.getPermissionsAsync.mockResolvedValue({
-      status: 'denied',
-      granted: false,
-      canAskAgain: true,
-    } as never);
-    library.requestPermissionsAsync.mockImplementation(
-      async () => setPermission(true, true) as never,
-    );
+  test('no dialog is shown, because reminders are planned during passcode setup too', async () => {
+    setPermission(false, true);
 
-    expect(await adapter.requestPermission()).toBe(true);
-  });
+    await adapter.hasPermission();
 
-  test('a user who denied permission is not asked again', async () => {
-    setPermission(false, false);
-
-    expect(await adapter.requestPermission()).toBe(false);
     expect(library.requestPermissionsAsync).not.toHaveBeenCalled();
   });
 
-  test('a dialog that was dismissed is not shown again until the next launch', async () => {
-    setPermission(false, true);
-    library.requestPermissionsAsync.mockResolvedValue({ granted: false } as never);
+  test('cancelling removes every scheduled notification', async () => {
+    await adapter.cancelAll();
 
-    await adapter.requestPermission();
-    await adapter.requestPermission();
-
-    expect(library.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+    expect(library.cancelAllScheduledNotificationsAsync).toHaveBeenCalled();
   });
 
   test('a reminder is scheduled for its time, with the shift that a tap opens', async () => {

@@ -80,6 +80,14 @@ describe('the crash reporter', () => {
     expect(recordError).not.toHaveBeenCalled();
   });
 
+  test('passes an error to Crashlytics', () => {
+    const error = new Error('TypeError');
+
+    createNativeCrashReporter().recordError(error);
+
+    expect(jest.mocked(recordError).mock.lastCall?.[1]).toBe(error);
+  });
+
   test('removes the message of an uncaught error before Crashlytics sees it', () => {
     const crashlyticsHandler = jest.fn();
     ErrorUtils.setGlobalHandler(crashlyticsHandler);

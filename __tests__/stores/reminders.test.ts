@@ -111,3 +111,22 @@ test('turning reminders off cancels all of them', async () => {
 
   expect(await listReminders()).toEqual([]);
 });
+
+test('nothing is scheduled while notifications are not allowed', async () => {
+  phone.device.reminders.setPermission(false);
+
+  await phone.restart();
+
+  expect(await listReminders()).toEqual([]);
+  expect(phone.services.reminders.status.getState().isPermissionDenied).toBe(true);
+});
+
+test('reminders are scheduled once notifications are allowed', async () => {
+  phone.device.reminders.setPermission(false);
+  await phone.restart();
+  await phone.services.reminders.updateSchedule();
+
+  phone.device.reminders.setPermission(true);
+
+  expect(await listReminders()).not.toEqual([]);
+});

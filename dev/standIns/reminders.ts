@@ -16,7 +16,7 @@ export function createFakeReminderAdapter(memory: DeviceMemory): FakeReminderAda
   return {
     listScheduled,
     setPermission: (isGranted) => memory.setItem(DENIAL_KEY, String(!isGranted)),
-    requestPermission: async () => memory.getItem(DENIAL_KEY) !== 'true',
+    hasPermission: async () => memory.getItem(DENIAL_KEY) !== 'true',
     schedule: async (reminders) =>
       memory.setItem(SCHEDULE_KEY, JSON.stringify([...listScheduled(), ...reminders])),
     cancelAll: async () => memory.removeItem(SCHEDULE_KEY),

@@ -9,8 +9,8 @@ export interface Reminder {
 
 /** Local notifications that the phone shows even while the app is closed. */
 export interface ReminderAdapter {
-  /** Shows the system dialog at most once per launch, and only if the system still allows it. */
-  requestPermission(): Promise<boolean>;
+  /** Shows no dialog. `PushService.register` asks for the same permission, once the app is open. */
+  hasPermission(): Promise<boolean>;
   /** `channelName` is what Android's settings call these notifications. */
   schedule(reminders: readonly Reminder[], channelName: string): Promise<void>;
   cancelAll(): Promise<void>;

@@ -41,7 +41,7 @@ export function createReminderServices(core: CoreServices): ReminderServices {
 
     scheduledSignature = null;
     await adapters.reminders.cancelAll();
-    const isAllowed = reminders.length === 0 || (await adapters.reminders.requestPermission());
+    const isAllowed = reminders.length === 0 || (await adapters.reminders.hasPermission());
     status.setState({ isPermissionDenied: !isAllowed });
     if (!isAllowed || subscriptions.length === 0) return;
     if (reminders.length > 0) {
@@ -64,7 +64,7 @@ export function createReminderServices(core: CoreServices): ReminderServices {
         records.subscribe(update),
         outbox.subscribe(update),
         preferences.subscribe(update),
-        // The user may be returning from granting the permission in the phone's settings.
+        // The user may be returning from the permission dialog or the phone's settings.
         adapters.appState.subscribe(update),
       ];
       update();

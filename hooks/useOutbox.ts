@@ -24,3 +24,9 @@ export function useSyncState(recordId: string): SyncState {
     getSyncState(state.items.find((item) => item.recordId === recordId)),
   );
 }
+
+/** Returns whether the item waits for a failed record or a draft, which only the user can send. */
+export function useIsBlocked({ dependsOn = '' }: OutboxItem): boolean {
+  const isDraft = useStore(useUserServices().drafts, ({ drafts }) => dependsOn in drafts);
+  return useSyncState(dependsOn) === 'failed' || isDraft;
+}

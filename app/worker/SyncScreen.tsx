@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { UploadList } from '@/components/media/UploadList';
+import { DraftsSection } from '@/components/notes/DraftsSection';
 import { OutboxItemCard } from '@/components/sync/OutboxItemCard';
 import { SyncNotice } from '@/components/sync/SyncNotice';
+import { UnfinishedSection } from '@/components/sync/UnfinishedSection';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
@@ -13,6 +15,7 @@ import { Section } from '@/components/ui/Section';
 import { useUserServices } from '@/hooks/useServices';
 import { useSyncSummary } from '@/hooks/useSyncSummary';
 import { useTimeFormatter } from '@/hooks/useTime';
+import { useUnsentCounts } from '@/hooks/useUnsentCounts';
 import { isUserRecord, type OutboxItem } from '@/lib/sync/outboxItem';
 
 const PAGE_SIZE = 30;
@@ -22,7 +25,8 @@ export function SyncScreen(): ReactElement {
   const { outbox, syncEngine } = useUserServices();
   const formatter = useTimeFormatter();
   const { items, unreadableCount } = useStore(outbox);
-  const { pendingCount, failedCount, lastSyncAt } = useSyncSummary();
+  const { lastSyncAt } = useSyncSummary();
+  const { totalCount } = useUnsentCounts();
   const listItems = (state: OutboxItem['state']): OutboxItem[] =>
     items.filter((item) => item.state === state && isUserRecord(item));
 
@@ -46,7 +50,9 @@ export function SyncScreen(): ReactElement {
       <ItemSection title={t('sync.failed')} items={listItems('failed')} />
       <ItemSection title={t('sync.waiting')} items={listItems('pending')} />
       <UploadList />
-      {pendingCount + failedCount === 0 && (
+      <DraftsSection />
+      <UnfinishedSection />
+      {totalCount === 0 && (
         <EmptyState
           icon="check"
           title={t('sync.emptyTitle')}

@@ -7,6 +7,8 @@ import { Text } from '@/components/ui/Text';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFeedback } from '@/hooks/useFeedback';
 
+import { DiscardButton } from './DiscardButton';
+
 interface FailureActionsProps {
   message: string;
   onRetry(): Promise<unknown>;
@@ -27,17 +29,6 @@ export function FailureActions({
   const getErrorMessage = useErrorMessage();
   const showError = (error: unknown): void => feedback.showError(getErrorMessage(error));
 
-  async function confirmDiscard(): Promise<void> {
-    const isConfirmed = await feedback.confirm({
-      title: t('sync.discardTitle'),
-      body: t('sync.discardBody'),
-      confirmLabel: t('sync.discardConfirm'),
-      cancelLabel: t('sync.keep'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await onDiscard().catch(showError);
-  }
-
   return (
     <>
       <Text variant="label" color="danger">
@@ -46,7 +37,7 @@ export function FailureActions({
       <Row wrap>
         <Button isCompact label={t('common.tryAgain')} onPress={() => onRetry().catch(showError)} />
         {onOpen && <Button isCompact variant="secondary" label={t('sync.open')} onPress={onOpen} />}
-        <Button isCompact variant="secondary" label={t('common.delete')} onPress={confirmDiscard} />
+        <DiscardButton onDiscard={onDiscard} />
       </Row>
     </>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { useIsBlocked } from '@/hooks/useOutbox';
 import { useRecord } from '@/hooks/useRecords';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useUserServices } from '@/hooks/useServices';
@@ -26,6 +27,7 @@ export const OutboxItemCard = memo(function OutboxItemCard({
   const shift = useRecord('shifts', shiftId);
   const client = useRecord('clients', clientId ?? shift?.clientId);
   const isFailed = item.state === 'failed';
+  const isWaiting = useIsBlocked(item);
 
   return (
     <Card>
@@ -45,6 +47,7 @@ export const OutboxItemCard = memo(function OutboxItemCard({
           {text}
         </Text>
       ) : null}
+      {isWaiting && <Text variant="supporting">{t('sync.waitingForParent')}</Text>}
       {isFailed && <OutboxFailure item={item} />}
     </Card>
   );

@@ -2,7 +2,7 @@ import { ENGLISH } from '@/locales';
 
 import type { OutboxItem } from './outboxItem';
 
-type ItemKind = keyof typeof ENGLISH.sync.kinds;
+export type ItemKind = keyof typeof ENGLISH.sync.kinds;
 type FailureKey = keyof typeof ENGLISH.sync.failures;
 
 export interface OutboxItemDescription {
@@ -29,8 +29,12 @@ export function getFailureKey(code = ''): FailureKey {
   return code in ENGLISH.sync.failures ? (code as FailureKey) : 'other';
 }
 
+export function getKindKey(name: string): ItemKind {
+  return name in ENGLISH.sync.kinds ? (name as ItemKind) : 'other';
+}
+
 function getKind(item: OutboxItem): ItemKind {
   if (item.entity === 'clock_event') return item.payload.kind;
   if (item.entity === 'note') return item.payload.parentNoteId ? 'addendum' : item.payload.type;
-  return item.entity in ENGLISH.sync.kinds ? (item.entity as ItemKind) : 'other';
+  return getKindKey(item.entity);
 }

@@ -37,6 +37,9 @@ export const sync = {
   draftSaved: 'Draft saved on this phone',
   draftSavedShort: 'Draft saved',
   draftNotSaved: 'Draft not saved. Your phone may be full.',
+  unfinished: 'Not finished',
+  draft: 'Draft',
+  waitingForParent: 'This will send after the item that comes before it.',
   open: 'Open',
   keep: 'Keep it',
   discardTitle: 'Delete this for good?',
@@ -55,6 +58,8 @@ export const sync = {
     shift_confirmation: 'End of shift details',
     time_correction_request: 'Time correction',
     message: 'Message',
+    removed_shift: 'Clock out',
+    files: 'Photos and files',
     other: 'Record',
   },
   failures: {

@@ -6,6 +6,7 @@ import pytest
 from tests.api import SITE_LAT, build_clock_item, build_incident_item, build_note_item
 from tests.portal.builders import create_contact, create_funding, create_request
 from verandah.models.clients import Permission
+from verandah.models.shifts import ShiftStatus
 from verandah.models.users import Role
 
 ENDED = date(2020, 1, 1)
@@ -142,6 +143,12 @@ def test_access_list_names_exactly_the_people_with_access(
 
     expected_ids = {str(user.id) for user in (participant, worker, coordinator)}
     assert list_ids_with_access(participant_api, client) == expected_ids
+
+
+def test_access_list_names_a_worker_who_never_clocked_out(factory, participant_api, worker, client):
+    factory.create_shift(worker, client, timedelta(days=-30), status=ShiftStatus.IN_PROGRESS)
+
+    assert str(worker.id) in list_ids_with_access(participant_api, client)
 
 
 def test_access_list_omits_workers_without_the_visits_permission(

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import selectinload
 
 from verandah.access.caller import Caller
 from verandah.access.visits import select_visible_change_requests
@@ -35,7 +35,7 @@ def list_change_requests(
     caller: Caller, status: ChangeRequestStatus | None, cursor: PagePosition | None, limit: int
 ) -> Page[ChangeRequest]:
     query = select_visible_change_requests(caller.viewer).options(
-        joinedload(ChangeRequest.client), joinedload(ChangeRequest.requester)
+        selectinload(ChangeRequest.client), selectinload(ChangeRequest.requester)
     )
     if status is not None:
         query = query.where(ChangeRequest.status == status)

@@ -38,6 +38,8 @@ class ChangeRequest(Versioned, TenantModel):
         Index(None, "org_id", "shift_id"),
         Index(None, "org_id", "client_id"),
         Index(None, "org_id", "status", "created_at"),
+        Index(None, "org_id", "created_at"),
+        Index(None, "org_id", "original_start"),
         Index(
             "uq_change_requests_pending",
             "org_id",

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Index
+from sqlalchemy import Index, text
 from sqlalchemy.orm import Mapped
 
 from verandah.models.base import TenantModel, Versioned, build_foreign_key
@@ -22,6 +22,9 @@ class MediaItem(Versioned, TenantModel):
         build_foreign_key("note_id", "notes"),
         build_foreign_key("uploader_id", "users"),
         Index(None, "org_id", "client_id", "created_at", "id"),
+        Index(
+            None, "org_id", "conversation_id", postgresql_where=text("conversation_id IS NOT NULL")
+        ),
     )
     is_append_only = True
 

@@ -5,15 +5,17 @@ from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, select, union_all
 
 from verandah.access.caller import Caller
 from verandah.access.clients import check_permission, is_link_active
 from verandah.access.teams import list_team_coordinators
+from verandah.database import build_enum_literal
 from verandah.extensions import db
 from verandah.models.clients import Client, ClientLink, Permission
 from verandah.models.shifts import Shift, ShiftStatus
 from verandah.models.users import Role, User, UserStatus
+from verandah.shifts.schemas import MAX_SHIFT_DURATION
 
 
 @dataclass(frozen=True)
@@ -58,11 +60,15 @@ def _list_linked_people(caller: Caller, client: Client) -> list[PersonWithAccess
 
 def _select_rostered_staff(caller: Caller, client: Client) -> Select[User]:
     viewer = caller.viewer
-    is_in_window = (Shift.end_at > viewer.window_start) & (Shift.start_at < viewer.window_end)
-    worker_ids = select(Shift.worker_id).where(
-        Shift.org_id == client.org_id,
-        Shift.client_id == client.id,
-        is_in_window | (Shift.status == ShiftStatus.IN_PROGRESS),
+    workers = select(Shift.worker_id).filter_by(org_id=client.org_id, client_id=client.id)
+    # With OR in place of the union, PostgreSQL would read the client's whole history.
+    worker_ids = union_all(
+        workers.where(
+            Shift.start_at > viewer.window_start - MAX_SHIFT_DURATION,
+            Shift.start_at < viewer.window_end,
+            Shift.end_at > viewer.window_start,
+        ),
+        workers.where(Shift.status == build_enum_literal(ShiftStatus.IN_PROGRESS)),
     )
     return select(User).where(
         User.org_id == client.org_id, User.id.in_(worker_ids), User.status == UserStatus.ACTIVE

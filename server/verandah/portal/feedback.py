@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import selectinload
 
 from verandah.access.caller import Caller
 from verandah.access.clients import check_permission
@@ -42,7 +42,7 @@ def list_feedback(
     caller: Caller, is_acknowledged: bool | None, cursor: PagePosition | None, limit: int
 ) -> Page[Feedback]:
     query = select_visible_feedback(caller.viewer).options(
-        joinedload(Feedback.client), joinedload(Feedback.author)
+        selectinload(Feedback.client), selectinload(Feedback.author)
     )
     if is_acknowledged is not None:
         has_time = Feedback.acknowledged_at.is_not(None)

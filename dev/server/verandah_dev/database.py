@@ -15,8 +15,8 @@ def connect_to_cluster(config: Config) -> Connection:
     ).connect()
 
 
-def prepare_database(app: Flask, config: Config) -> None:
-    """Create the database if it is missing, and migrate it."""
+def create_database(config: Config) -> None:
+    """Create the database if it is missing."""
     with connect_to_cluster(config) as connection:
         exists = connection.scalar(
             text("SELECT true FROM pg_database WHERE datname = :name"),
@@ -25,6 +25,10 @@ def prepare_database(app: Flask, config: Config) -> None:
         if not exists:
             name = _quote_database_name(connection, config)
             connection.execute(text(f"CREATE DATABASE {name} ENCODING 'UTF8' TEMPLATE template0"))
+
+
+def prepare_database(app: Flask, config: Config) -> None:
+    create_database(config)
     with app.app_context():
         upgrade()
 

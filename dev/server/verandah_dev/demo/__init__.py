@@ -1,6 +1,6 @@
 """Demo data: a small provider's week, and a second provider that must never see it."""
 
-from datetime import date, datetime
+from datetime import date, datetime, time
 from typing import Any
 from uuid import UUID
 
@@ -18,7 +18,7 @@ from verandah_dev.demo.incidents import add_incidents
 from verandah_dev.demo.messages import add_messages
 from verandah_dev.demo.people import add_link, add_people, add_team
 from verandah_dev.demo.portal import add_portal
-from verandah_dev.demo.roster import add_current_shift, add_roster, derive_states
+from verandah_dev.demo.roster import add_current_shift, add_roster, derive_states, get_current_start
 from verandah_dev.demo.shift_reviews import add_shift_reviews
 
 BANKSIA_ID = UUID("6b1f0c52-7a44-4d0e-9a53-3f1d2c8e7b01")
@@ -85,8 +85,8 @@ def _add_jacaranda(now: datetime) -> None:
     )
     add_link(demo, "ruth.evans", "ruth", list(Permission))
     add_link(demo, "owen.evans", "ruth", [Permission.VIEW_VISITS])
-    add_current_shift(demo, "next", "noah.kelly", "ruth", 10, 2)
-    add_current_shift(demo, "later", "noah.kelly", "ruth", 3 * 24 * 60, 2)
+    add_current_shift(demo, "next", "noah.kelly", "ruth", get_current_start(demo, 10), 2)
+    add_current_shift(demo, "later", "noah.kelly", "ruth", demo.get_local_time(3, time(9)), 2)
     derive_states(demo)
     add_api_keys(demo)
 

@@ -12,16 +12,16 @@ Script = list[tuple[str, int, str]]
 TEAM_SCRIPT: Script = [
     ("sam.taylor", 1500, "Roadworks on Hill Road this week. Park behind the shops."),
     ("priya.nair", 1490, "Thanks Sam, good to know."),
-    ("dana.wright", 50, "Morning all. Maggie has a new mealtime plan in her documents."),
+    ("dana.wright", 50, "Hi all. Maggie has a new mealtime plan in her documents."),
     ("priya.nair", 44, "Thanks, I've read it. Soft foods only from today?"),
-    ("dana.wright", 41, "Yes, until her review on Friday."),
+    ("dana.wright", 41, "Yes, until her review next week."),
 ]
 DIRECT_SCRIPT: Script = [
     ("priya.nair", 2900, "Could I finish early next Thursday? I have a first aid refresher."),
     ("dana.wright", 2870, "No problem. I'll ask Sam to cover the afternoon."),
 ]
 FAMILY_SCRIPT: Script = [
-    ("grace.chen", 1600, "Hi Dana, Mum has a hearing test on Friday at 2 pm."),
+    ("grace.chen", 1600, "Hi Dana, Mum has a hearing test coming up."),
     ("dana.wright", 1560, "Thanks Grace. I've let her support workers know."),
     ("maggie.chen", 130, "Can we go to the library on my next visit?"),
     ("dana.wright", 95, "Of course, Maggie. Priya will bring the car."),

@@ -21,7 +21,7 @@ from verandah_dev.demo.context import Demo
 
 TASKS = {
     "maggie": ["Shower and dress", "Make breakfast together", "Walk to the library", "Laundry"],
-    "tom": ["Morning routine", "Pack lunch", "Charge the wheelchair"],
+    "tom": ["Shower and dress", "Pack lunch", "Charge the wheelchair"],
     "luca": ["Train practice to Petersham", "Shop with a list", "Cook dinner"],
     "henry": ["Prepare lunch", "Vacuum and mop", "Water the plants"],
     "ruth": ["Shower and dress", "Prepare breakfast"],
@@ -31,13 +31,13 @@ NOTE_BODIES = {
     "maggie": [
         "Maggie walked to the corner and back with her walker, with one rest. She chose "
         "scrambled eggs and did the stirring herself.",
-        "Quieter morning; Maggie slept poorly. We did the laundry together and left the library "
+        "A quieter visit; Maggie slept poorly. We did the laundry together and left the library "
         "for next time. Her books are due back this week.",
     ],
     "tom": [
         "Tom was ready ten minutes before his bus. The left brake on his shower chair is stiff, "
         "and he has booked a repair.",
-        "Morning routine went smoothly. Tom asked about Saturday boccia sessions in Tempe.",
+        "The hoist transfers went smoothly. Tom asked about Saturday boccia sessions in Tempe.",
     ],
     "luca": [
         "Luca tapped on and found the right platform with no prompts. He bought five of the six "
@@ -57,15 +57,17 @@ WEEKLY_SHIFTS = [
     ((-1, 1, 4), "sam.taylor", "luca", time(15), 3),
 ]
 
-# Key, worker, client, minutes from now to the start, and hours.
+# Key, worker, client, minutes from now to the start, hours, and the start time that replaces one
+# at night. The first two have none, so that there is always a shift to view and one to clock.
 CURRENT_SHIFTS = [
-    ("finished", "priya.nair", "tom", -150, 1.75),
-    ("next", "priya.nair", "maggie", 10, 1.5),
-    ("later", "priya.nair", "luca", 120, 3),
-    ("teammate", "sam.taylor", "henry", 180, 2),
-    ("evening", "sam.taylor", "maggie", 720, 1),
-    ("coordinator", "dana.wright", "henry", 330, 1),
+    ("finished", "priya.nair", "tom", -150, 1.75, None),
+    ("next", "priya.nair", "maggie", 10, 1.5, None),
+    ("later", "priya.nair", "luca", 120, 3, time(12)),
+    ("teammate", "sam.taylor", "henry", 180, 2, time(10)),
+    ("evening", "sam.taylor", "maggie", 720, 1, time(7)),
+    ("coordinator", "dana.wright", "henry", 330, 1, time(13)),
 ]
+DAY_START, DAY_END = time(6), time(22)
 
 
 def add_roster(demo: Demo) -> None:
@@ -76,8 +78,9 @@ def add_roster(demo: Demo) -> None:
             key = f"{client_key}-{start_at:%Y%m%d}"
             shift = _add_shift(demo, key, username, client_key, start_at, hours)
             demo.shifts[f"{client_key}{day_offset:+d}"] = shift
-    for key, username, client_key, start_minutes, hours in CURRENT_SHIFTS:
-        add_current_shift(demo, key, username, client_key, start_minutes, hours)
+    for key, username, client_key, start_minutes, hours, daytime_start in CURRENT_SHIFTS:
+        start_at = get_current_start(demo, start_minutes, daytime_start)
+        add_current_shift(demo, key, username, client_key, start_at, hours)
     derive_states(demo)
 
 
@@ -129,17 +132,28 @@ def build_evidence_values(shift: Shift) -> dict[str, Any]:
     }
 
 
+def get_current_start(
+    demo: Demo, start_minutes: int, daytime_start: time | None = None
+) -> datetime:
+    """Return the time `start_minutes` from now, unless `daytime_start` replaces it."""
+    start_at = demo.now.replace(second=0, microsecond=0) + timedelta(minutes=start_minutes)
+    if daytime_start is not None and start_at < demo.get_local_time(0, DAY_START):
+        return demo.get_local_time(0, daytime_start)
+    if daytime_start is not None and start_at >= demo.get_local_time(0, DAY_END):
+        return demo.get_local_time(1, daytime_start)
+    return start_at
+
+
 def add_current_shift(
-    demo: Demo, key: str, username: str, client_key: str, start_minutes: int, hours: float
+    demo: Demo, key: str, username: str, client_key: str, start_at: datetime, hours: float
 ) -> None:
     """Move the shift that an earlier start left unused, or else add one."""
-    start_at = demo.now.replace(second=0, microsecond=0) + timedelta(minutes=start_minutes)
     shift = _find_reusable_shift(demo, key, start_at)
     if shift is None:
         shift = _add_shift(
             demo, f"{key}-{start_at:%Y%m%d%H%M}", username, client_key, start_at, hours
         )
-    elif start_minutes > 0:
+    elif start_at > demo.now:
         shift.start_at, shift.end_at = start_at, start_at + timedelta(hours=hours)
     demo.shifts[key] = shift
 

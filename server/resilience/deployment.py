@@ -1,7 +1,6 @@
 """The release entry, set up and started with the commands in docs/deployment.md."""
 
 import os
-import secrets
 import shlex
 import subprocess
 import sys
@@ -12,32 +11,27 @@ import psycopg
 import requests
 
 from resilience.documentation import read_code_block
-from resilience.processes import (
-    LOOPBACK,
-    TIMEOUT_SECONDS,
-    ManagedProcess,
-    find_free_port,
-    is_listening,
-    wait_until,
-)
+from resilience.processes import LOOPBACK, ManagedProcess, find_free_port, is_listening, wait_until
 from resilience.services import (
     PostgresServer,
     RedisServer,
-    S3Server,
     SmtpServer,
     find_postgres_directory,
 )
-
-SERVER_DIRECTORY = Path(__file__).parents[1]
-REGION = "ap-southeast-2"
-BUCKET = "verandah-test"
+from tests.release_entry import (
+    SERVER_DIRECTORY,
+    TIMEOUT_SECONDS,
+    create_release_settings,
+    send_proxied_request,
+)
+from tests.s3_server import S3Server
 
 
 class Deployment:
-    def __init__(self, log_directory):
+    def __init__(self, log_directory, s3):
         self.postgres = PostgresServer(log_directory)
         self.redis = RedisServer(log_directory)
-        self.s3 = S3Server()
+        self.s3 = s3
         self.smtp = SmtpServer(log_directory)
         self.api_port = find_free_port()
         self.url = f"http://{LOOPBACK}:{self.api_port}"
@@ -68,11 +62,7 @@ class Deployment:
         return requests.get(f"{self.url}/health/ready", timeout=TIMEOUT_SECONDS)
 
     def send_request(self, method, path, token=None, **options):
-        """Send the request as the TLS proxy would forward it."""
-        headers = {"X-Forwarded-Proto": "https", "Authorization": token and f"Bearer {token}"}
-        return requests.request(
-            method, self.url + path, headers=headers, timeout=TIMEOUT_SECONDS, **options
-        )
+        return send_proxied_request(method, self.url + path, token, **options)
 
     def fetch_json(self, method, path, token=None, **options):
         response = self.send_request(method, path, token, **options)
@@ -102,24 +92,15 @@ class Deployment:
     def _build_environment(self):
         """Inherit only PATH, so that no setting can name a service of the developer's."""
         path = [Path(sys.executable).parent, find_postgres_directory(), os.environ["PATH"]]
-        return {
+        settings = create_release_settings(
+            f"postgresql://verandah@{LOOPBACK}:{self.postgres.port}/verandah",
+            f"redis://{LOOPBACK}:{self.redis.port}/0",
+            self.s3.url,
+            self.smtp.port,
+        )
+        return settings | {
             "PATH": os.pathsep.join(map(str, path)),
-            "DATABASE_URL": f"postgresql://verandah@{LOOPBACK}:{self.postgres.port}/verandah",
-            "REDIS_URL": f"redis://{LOOPBACK}:{self.redis.port}/0",
-            "SECRET_KEY": secrets.token_hex(32),
-            "AWS_REGION": REGION,
-            "AWS_ACCESS_KEY_ID": "testing",
-            "AWS_SECRET_ACCESS_KEY": "testing",
-            "AWS_EC2_METADATA_DISABLED": "true",
-            "S3_BUCKET": BUCKET,
-            "S3_ENDPOINT_URL": self.s3.url,
-            "SMTP_HOST": LOOPBACK,
-            "SMTP_PORT": str(self.smtp.port),
-            "SMTP_USERNAME": "verandah",
-            "SMTP_PASSWORD": secrets.token_hex(8),
             "SSL_CERT_FILE": str(self.smtp.authority_path),
-            "MAIL_SENDER": "verandah@example.org",
-            "TRUSTED_PROXY_COUNT": "1",
             "BIND_ADDRESS": f"{LOOPBACK}:{self.api_port}",
             "WEB_CONCURRENCY": "2",
         }
@@ -127,12 +108,14 @@ class Deployment:
 
 @contextmanager
 def run_deployment(log_directory):
-    deployment = Deployment(log_directory)
     with ExitStack() as stack:
-        for service in (deployment.redis, deployment.s3, deployment.smtp):
+        s3 = S3Server()
+        s3.start()
+        stack.callback(s3.kill)
+        deployment = Deployment(log_directory, s3)
+        for service in (deployment.redis, deployment.smtp):
             service.start()
             stack.callback(service.kill)
-        deployment.s3.create_bucket(BUCKET, REGION)
         deployment.postgres.create_cluster()
         stack.callback(deployment.postgres.delete_cluster)
         deployment.create_database()

@@ -10,7 +10,8 @@ from uuid import uuid4
 import requests
 
 from resilience.phone import build_clock_item, build_incident_item, build_note_item, build_pdf
-from resilience.processes import POLL_INTERVAL_SECONDS, TIMEOUT_SECONDS, wait_until
+from resilience.processes import POLL_INTERVAL_SECONDS, wait_until
+from tests.release_entry import TIMEOUT_SECONDS
 
 MAX_ROUND_COUNT_PER_PHONE = 300
 ROUND_COUNT_PER_PHASE = 6

@@ -6,9 +6,9 @@ import time
 from contextlib import suppress
 from pathlib import Path
 
+from tests.release_entry import TIMEOUT_SECONDS
+
 LOOPBACK = "127.0.0.1"
-# Covers two runs of the 30-second delivery job, on a busy machine.
-TIMEOUT_SECONDS = 120
 POLL_INTERVAL_SECONDS = 0.1
 
 

@@ -7,7 +7,7 @@ from datetime import UTC, datetime, timedelta
 import requests
 
 from resilience.phone import Phone
-from resilience.processes import TIMEOUT_SECONDS
+from tests.release_entry import TIMEOUT_SECONDS
 
 ORG_CODE = "waratah"
 COORDINATOR = "coordinator"

@@ -1,4 +1,4 @@
-"""The tests' own PostgreSQL, Redis, S3 and SMTP servers, each on a free loopback port."""
+"""The tests' own PostgreSQL, Redis and SMTP servers, each on a free loopback port."""
 
 import asyncio
 import email
@@ -12,11 +12,9 @@ from contextlib import contextmanager
 from functools import cache
 from pathlib import Path
 
-import boto3
 import trustme
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import AuthResult
-from moto.server import ThreadedMotoServer
 
 from resilience.processes import (
     LOOPBACK,
@@ -97,27 +95,6 @@ class RedisServer:
     def suspend(self):
         """Leave connections open and unanswered, as a network partition does."""
         self._process.send_signal(signal.SIGSTOP)
-
-
-class S3Server:
-    """moto keeps its objects in this process, so they outlive a restart of its listener."""
-
-    def __init__(self):
-        self.port = find_free_port()
-        self.url = f"http://{LOOPBACK}:{self.port}"
-
-    def start(self):
-        self._server = ThreadedMotoServer(LOOPBACK, self.port, verbose=False)
-        self._server.start()
-
-    def kill(self):
-        self._server.stop()
-
-    def create_bucket(self, bucket, region):
-        session = boto3.Session("testing", "testing", region_name=region)
-        session.client("s3", endpoint_url=self.url).create_bucket(
-            Bucket=bucket, CreateBucketConfiguration={"LocationConstraint": region}
-        )
 
 
 class SmtpServer:

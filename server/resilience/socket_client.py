@@ -2,7 +2,7 @@ from contextlib import contextmanager
 
 import socketio
 
-from resilience.processes import TIMEOUT_SECONDS
+from tests.release_entry import TIMEOUT_SECONDS
 
 
 def connect_socket(client, deployment, token):

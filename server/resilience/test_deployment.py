@@ -7,9 +7,10 @@ import socketio
 from socketio.exceptions import ConnectionError as SocketConnectionError
 
 from resilience.phone import build_clock_item, build_incident_item, build_note_item
-from resilience.processes import LOOPBACK, TIMEOUT_SECONDS, wait_until
+from resilience.processes import LOOPBACK, wait_until
 from resilience.provider import COORDINATOR
 from resilience.socket_client import connect_socket, record_socket_events
+from tests.release_entry import TIMEOUT_SECONDS
 
 CELERY_CONCURRENCY = 4
 

@@ -9,15 +9,34 @@ from moto.server import ThreadedMotoServer
 REGION = "ap-southeast-2"
 
 
+class S3Server:
+    """A restart keeps the port and the objects, which moto holds in this process."""
+
+    def __init__(self):
+        self._port = 0
+
+    @property
+    def url(self):
+        return f"http://127.0.0.1:{self._port}"
+
+    def start(self):
+        self._server = ThreadedMotoServer("127.0.0.1", self._port, verbose=False)
+        self._server.start()
+        _, self._port = self._server.get_host_and_port()
+
+    def kill(self):
+        self._server.stop()
+
+
 @contextmanager
 def run_s3_server():
     """Yield the endpoint URL."""
-    server = ThreadedMotoServer("127.0.0.1", port=0, verbose=False)
+    server = S3Server()
     server.start()
     try:
-        yield f"http://127.0.0.1:{server.get_host_and_port()[1]}"
+        yield server.url
     finally:
-        server.stop()
+        server.kill()
 
 
 def create_bucket(endpoint_url):

@@ -7,16 +7,15 @@ import subprocess
 import sys
 from contextlib import ExitStack, contextmanager
 from dataclasses import dataclass, replace
-from pathlib import Path
 
-import requests
-from sqlalchemy import text
-
-from tests.s3_server import REGION, create_bucket, run_s3_server
-from verandah_dev.database import connect_to_cluster, drop_test_database
-
-SERVER_DIRECTORY = Path(__file__).parents[2]
-TIMEOUT_SECONDS = 120
+from tests.release_entry import (
+    SERVER_DIRECTORY,
+    TIMEOUT_SECONDS,
+    create_release_settings,
+    send_proxied_request,
+)
+from tests.s3_server import run_s3_server
+from verandah_dev.database import create_database, drop_test_database
 
 
 @dataclass(frozen=True)
@@ -37,11 +36,7 @@ class ReleaseServer:
         return result.stdout
 
     def send_request(self, method, path, token=None, **options):
-        """Send the request as the TLS proxy would forward it."""
-        headers = {"X-Forwarded-Proto": "https", "Authorization": token and f"Bearer {token}"}
-        response = requests.request(
-            method, self.url + path, headers=headers, timeout=TIMEOUT_SECONDS, **options
-        )
+        response = send_proxied_request(method, self.url + path, token, **options)
         assert response.ok, response.text
         return response
 
@@ -54,27 +49,14 @@ def run_release_server(config):
         # It is bound and never listens, so the server's email stays queued.
         smtp_socket = stack.enter_context(socket.socket())
         smtp_socket.bind(("127.0.0.1", 0))
-        s3_url = stack.enter_context(run_s3_server())
-        environment = {
-            **os.environ,
-            "PYTHONPATH": str(SERVER_DIRECTORY),
-            "FLASK_APP": "verandah.wsgi",
-            "DATABASE_URL": config.database_url.render_as_string(hide_password=False),
-            "REDIS_URL": config.redis_url,
-            "SECRET_KEY": secrets.token_hex(32),
-            "TRUSTED_PROXY_COUNT": "1",
-            "AWS_REGION": REGION,
-            "AWS_ACCESS_KEY_ID": "testing",
-            "AWS_SECRET_ACCESS_KEY": "testing",
-            "AWS_EC2_METADATA_DISABLED": "true",
-            "S3_BUCKET": create_bucket(s3_url),
-            "S3_ENDPOINT_URL": s3_url,
-            "SMTP_HOST": "127.0.0.1",
-            "SMTP_PORT": str(smtp_socket.getsockname()[1]),
-            "SMTP_USERNAME": "verandah",
-            "SMTP_PASSWORD": secrets.token_hex(8),
-            "MAIL_SENDER": "verandah@example.org",
-        }
+        settings = create_release_settings(
+            config.database_url.render_as_string(hide_password=False),
+            config.redis_url,
+            stack.enter_context(run_s3_server()),
+            smtp_port=smtp_socket.getsockname()[1],
+        )
+        entry = {"PYTHONPATH": str(SERVER_DIRECTORY), "FLASK_APP": "verandah.wsgi"}
+        environment = os.environ | entry | settings
         api_command = "gunicorn verandah.wsgi:app --worker-class=gevent --no-control-socket"
         api_command += f" --graceful-timeout=2 --bind=fd://{api_socket.fileno()}"
         _start_process(stack, api_command, environment, pass_fds=[api_socket.fileno()])
@@ -85,9 +67,8 @@ def run_release_server(config):
 
 def _create_empty_database(stack, config):
     name = f"verandah_test_{secrets.token_hex(6)}"
-    with connect_to_cluster(config) as connection:
-        connection.execute(text(f"CREATE DATABASE {name} ENCODING 'UTF8' TEMPLATE template0"))
     config = replace(config, database_url=config.database_url.set(database=name))
+    create_database(config)
     stack.callback(drop_test_database, config)
     return config
 

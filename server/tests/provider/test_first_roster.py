@@ -13,7 +13,8 @@ import requests
 
 from tests.api import build_clock_item, get_now
 from tests.provider.builders import ROSTER_HEADER, SAMPLES_DIRECTORY
-from tests.provider.release_server import TIMEOUT_SECONDS, run_release_server
+from tests.provider.release_server import run_release_server
+from tests.release_entry import TIMEOUT_SECONDS
 
 ORG = ("--org", "waratah")
 # The home of the sample client C301.

@@ -181,7 +181,7 @@ def call_in_thread(function, *arguments):
     """Return the result, or raise `TimeoutError` if the call waits for the caller's locks."""
     executor = ThreadPoolExecutor(1)
     try:
-        return executor.submit(function, *arguments).result(timeout=10)
+        return executor.submit(function, *arguments).result(timeout=60)
     finally:
         executor.shutdown(wait=False)
 

@@ -3,11 +3,7 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 import { expect, getButton, getText, restartApp, setConnected, test } from './support';
-
-async function openClientRecord(page: Page): Promise<void> {
-  await getButton(page, 'Open shift').click();
-  await getButton(page, /Margaret Chen/).click();
-}
+import { openClientRecord } from './support/notes';
 
 async function chooseFile(page: Page, fixtureName: string): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');

@@ -79,7 +79,7 @@ test('a whole shift works offline with a restart after each step, then syncs', a
     await chooseOption(page, 'Do the hallway', 'Yes');
     await getButton(page, 'Next').click();
     await chooseOption(page, 'Does the smoke alarm', 'Yes, it sounded');
-    await getButton(page, 'Review answers').click();
+    await getButton(page, 'Review').click();
     await getButton(page, 'Submit form').click();
     await expect(getButton(page, 'Clock out')).toBeVisible();
     await restartAndOpenShift(page);
@@ -97,6 +97,7 @@ test('a whole shift works offline with a restart after each step, then syncs', a
 
   await test.step('clock-out', async () => {
     await getButton(page, 'Clock out').click();
+    await getButton(page, 'Yes, clock out').click();
     await expect(getRadio(page, 'Yes, I gave the support')).toBeVisible();
     await restartAndOpenShift(page);
     await expect(getText(page, 'Completed')).toBeVisible();

@@ -16,6 +16,7 @@ test('offline work on a reassigned shift is stored, and a coordinator reviews it
   await fillField(worker, /^How did it go/, 'We borrowed three books.');
   await submitNote(worker);
   await getButton(worker, 'Clock out').click();
+  await getButton(worker, 'Yes, clock out').click();
   await expect(getText(worker, 'Was Maggie there?')).toBeVisible();
 
   await setConnected(worker, true);

@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/lib/api/types';
 
+import { useAction } from './useAction';
 import { useErrorMessage } from './useErrorMessage';
 import { useFeedback } from './useFeedback';
 import { useRootNavigation } from './useRootNavigation';
@@ -11,7 +11,7 @@ import { useShiftDecisions } from './useTeamShifts';
 interface ReviewAcceptance {
   errorMessage: string | null;
   /** Leaves the screen on success. */
-  accept(reviews: readonly Schemas['ShiftReview'][]): Promise<void>;
+  accept(reviews: readonly Schemas['ShiftReview'][]): Promise<boolean>;
 }
 
 export function useAcceptReviews(): ReviewAcceptance {
@@ -20,20 +20,21 @@ export function useAcceptReviews(): ReviewAcceptance {
   const feedback = useFeedback();
   const getErrorMessage = useErrorMessage();
   const { acceptReviews } = useShiftDecisions();
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const messagesByCode = {
     review_changed: t('team.reviews.changed'),
     time_in_future: t('team.reviews.timeInFuture'),
   };
+  const { errorMessage, run } = useAction({
+    getErrorMessage: (error) => getErrorMessage(error, messagesByCode),
+  });
+
   return {
     errorMessage,
     accept: (reviews) =>
-      acceptReviews(reviews).then(
-        () => {
-          feedback.showSuccess(t('team.accept.done', { count: reviews.length }));
-          if (navigation.isFocused()) navigation.goBack();
-        },
-        (error: unknown) => setErrorMessage(getErrorMessage(error, messagesByCode)),
-      ),
+      run(async () => {
+        await acceptReviews(reviews);
+        feedback.showSuccess(t('team.accept.done', { count: reviews.length }));
+        if (navigation.isFocused()) navigation.goBack();
+      }),
   };
 }

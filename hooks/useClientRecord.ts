@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 
 import type { ApiClient } from '@/lib/api/apiClient';
 import type { Schemas } from '@/lib/api/types';
@@ -48,15 +48,14 @@ async function fetchClientRecord(apiClient: ApiClient, clientId: string): Promis
 }
 
 /** Reads the cache, or the server for a coordinator's client who is not on their own roster. */
-export function useClientRecord(clientId: string): ClientRecordResult {
+export function useClientRecord(clientId: string | undefined): ClientRecordResult {
   const { apiClient } = useUserServices();
   const client = useRecord('clients', clientId);
   const documents = useCachedDocuments(clientId);
-  const contacts = useEmergencyContacts(clientId);
+  const contacts = useEmergencyContacts(clientId ?? '');
   const { data, error, refetch } = useQuery({
     queryKey: ['clientRecord', clientId],
-    enabled: !client,
-    queryFn: () => fetchClientRecord(apiClient, clientId),
+    queryFn: clientId && !client ? () => fetchClientRecord(apiClient, clientId) : skipToken,
   });
   if (client) return { record: { client, contacts, documents }, error: null, refetch };
   return { record: data, error, refetch };

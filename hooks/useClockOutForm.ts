@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -20,6 +20,7 @@ import { useDrafts, useDraftSaver, type DraftSaveState } from './useDrafts';
 import { useErrorMessage } from './useErrorMessage';
 import { useFeedback } from './useFeedback';
 import { useUserServices } from './useServices';
+import { useUnsavedDraftGuard } from './useUnsavedDraftGuard';
 
 const DRAFT_KIND = 'shift_confirmation';
 const draftSchema = z.object({ shiftId: z.string(), answers: answersSchema });
@@ -57,6 +58,7 @@ export function useClockOutForm({
   const draft = useDrafts(DRAFT_KIND, draftSchema).find(({ data }) => data.shiftId === shift.id);
   const [recordId] = useState(() => draft?.id ?? adapters.crypto.createUuid());
   const { saveState, saveDraft } = useDraftSaver(DRAFT_KIND, recordId);
+  const isSubmitted = useRef(false);
   const [stepIndex, setStepIndex] = useState(0);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
@@ -87,6 +89,8 @@ export function useClockOutForm({
     [form, saveDraft, shift.id],
   );
 
+  useUnsavedDraftGuard(() => saveState === 'failed' && !isSubmitted.current);
+
   async function submitAnswers(answers: Answers): Promise<void> {
     for (const task of tasks.filter(({ isDone }) => !isDone)) {
       const reason =
@@ -109,6 +113,7 @@ export function useClockOutForm({
       recordedAt: serverClock.getIsoNow(),
     };
     await submit({ entity: 'shift_confirmation', recordId, payload });
+    isSubmitted.current = true;
   }
 
   return {
@@ -118,16 +123,17 @@ export function useClockOutForm({
     stepCount,
     saveState,
     errorMessage,
-    completeStep: form.handleSubmit(
-      async (answers) => {
-        setErrorMessage(null);
-        if (stepIndex < stepCount - 1) return setStepIndex(stepIndex + 1);
-        await submitAnswers(answers).then(onFinished, (error: unknown) =>
-          setErrorMessage(getErrorMessage(error)),
-        );
-      },
-      () => feedback.showError(t('clockOut.checkAnswers')),
-    ),
+    completeStep: () =>
+      form.handleSubmit(
+        async (answers) => {
+          setErrorMessage(null);
+          if (stepIndex < stepCount - 1) return setStepIndex(stepIndex + 1);
+          await submitAnswers(answers).then(onFinished, (error: unknown) =>
+            setErrorMessage(getErrorMessage(error)),
+          );
+        },
+        () => feedback.showError(t('clockOut.checkAnswers')),
+      )(),
     showPreviousStep: () => setStepIndex(Math.max(0, stepIndex - 1)),
   };
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/lib/api/types';
@@ -41,8 +41,18 @@ export function useClocking(
   const getErrorMessage = useErrorMessage();
   const [attempt, setAttempt] = useState<ClockAttempt | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  // A fix can take 20 seconds, in which time its attempt can be cancelled or given a reason.
+  const activeRecordId = useRef<string | null>(null);
 
-  async function submitEvent({ recordId, kind, time, check }: ClockAttempt, reason?: string) {
+  function endAttempt(): void {
+    activeRecordId.current = null;
+    setAttempt(null);
+  }
+
+  async function submitEvent(
+    { recordId, kind, time, check }: ClockAttempt,
+    reason?: string,
+  ): Promise<void> {
     try {
       const payload = { shiftId: shift.id, kind, ...time, ...check.position, reason };
       await submit({ entity: 'clock_event', recordId, payload });
@@ -50,14 +60,16 @@ export function useClocking(
       setErrorMessage(getErrorMessage(error));
       return;
     }
-    setAttempt(null);
+    endAttempt();
     feedback.showSuccess(t(`shifts.recorded.${kind}`));
     onRecorded?.(kind);
   }
 
   async function checkLocationAndSubmit(event: Omit<ClockAttempt, 'check'>): Promise<void> {
     setErrorMessage(null);
+    activeRecordId.current = event.recordId;
     const check = await checkLocation(adapters, getSite(shift, client));
+    if (activeRecordId.current !== event.recordId) return;
     const nextAttempt = { ...event, check };
     if (check.flag === 'ok') {
       await submitEvent(nextAttempt);
@@ -84,6 +96,6 @@ export function useClocking(
     async submitReason(reason) {
       if (attempt) await submitEvent(attempt, reason);
     },
-    cancel: () => setAttempt(null),
+    cancel: endAttempt,
   };
 }

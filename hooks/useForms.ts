@@ -2,9 +2,6 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { useOutboxItems } from './useOutbox';
-import { useRecordList, useRecordsById } from './useRecords';
-import { useUserServices } from './useServices';
 import { FORM_DRAFT_KIND, listFormDrafts, type FormDraft } from '@/lib/forms/draft';
 import {
   findTemplateVersion,
@@ -12,6 +9,11 @@ import {
   type NamedResponse,
   type ShiftForm,
 } from '@/lib/forms/shiftForms';
+import type { FormTemplateVersion } from '@/lib/forms/types';
+
+import { useOutboxItems } from './useOutbox';
+import { useRecordList, useRecordsById } from './useRecords';
+import { useUserServices } from './useServices';
 
 /**
  * Returns the unfinished forms, newest first. It updates only when one is added or removed, so
@@ -36,12 +38,22 @@ export function useFormDrafts(): FormDraft[] {
   }, [draftIds, items, store]);
 }
 
+/** Returns the cached versions, and those that only an unsent response still holds. */
+export function useTemplateVersions(): FormTemplateVersion[] {
+  const cachedVersions = useRecordList('formTemplateVersions');
+  const items = useOutboxItems('form_response');
+  return useMemo(
+    () => [...cachedVersions, ...items.flatMap((item) => item.templateVersion ?? [])],
+    [cachedVersions, items],
+  );
+}
+
 /** Returns the user's cached and queued responses, newest first. */
 export function useFormResponses(): NamedResponse[] {
   const { user } = useUserServices();
   const cachedResponses = useRecordsById('formResponses');
   const templates = useRecordsById('formTemplates');
-  const versions = useRecordList('formTemplateVersions');
+  const versions = useTemplateVersions();
   const items = useOutboxItems('form_response');
   return useMemo(() => {
     const queuedResponses = items
@@ -71,9 +83,4 @@ export function useShiftForms(shift: { id: string; formTemplateIds: string[] }):
     drafts: useFormDrafts(),
     responses: useFormResponses(),
   });
-}
-
-/** Counts a shift's forms that are attached but not started, or started but not submitted. */
-export function useUnfinishedFormCount(shift: { id: string; formTemplateIds: string[] }): number {
-  return useShiftForms(shift).filter((form) => form.status !== 'submitted').length;
 }

@@ -21,15 +21,17 @@ import type { NoteRoutes } from '@/lib/notes/routes';
 import { getCurrentIncident } from '@/lib/notes/thread';
 import { getClientName } from '@/lib/people/names';
 
+import { useClientOptions, type ClientOption } from './useClientOptions';
 import { useClientRecord } from './useClientRecord';
 import { useDraftSaver, type DraftSaveState } from './useDrafts';
 import { useNoteThread } from './useNotes';
 import { useUserServices } from './useServices';
+import { useDefaultShiftId } from './useShifts';
 
 export interface NoteEditor {
   /** The id that the note will have on the server. */
   noteId: string;
-  /** The draft as it was when the editor opened. */
+  /** Its `values` are those that the editor opened with; `form` holds the current ones. */
   draft: NoteDraft;
   /** Where the note's photos and files wait until it is submitted. */
   uploadDraft: UploadDraft;
@@ -37,6 +39,8 @@ export interface NoteEditor {
   saveState: DraftSaveState;
   /** Saves the draft even if it is blank. */
   saveDraft(): void;
+  /** Staged files name their client, so there must be none. */
+  chooseClient(client: ClientOption): void;
   /** Resolves once the note is in the outbox. */
   submit(): Promise<void>;
   discard(): Promise<void>;
@@ -47,14 +51,15 @@ export function useNoteEditor(params: NoteRoutes['NoteEditor']): NoteEditor {
   const services = useUserServices();
   const { adapters, drafts, media, serverClock } = services;
   const [noteId] = useState(() => params.noteId ?? adapters.crypto.createUuid());
-  const draft = useInitialDraft(noteId, params);
+  const getDefaultShiftId = useDefaultShiftId();
+  const [draft, setDraft] = useState(useInitialDraft(noteId, params));
   const isAddendum = draft.parentNoteId !== null;
   const resolver = useMemo(
     () => zodResolver(createSubmissionSchema(t, isAddendum, serverClock.getNow)),
     [isAddendum, serverClock, t],
   );
   const form = useForm({ defaultValues: draft.values, resolver, shouldFocusError: false });
-  const { saveState, saveDraft: saveData, deleteDraft } = useDraftSaver(NOTE_DRAFT_KIND, noteId);
+  const { saveState, saveDraft: saveData } = useDraftSaver(NOTE_DRAFT_KIND, noteId);
   const saveDraft = useCallback(
     () => saveData({ ...draft, values: form.getValues() }),
     [draft, form, saveData],
@@ -84,10 +89,19 @@ export function useNoteEditor(params: NoteRoutes['NoteEditor']): NoteEditor {
   return {
     noteId,
     draft,
-    uploadDraft: { draftId: noteId, target: { clientId: draft.clientId, noteId } },
+    uploadDraft: { draftId: noteId, target: { clientId: draft.clientId ?? undefined, noteId } },
     form,
     saveState,
     saveDraft,
+    chooseClient({ id, name }) {
+      if (id === draft.clientId) return;
+      const newDraft = { ...draft, clientId: id, clientName: name };
+      setDraft(newDraft);
+      form.setValue('goals', []);
+      form.setValue('shiftId', getDefaultShiftId(id) ?? null);
+      if (!isBlank(form.getValues(), isAddendum) || saveState !== 'unsaved')
+        saveData({ ...newDraft, values: form.getValues() });
+    },
     submit: () =>
       services.submit({
         entity: 'note',
@@ -95,10 +109,7 @@ export function useNoteEditor(params: NoteRoutes['NoteEditor']): NoteEditor {
         payload: buildNotePayload({ ...draft, values: form.getValues() }, serverClock.getIsoNow()),
         dependsOn: draft.parentNoteId ?? undefined,
       }),
-    async discard() {
-      await deleteDraft();
-      await media.uploads.getState().discardDraft(noteId);
-    },
+    discard: () => services.discardDraft(noteId),
   };
 }
 
@@ -106,7 +117,9 @@ function useInitialDraft(noteId: string, params: NoteRoutes['NoteEditor']): Note
   const { t } = useTranslation();
   const { drafts, serverClock } = useUserServices();
   const client = useClientRecord(params.clientId).record?.client;
+  const clientOption = useClientOptions().find(({ id }) => id === params.clientId);
   const parent = useNoteThread(params.parentNoteId);
+  const getDefaultShiftId = useDefaultShiftId();
 
   const [draft] = useState((): NoteDraft => {
     const storedDraft = noteDraftSchema.safeParse(drafts.getState().drafts[noteId]?.data).data;
@@ -114,13 +127,16 @@ function useInitialDraft(noteId: string, params: NoteRoutes['NoteEditor']): Note
     const now = serverClock.getIsoNow();
     const type = parent.thread?.note.type ?? params.type ?? 'progress';
     const incident = parent.thread && getCurrentIncident(parent.thread);
+    const { clientId = null, parentNoteId = null } = params;
+    const clientName = client ? getClientName(client) : (clientOption?.name ?? parent.clientName);
+    const defaultShiftId = clientId && !parentNoteId ? getDefaultShiftId(clientId) : undefined;
     return {
-      clientId: params.clientId,
-      clientName: client ? getClientName(client) : (parent.clientName ?? t('notes.unknownClient')),
-      parentNoteId: params.parentNoteId ?? null,
+      clientId,
+      clientName: clientId ? (clientName ?? t('notes.unknownClient')) : '',
+      parentNoteId,
       createdAt: now,
       values: {
-        ...createNoteValues(type, params.shiftId ?? null, now),
+        ...createNoteValues(type, params.shiftId ?? defaultShiftId ?? null, now),
         ...(incident && getIncidentValues(incident)),
       },
     };

@@ -1,8 +1,11 @@
-import { skipToken, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
-import type {
-  InfiniteData,
-  UseInfiniteQueryResult,
-  UseMutationResult,
+import {
+  skipToken,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +27,7 @@ import type { Draft } from '@/stores/drafts';
 
 import { useDrafts } from './useDrafts';
 import { useOutboxItems } from './useOutbox';
-import { useRecord, useRecordList, useRecordsById } from './useRecords';
+import { useCurrentPerson, useRecord, useRecordList, useRecordsById } from './useRecords';
 import { useUserServices } from './useServices';
 
 const NOTES_QUERY_KEY = 'notes';
@@ -109,14 +112,36 @@ export function useNoteThread(noteId: string | undefined): NoteThreadResult {
 
 export type NotePagesQuery = UseInfiniteQueryResult<InfiniteData<Schemas['NoteThreadPage']>>;
 
-export function useNotePages(filters: NoteFilters): NotePagesQuery {
+export function useNotePages(filters: NoteFilters, isEnabled = true): NotePagesQuery {
   const { apiClient } = useUserServices();
   return useInfiniteQuery({
     queryKey: [NOTES_QUERY_KEY, 'pages', filters],
     queryFn: ({ pageParam: cursor }) =>
       apiClient.request('get', '/notes', { query: { ...filters, cursor } }),
+    enabled: isEnabled,
     ...CURSOR_PAGING,
   });
+}
+
+interface ClientNoteHistory {
+  threads: NoteThread[];
+  /** The names that came with the server's pages. */
+  authors: Schemas['Name'][];
+  query: NotePagesQuery;
+}
+
+/** Returns a client's threads on the phone at once, and adds the server's pages if `isFetched`. */
+export function useClientNoteHistory(clientId: string, isFetched = true): ClientNoteHistory {
+  const query = useNotePages({ clientId }, isFetched);
+  const { notes, authors } = useMemo(() => {
+    // A disabled query keeps its last pages, which can hold a note that was since retracted.
+    const items = (isFetched && query.data?.pages.flatMap((page) => page.items)) || [];
+    return {
+      notes: items.flatMap((item) => listThreadNotes(item)),
+      authors: items.flatMap((item) => item.authors),
+    };
+  }, [isFetched, query.data]);
+  return { threads: useClientThreads(clientId, notes), authors, query };
 }
 
 export function useNoteFilterOptions(): Schemas['NoteFilterOptions'] | undefined {
@@ -124,6 +149,7 @@ export function useNoteFilterOptions(): Schemas['NoteFilterOptions'] | undefined
   return useQuery({
     queryKey: [NOTES_QUERY_KEY, 'filterOptions'],
     queryFn: () => apiClient.request('get', '/notes/filter-options', {}),
+    enabled: useCurrentPerson().role === 'coordinator',
   }).data;
 }
 

@@ -1,18 +1,17 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { REMOVED_SHIFT_DRAFT_KIND, removedShiftSchema } from '@/lib/shifts/removedShift';
 
+import { useAction } from './useAction';
 import { useDrafts } from './useDrafts';
-import { useErrorMessage } from './useErrorMessage';
 import { useFeedback } from './useFeedback';
 import { useUserServices } from './useServices';
 
 interface RemovedShiftControls {
   clockInAt: string;
   errorMessage: string | null;
-  clockOut(): Promise<void>;
-  dismiss(): Promise<void>;
+  clockOut(): Promise<boolean>;
+  dismiss(): Promise<boolean>;
 }
 
 /** Returns the latest shift that left the roster while the worker was clocked in, if any. */
@@ -20,20 +19,18 @@ export function useRemovedShift(): RemovedShiftControls | undefined {
   const { t } = useTranslation();
   const { drafts, shifts } = useUserServices();
   const feedback = useFeedback();
-  const getErrorMessage = useErrorMessage();
+  const { errorMessage, run } = useAction();
   const [draft] = useDrafts(REMOVED_SHIFT_DRAFT_KIND, removedShiftSchema);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
   if (!draft) return undefined;
 
-  const showError = (error: unknown): void => setErrorMessage(getErrorMessage(error));
   return {
     clockInAt: draft.data.clockInAt,
     errorMessage,
     clockOut: () =>
-      shifts.clockOutOfRemovedShift(draft).then(() => {
-        setErrorMessage(null);
+      run(async () => {
+        await shifts.clockOutOfRemovedShift(draft);
         feedback.showSuccess(t('shifts.recorded.clock_out'));
-      }, showError),
-    dismiss: () => drafts.getState().remove(draft.id).catch(showError),
+      }),
+    dismiss: () => run(() => drafts.getState().remove(draft.id)),
   };
 }

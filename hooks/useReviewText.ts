@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/lib/api/types';
 import { formatDistance } from '@/lib/shifts/location';
-import { getReviewedWorker, listReasons, type ShiftReviewSummary } from '@/lib/team/shiftReviews';
+import { getReviewedWorker, type ShiftReviewSummary } from '@/lib/team/shiftReviews';
 
 import { useTimeFormatter } from './useTime';
 import { useWorkedTimesText } from './useWorkedTimesText';
@@ -13,7 +13,7 @@ export function useReviewText(item: ShiftReviewSummary): { title: string; subtit
   const formatter = useTimeFormatter();
   const describeTimes = useWorkedTimesText();
   const { flaggedEvent: event, proposedTimes } = item;
-  const reasons = listReasons(item.review);
+  const reasons = item.review.pendingReasons;
   const hasLocationReason =
     reasons.includes('outside_site') || reasons.includes('location_unavailable');
   const titles = reasons.map((reason) =>

@@ -1,10 +1,11 @@
 import { useMemo } from 'react';
 
-import { findCurrentShift, type Shift } from '@/lib/shifts/shift';
+import { findCurrentShift, findDefaultShift, findDueShift, type Shift } from '@/lib/shifts/shift';
 import { listWorkerShifts } from '@/lib/shifts/workerShifts';
 
 import { useOutboxItems } from './useOutbox';
 import { useRecordList, useRecordsById } from './useRecords';
+import { useUserServices } from './useServices';
 import { useClockValue } from './useTime';
 
 /** Returns the worker's shifts in start order, with their queued records applied. */
@@ -29,4 +30,17 @@ export function useCurrentShift(): Shift | undefined {
   const shifts = useShifts();
   const shiftId = useClockValue((now) => findCurrentShift(shifts, now)?.id);
   return shifts.find((shift) => shift.id === shiftId);
+}
+
+/** Returns the client whose shift is in progress or open for clock-in. */
+export function useDueClientId(): string | undefined {
+  const shifts = useShifts();
+  return useClockValue((now) => findDueShift(shifts, now)?.clientId);
+}
+
+/** Returns a function that gives the id of the shift that a client's new record belongs to. */
+export function useDefaultShiftId(): (clientId: string) => string | undefined {
+  const { serverClock } = useUserServices();
+  const shifts = useShifts();
+  return (clientId) => findDefaultShift(shifts, clientId, serverClock.getNow())?.id;
 }

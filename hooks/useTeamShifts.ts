@@ -9,7 +9,6 @@ import {
 import { CURSOR_PAGING } from '@/lib/api/paging';
 import type { Schemas } from '@/lib/api/types';
 import type { WorkedTimes } from '@/lib/clockOut/workedTimes';
-import { sortByUrgency } from '@/lib/team/shiftReviews';
 import type { ShiftProgress, TeamShift } from '@/lib/team/teamShift';
 import type { PlainDate } from '@/lib/time/plainDate';
 
@@ -24,11 +23,8 @@ export function useShiftReviews(): PagedQuery<Schemas['ShiftReviewPage']> {
   const { apiClient } = useUserServices();
   return useInfiniteQuery({
     queryKey: [QUERY_KEY, 'reviews'],
-    async queryFn({ pageParam: cursor }) {
-      const query = { cursor, limit: PAGE_SIZE };
-      const page = await apiClient.request('get', '/team/shift-reviews', { query });
-      return { ...page, items: sortByUrgency(page.items) };
-    },
+    queryFn: ({ pageParam: cursor }) =>
+      apiClient.request('get', '/team/shift-reviews', { query: { cursor, limit: PAGE_SIZE } }),
     ...CURSOR_PAGING,
   });
 }

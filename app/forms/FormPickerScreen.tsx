@@ -15,6 +15,7 @@ import { useClientRecord } from '@/hooks/useClientRecord';
 import { useFormDrafts } from '@/hooks/useForms';
 import { useRecordList } from '@/hooks/useRecords';
 import { useUserServices } from '@/hooks/useServices';
+import { useDefaultShiftId } from '@/hooks/useShifts';
 import { isDraftFor } from '@/lib/forms/draft';
 import { getClientName } from '@/lib/people/names';
 
@@ -23,7 +24,8 @@ const MIN_SEARCHABLE_COUNT = 8;
 export function FormPickerScreen({ route }: ScreenProps<'FormPicker'>): ReactElement {
   const { t } = useTranslation();
   const { syncEngine } = useUserServices();
-  const { clientId, shiftId } = route.params;
+  const getDefaultShiftId = useDefaultShiftId();
+  const { clientId, shiftId = getDefaultShiftId(clientId) } = route.params;
   const client = useClientRecord(clientId).record?.client;
   const drafts = useFormDrafts().filter((draft) => draft.clientId === clientId);
 

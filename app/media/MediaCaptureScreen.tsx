@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/types';
@@ -6,13 +6,13 @@ import { MediaSources } from '@/components/media/MediaSources';
 import { StagedUploadCard } from '@/components/media/StagedUploadCard';
 import { SyncNotice } from '@/components/sync/SyncNotice';
 import { Avatar } from '@/components/ui/Avatar';
-import { Button } from '@/components/ui/Button';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { StackScreen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { SubmitButton } from '@/components/ui/SubmitButton';
+import { useAction } from '@/hooks/useAction';
 import { useClientRecord } from '@/hooks/useClientRecord';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useUserServices } from '@/hooks/useServices';
 import { useStagedUploads } from '@/hooks/useUploads';
@@ -26,32 +26,26 @@ export function MediaCaptureScreen({
   const { t } = useTranslation();
   const { media } = useUserServices();
   const { showSuccess } = useFeedback();
-  const getErrorMessage = useErrorMessage();
+  const action = useAction();
   const { clientId, noteId } = route.params;
   const client = useClientRecord(clientId).record?.client;
   const draft = getCaptureDraft(clientId, noteId);
   const uploads = useStagedUploads(draft);
-  const [saveError, setSaveError] = useState<string | null>(null);
   const hasUploads = uploads.length > 0;
 
   async function save(): Promise<void> {
-    try {
-      await media.uploads.getState().queueDrafts([draft.draftId]);
-    } catch (error) {
-      setSaveError(getErrorMessage(error));
-      return;
-    }
+    await media.uploads.getState().queueDrafts([draft.draftId]);
     showSuccess(t('media.capture.saved', { count: uploads.length }));
     navigation.goBack();
   }
 
   const footer = (
-    <>
-      {saveError && <Notice tone="danger" message={saveError} />}
-      <Button label={t('media.capture.save')} onPress={save} />
-    </>
+    <SubmitButton
+      action={action}
+      label={t('media.capture.save')}
+      onPress={() => action.run(save)}
+    />
   );
-
   return (
     <StackScreen title={t('media.capture.title')} footer={hasUploads && footer}>
       <SyncNotice hasReviewLink={false} />

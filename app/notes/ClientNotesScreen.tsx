@@ -6,9 +6,8 @@ import { NoteList } from '@/components/notes/NoteList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackScreen } from '@/components/ui/Screen';
 import { useClientRecord } from '@/hooks/useClientRecord';
-import { useClientThreads, useNotePages } from '@/hooks/useNotes';
+import { useClientNoteHistory } from '@/hooks/useNotes';
 import { useUserServices } from '@/hooks/useServices';
-import { listThreadNotes } from '@/lib/notes/thread';
 import { getClientFirstName } from '@/lib/people/names';
 
 /** Shows the notes on the phone at once, and older ones as the server sends them. */
@@ -17,19 +16,8 @@ export function ClientNotesScreen({ route }: ScreenProps<'ClientNotes'>): ReactE
   const { syncEngine } = useUserServices();
   const { clientId } = route.params;
   const client = useClientRecord(clientId).record?.client;
-  const query = useNotePages({ clientId });
-  const fetched = useMemo(() => {
-    const items = query.data?.pages.flatMap((page) => page.items) ?? [];
-    return {
-      notes: items.flatMap((item) => listThreadNotes(item)),
-      authors: items.flatMap((item) => item.authors),
-    };
-  }, [query.data]);
-  const threads = useClientThreads(clientId, fetched.notes);
-  const rows = useMemo(
-    () => threads.map((thread) => ({ thread, authors: fetched.authors })),
-    [fetched, threads],
-  );
+  const { threads, authors, query } = useClientNoteHistory(clientId);
+  const rows = useMemo(() => threads.map((thread) => ({ thread, authors })), [authors, threads]);
 
   return (
     <StackScreen

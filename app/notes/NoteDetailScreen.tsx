@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/types';
+import { ClientRecordRow } from '@/components/clients/ClientRecordRow';
 import { IncidentStatusNotice } from '@/components/incidents/IncidentNotices';
 import { MediaGallery } from '@/components/media/MediaGallery';
 import { NoteDrafts } from '@/components/notes/NoteDrafts';
@@ -57,7 +58,7 @@ export function NoteDetailScreen({ route, navigation }: ScreenProps<'NoteDetail'
             {clientName}
           </Text>
         )}
-        <Badge icon="lock" label={t('notes.detail.locked')} />
+        {syncState !== 'failed' && <Badge icon="lock" label={t('notes.detail.locked')} />}
       </Row>
       {type === 'incident' && <IncidentStatusNotice thread={thread} />}
       <NoteTimeline thread={thread} authors={authors} />
@@ -72,9 +73,10 @@ export function NoteDetailScreen({ route, navigation }: ScreenProps<'NoteDetail'
               onPress={() => navigation.navigate('IncidentReview', { noteId })}
             />
           )}
+          {isCoordinator && <ClientRecordRow clientId={clientId} />}
           <ListRow
             icon="camera"
-            title={t('notes.detail.addMedia')}
+            title={t('media.addPhotoOrFile')}
             onPress={() => navigation.navigate('MediaCapture', { clientId, noteId })}
           />
         </ListGroup>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/types';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useNoteEditor } from '@/hooks/useNoteEditor';
+import { useUnsavedDraftGuard } from '@/hooks/useUnsavedDraftGuard';
 
 import { NoteReviewStep } from './NoteReviewStep';
 import { NoteWritingStep } from './NoteWritingStep';
@@ -16,19 +17,10 @@ export function NoteEditorScreen({ route, navigation }: ScreenProps<'NoteEditor'
   const [isReviewing, setIsReviewing] = useState(false);
   const isFinished = useRef(false);
 
-  function confirmLeaving(): Promise<boolean> {
-    return feedback.confirm({
-      title: t('notes.editor.leaveTitle'),
-      body: t('notes.editor.leaveMessage'),
-      confirmLabel: t('notes.editor.leave'),
-      isDestructive: true,
-    });
-  }
-
-  usePreventRemove(isReviewing || editor.saveState === 'failed', async ({ data }) => {
-    if (isReviewing && !isFinished.current) return setIsReviewing(false);
-    if (isFinished.current || (await confirmLeaving())) navigation.dispatch(data.action);
-  });
+  usePreventRemove(isReviewing, ({ data }) =>
+    isFinished.current ? navigation.dispatch(data.action) : setIsReviewing(false),
+  );
+  useUnsavedDraftGuard(() => editor.saveState === 'failed' && !isReviewing && !isFinished.current);
 
   async function submit(): Promise<void> {
     await editor.submit();
@@ -46,20 +38,9 @@ export function NoteEditorScreen({ route, navigation }: ScreenProps<'NoteEditor'
   }
 
   async function discard(): Promise<void> {
-    const isConfirmed = await feedback.confirm({
-      title: t('notes.editor.discardTitle'),
-      body: t('notes.editor.discardMessage'),
-      confirmLabel: t('notes.editor.discardConfirm'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    try {
-      await editor.discard();
-      isFinished.current = true;
-      navigation.goBack();
-    } catch {
-      feedback.showError(t('common.errors.unknown'));
-    }
+    await editor.discard();
+    isFinished.current = true;
+    navigation.goBack();
   }
 
   return isReviewing ? (

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OfflineIncidentNotice } from '@/components/incidents/IncidentNotices';
@@ -12,7 +12,7 @@ import { Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { StackScreen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useAction } from '@/hooks/useAction';
 import type { NoteEditor } from '@/hooks/useNoteEditor';
 import { useStagedUploads } from '@/hooks/useUploads';
 import { buildNotePayload } from '@/lib/notes/draft';
@@ -25,8 +25,7 @@ interface NoteReviewStepProps {
 
 export function NoteReviewStep({ editor, onEdit, onSubmit }: NoteReviewStepProps): ReactElement {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
-  const [error, setError] = useState<unknown>(null);
+  const { errorMessage, run } = useAction();
   const { draft, form } = editor;
   const uploads = useStagedUploads(editor.uploadDraft);
   const note = buildNotePayload({ ...draft, values: form.getValues() }, draft.createdAt);
@@ -37,10 +36,10 @@ export function NoteReviewStep({ editor, onEdit, onSubmit }: NoteReviewStepProps
       onBack={onEdit}
       footer={
         <>
-          {error ? <Notice tone="danger" message={getErrorMessage(error)} /> : null}
+          {errorMessage && <Notice tone="danger" message={errorMessage} />}
           <ButtonPair
             secondary={{ icon: 'edit-3', label: t('common.edit'), onPress: onEdit }}
-            primary={{ label: t('notes.review.submit'), onPress: () => onSubmit().catch(setError) }}
+            primary={{ label: t('notes.review.submit'), onPress: () => run(onSubmit) }}
           />
         </>
       }

@@ -1,4 +1,4 @@
-import { useRef, type ComponentRef, type ReactElement } from 'react';
+import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { useFormState, useWatch, type Control, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
@@ -6,12 +6,9 @@ import type { ScrollView } from 'react-native';
 import { IncidentFields } from '@/components/incidents/IncidentFields';
 import { EmergencyNotice, OfflineIncidentNotice } from '@/components/incidents/IncidentNotices';
 import { AttachmentField } from '@/components/media/AttachmentField';
-import {
-  GoalsField,
-  NoteTypeField,
-  RevisionField,
-  ShiftField,
-} from '@/components/notes/NoteFields';
+import { DeleteDraftButton } from '@/components/notes/DeleteDraftButton';
+import { GoalsField, NoteTypeField, RevisionField } from '@/components/notes/NoteFields';
+import { NoteSubjectFields } from '@/components/notes/NoteSubjectFields';
 import { DraftStatus } from '@/components/sync/DraftStatus';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/Field';
@@ -42,14 +39,21 @@ export function NoteWritingStep({
   const isAddendum = draft.parentNoteId !== null;
   const isIncident = type === 'incident';
   const bodyKind = isAddendum ? 'addendum' : type;
+  const { clientId } = draft;
+  // The client comes first when it has to be chosen, and stays there afterwards.
+  const [isClientFirst] = useState(clientId === null);
 
   function showFirstError(errors: FieldErrors<NoteValues>): void {
     const hasChoiceError = errors.severity ?? errors.category ?? errors.occurredAt;
     const textFieldName = INCIDENT_TEXT_FIELDS.find((name) => errors[name]);
-    if (errors.body) form.setFocus('body');
+    if (!clientId) scrollView.current?.scrollTo({ y: 0 });
+    else if (errors.body) form.setFocus('body');
     else if (textFieldName && !hasChoiceError) form.setFocus(textFieldName);
     else scrollView.current?.scrollTo({ y: incidentFieldsTop.current });
   }
+
+  const review = (): Promise<void> =>
+    form.handleSubmit(() => (clientId ? onReview() : showFirstError({})), showFirstError)();
 
   return (
     <StackScreen
@@ -57,60 +61,67 @@ export function NoteWritingStep({
       scrollRef={scrollView}
       footer={
         <>
-          <ErrorSummary control={control} />
+          <ErrorSummary control={control} isClientMissing={!clientId} />
           <DraftStatus state={saveState} />
-          <Button
-            label={t('notes.editor.review')}
-            onPress={() => form.handleSubmit(onReview, showFirstError)()}
-          />
+          <Button label={t('notes.editor.review')} onPress={review} />
         </>
       }
     >
-      {!isAddendum && <NoteTypeField control={control} />}
-      {isIncident && <EmergencyNotice />}
-      {isIncident && <OfflineIncidentNotice />}
-      <FormTextField
-        control={control}
-        name="body"
-        label={t(`notes.editor.bodyLabels.${bodyKind}`, { name: getFirstName(draft.clientName) })}
-        hint={t(`notes.editor.bodyHints.${bodyKind}`)}
-        multiline
-        minLines={isIncident ? 4 : 7}
-      />
-      {isAddendum && isIncident && <RevisionField control={control} />}
-      {hasIncidentDetails({ type, revisesIncident }, isAddendum) && (
-        <Column
-          gap="md"
-          onLayout={(event) => (incidentFieldsTop.current = event.nativeEvent.layout.y)}
-        >
-          <IncidentFields control={control} />
-        </Column>
-      )}
-      {!isAddendum && type === 'progress' && (
-        <GoalsField control={control} clientId={draft.clientId} />
-      )}
-      {!isAddendum && <ShiftField control={control} clientId={draft.clientId} />}
-      {!isAddendum && (
-        <AttachmentField
-          draft={editor.uploadDraft}
-          label={t('notes.editor.attachments')}
-          onChange={editor.saveDraft}
+      <Column gap="gutter">
+        {!isAddendum && <NoteTypeField control={control} />}
+        {isIncident && (
+          <Column>
+            <EmergencyNotice />
+            <OfflineIncidentNotice />
+          </Column>
+        )}
+        {isClientFirst && <NoteSubjectFields editor={editor} />}
+        <FormTextField
+          control={control}
+          name="body"
+          label={
+            clientId
+              ? t(`notes.editor.bodyLabels.${bodyKind}`, { name: getFirstName(draft.clientName) })
+              : t(`notes.editor.unnamedBodyLabels.${type}`)
+          }
+          hint={t(`notes.editor.bodyHints.${bodyKind}`)}
+          multiline
+          minLines={isIncident ? 4 : 6}
         />
-      )}
-      {saveState !== 'unsaved' && (
-        <Button
-          variant="link"
-          icon="trash-2"
-          label={t('notes.editor.discard')}
-          onPress={() => void onDiscard()}
-        />
-      )}
+        {isAddendum && isIncident && <RevisionField control={control} />}
+        {hasIncidentDetails({ type, revisesIncident }, isAddendum) && (
+          <Column
+            gap="gutter"
+            onLayout={(event) => (incidentFieldsTop.current = event.nativeEvent.layout.y)}
+          >
+            <IncidentFields control={control} />
+          </Column>
+        )}
+        {!isAddendum && clientId && (
+          <>
+            {type === 'progress' && <GoalsField control={control} clientId={clientId} />}
+            {!isClientFirst && <NoteSubjectFields editor={editor} />}
+            <AttachmentField
+              draft={editor.uploadDraft}
+              label={t('notes.editor.attachments')}
+              onChange={editor.saveDraft}
+            />
+          </>
+        )}
+      </Column>
+      {saveState !== 'unsaved' && <DeleteDraftButton onDelete={onDiscard} />}
     </StackScreen>
   );
 }
 
-function ErrorSummary({ control }: { control: Control<NoteValues> }): ReactElement | null {
+interface ErrorSummaryProps {
+  control: Control<NoteValues>;
+  isClientMissing: boolean;
+}
+
+function ErrorSummary({ control, isClientMissing }: ErrorSummaryProps): ReactElement | null {
   const { t } = useTranslation();
-  const count = Object.keys(useFormState({ control }).errors).length;
+  const { errors, isSubmitted } = useFormState({ control });
+  const count = Object.keys(errors).length + Number(isSubmitted && isClientMissing);
   return count > 0 ? <FieldError message={t('notes.editor.errorCount', { count })} /> : null;
 }

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/types';
+import { ActingFor } from '@/components/portal/ActingFor';
 import { FeedbackCard } from '@/components/portal/FeedbackCard';
 import { FeedbackReplySheet } from '@/components/portal/FeedbackReplySheet';
 import { Avatar } from '@/components/ui/Avatar';
@@ -10,6 +11,7 @@ import { ErrorState } from '@/components/ui/EmptyState';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { StackScreen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { useLinkedClient } from '@/hooks/portal/useLinkedClients';
 import { useFeedbackItem } from '@/hooks/portal/useProviderFeedback';
 import { useCurrentPerson } from '@/hooks/useRecords';
 
@@ -18,6 +20,7 @@ export function FeedbackReviewScreen({ route }: ScreenProps<'FeedbackReview'>): 
   const { t } = useTranslation();
   const isCoordinator = useCurrentPerson().role === 'coordinator';
   const { data: feedback, error, refetch } = useFeedbackItem(route.params.feedbackId);
+  const linkedClient = useLinkedClient(feedback?.clientId);
   const [isReplying, setIsReplying] = useState(false);
   const title = t('portal.feedback.title');
   if (!feedback) {
@@ -32,18 +35,22 @@ export function FeedbackReviewScreen({ route }: ScreenProps<'FeedbackReview'>): 
     <Button label={t('portal.review.acknowledge')} onPress={() => setIsReplying(true)} />
   );
   return (
-    <StackScreen title={title} onRefresh={refetch} footer={footer}>
-      <ListGroup>
-        <ListRow
-          leading={<Avatar name={feedback.authorName} />}
-          title={feedback.authorName}
-          subtitle={t('portal.review.client', { name: feedback.clientName })}
-        />
-      </ListGroup>
-      <FeedbackCard feedback={feedback} />
-      {isReplying && (
-        <FeedbackReplySheet feedback={feedback} onClose={() => setIsReplying(false)} />
-      )}
-    </StackScreen>
+    <ActingFor client={linkedClient}>
+      <StackScreen title={title} onRefresh={refetch} footer={footer}>
+        {isCoordinator && (
+          <ListGroup>
+            <ListRow
+              leading={<Avatar name={feedback.authorName} />}
+              title={feedback.authorName}
+              subtitle={t('portal.review.client', { name: feedback.clientName })}
+            />
+          </ListGroup>
+        )}
+        <FeedbackCard feedback={feedback} />
+        {isReplying && (
+          <FeedbackReplySheet feedback={feedback} onClose={() => setIsReplying(false)} />
+        )}
+      </StackScreen>
+    </ActingFor>
   );
 }

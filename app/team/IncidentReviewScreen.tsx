@@ -2,32 +2,34 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/types';
+import { ClientRecordRow } from '@/components/clients/ClientRecordRow';
 import { IncidentHeroCard } from '@/components/incidents/IncidentHeroCard';
 import { ReportingSection } from '@/components/incidents/ReportingSection';
 import { ReviewFooter } from '@/components/incidents/ReviewFooter';
 import { MediaGallery } from '@/components/media/MediaGallery';
 import { NoteTimeline } from '@/components/notes/NoteTimeline';
 import { SyncNotice } from '@/components/sync/SyncNotice';
-import { Button } from '@/components/ui/Button';
+import { CallButton } from '@/components/team/CallButton';
 import { Card } from '@/components/ui/Card';
 import { ErrorState } from '@/components/ui/EmptyState';
+import { ListGroup } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { StackScreen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { useDeviceLinks } from '@/hooks/useDeviceLinks';
+import { useClientOptions } from '@/hooks/useClientOptions';
 import { useIncidentReview } from '@/hooks/useIncidents';
 import { useTimeFormatter } from '@/hooks/useTime';
 import { getErrorCode } from '@/lib/api/errors';
 import type { Schemas } from '@/lib/api/types';
 import { convertFetchedThread } from '@/lib/notes/thread';
-import { getFirstName } from '@/lib/people/names';
 
 export function IncidentReviewScreen({ route }: ScreenProps<'IncidentReview'>): ReactElement {
   const { t } = useTranslation();
-  const { callPhone } = useDeviceLinks();
   const { data: review, error, refetch } = useIncidentReview(route.params.noteId);
+  // An escalated incident can be about another team's client, whose record stays closed.
+  const canOpenClient = useClientOptions().some(({ id }) => id === review?.clientId);
   const title = t('incidents.review.title');
 
   if (!review || getErrorCode(error) === 'not_found') {
@@ -38,12 +40,17 @@ export function IncidentReviewScreen({ route }: ScreenProps<'IncidentReview'>): 
     );
   }
 
-  const { authorPhone, thread } = review;
+  const { thread } = review;
   // The report comes first until it is acknowledged; then the work that follows from it does.
   const report = (
     <Section key="report" title={t('incidents.review.report')}>
       <NoteTimeline thread={convertFetchedThread(thread)} authors={thread.authors} />
       <MediaGallery clientId={review.clientId} noteId={review.id} />
+      {canOpenClient && (
+        <ListGroup>
+          <ClientRecordRow clientId={review.clientId} />
+        </ListGroup>
+      )}
     </Section>
   );
   const reporting = <ReportingSection key="reporting" review={review} />;
@@ -51,15 +58,7 @@ export function IncidentReviewScreen({ route }: ScreenProps<'IncidentReview'>): 
     <StackScreen title={title} onRefresh={refetch} footer={<ReviewFooter review={review} />}>
       <SyncNotice />
       <IncidentHeroCard incident={review}>
-        {authorPhone && (
-          <Button
-            isCompact
-            variant="secondary"
-            icon="phone"
-            label={t('incidents.review.callAuthor', { name: getFirstName(review.authorName) })}
-            onPress={() => callPhone(authorPhone)}
-          />
-        )}
+        <CallButton worker={{ displayName: review.authorName, phone: review.authorPhone }} />
       </IncidentHeroCard>
       <ReviewStatus review={review} />
       {review.acknowledgedAt && !review.closedAt ? [reporting, report] : [report, reporting]}

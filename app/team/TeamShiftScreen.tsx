@@ -2,12 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/types';
+import { ShiftSummaryCard } from '@/components/shifts/ShiftSummaryCard';
 import { SyncNotice } from '@/components/sync/SyncNotice';
 import { MissingSiteNotice } from '@/components/team/MissingSiteNotice';
 import { ShiftHistory } from '@/components/team/ShiftHistory';
 import { REASON_ICONS } from '@/components/team/ShiftReviewRow';
-import { TeamShiftCard } from '@/components/team/TeamShiftCard';
-import { WorkerCard, WorkerOutcomes } from '@/components/team/WorkerEvidence';
+import { TeamShiftNotes } from '@/components/team/TeamShiftNotes';
+import { WorkerCard } from '@/components/team/WorkerCard';
+import { WorkerOutcomes } from '@/components/team/WorkerOutcomes';
 import { Button } from '@/components/ui/Button';
 import { ErrorState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
@@ -18,8 +20,8 @@ import { useAcceptReviews } from '@/hooks/useAcceptReviews';
 import { useTeamShift } from '@/hooks/useTeamShifts';
 import { useWorkedTimesText } from '@/hooks/useWorkedTimesText';
 import { getErrorKind } from '@/lib/api/errors';
-import { listReasons } from '@/lib/team/shiftReviews';
-import { listWorkers } from '@/lib/team/teamShift';
+import { shortenAddress } from '@/lib/shifts/shift';
+import { listWorkerReasons, listWorkers } from '@/lib/team/teamShift';
 
 export function TeamShiftScreen({ route }: ScreenProps<'TeamShift'>): ReactElement {
   const { t } = useTranslation();
@@ -50,26 +52,34 @@ export function TeamShiftScreen({ route }: ScreenProps<'TeamShift'>): ReactEleme
         review?.status === 'open' && (
           <>
             {errorMessage && <Notice tone="danger" message={errorMessage} />}
-            {proposedTimes && (
-              <Text variant="supporting" isCentered>
-                {t('team.accept.records', { times: describeTimes(proposedTimes) })}
-              </Text>
-            )}
+            <Text variant="supporting" isCentered>
+              {proposedTimes
+                ? t('team.accept.records', { times: describeTimes(proposedTimes) })
+                : t('team.accept.changesNothing')}
+            </Text>
             <Button label={t('team.accept.action')} onPress={() => accept([review])} />
           </>
         )
       }
     >
       <SyncNotice />
-      <TeamShiftCard detail={detail} />
-      {listReasons(review).map((reason) => (
+      <ShiftSummaryCard
+        shift={detail.shift}
+        clientName={detail.clientName}
+        clientDetail={shortenAddress(detail.address)}
+      />
+      {review?.pendingReasons.map((reason) => (
         <Notice
           key={reason}
           tone="warning"
           icon={REASON_ICONS[reason]}
           title={`${t(`team.reviews.reasons.${reason}`)}.`}
           message={t(`team.reviews.explanations.${reason}`)}
-        />
+        >
+          {listWorkerReasons(detail, reason).map((text, index) => (
+            <Text key={index} variant="label">{`“${text}”`}</Text>
+          ))}
+        </Notice>
       ))}
       {(review?.status === 'accepted' || review?.status === 'corrected') && (
         <Notice tone="success" message={t(`team.shift.decided.${review.status}`)} />
@@ -79,6 +89,7 @@ export function TeamShiftScreen({ route }: ScreenProps<'TeamShift'>): ReactEleme
         <WorkerCard key={worker.id} detail={detail} worker={worker} />
       ))}
       <ShiftHistory detail={detail} />
+      <TeamShiftNotes shift={detail.shift} />
       {workers.map((worker) => (
         <WorkerOutcomes key={worker.id} detail={detail} worker={worker} />
       ))}

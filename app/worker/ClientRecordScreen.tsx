@@ -17,7 +17,6 @@ import { StackScreen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useClientRecord } from '@/hooks/useClientRecord';
-import { useDefaultShift } from '@/hooks/useDefaultShift';
 import { useUserServices } from '@/hooks/useServices';
 
 const SECTIONS = ['about', 'notes', 'documents', 'media'] as const;
@@ -30,8 +29,6 @@ export function ClientRecordScreen({
   const { syncEngine } = useUserServices();
   const { clientId } = route.params;
   const { record, error, refetch } = useClientRecord(clientId);
-  const shift = useDefaultShift();
-  const shiftId = shift?.clientId === clientId ? shift.id : undefined;
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('about');
 
   if (!record) {
@@ -63,7 +60,7 @@ export function ClientRecordScreen({
         label: t('clients.addNote'),
         onPress() {
           setSection('notes');
-          navigation.navigate('NoteEditor', { clientId, shiftId });
+          navigation.navigate('NoteEditor', { clientId });
         },
       }}
     />

@@ -52,6 +52,7 @@ function ClockOutQuestions({ shift, client }: { shift: Shift; client: Client }):
     },
   });
   const stepProps = { control: form.control, clientName: getClientFirstName(client) };
+  const isLastStep = stepIndex === stepCount - 1;
   const progressLabel = t('clockOut.step', { number: stepIndex + 1, count: stepCount });
   useEffect(() => AccessibilityInfo.announceForAccessibility(progressLabel), [progressLabel]);
   const times = {
@@ -73,37 +74,40 @@ function ClockOutQuestions({ shift, client }: { shift: Shift; client: Client }):
             <DraftStatus state={questions.saveState} />
           )}
           <Button
-            label={t(stepIndex === stepCount - 1 ? 'clockOut.finish' : 'clockOut.next')}
+            label={t(isLastStep ? 'clockOut.finish' : 'clockOut.next')}
+            trailingIcon={isLastStep ? undefined : 'arrow-right'}
             onPress={questions.completeStep}
           />
         </>
       }
     >
-      <Column>
-        <Text variant="section">{progressLabel}</Text>
-        <ProgressBar label={progressLabel} fraction={(stepIndex + 1) / stepCount} />
+      <Column gap="lg">
+        <Column>
+          <Text variant="section">{progressLabel}</Text>
+          <ProgressBar label={progressLabel} fraction={(stepIndex + 1) / stepCount} />
+        </Column>
+        {step === 'support' && (
+          <>
+            <Notice
+              tone="success"
+              title={
+                shift.clockOutAt && !openRequest
+                  ? t('clockOut.timeSaved', { time: formatter.formatTime(shift.clockOutAt) })
+                  : t('clockOut.requestSaved')
+              }
+              message={t('clockOut.answerLater')}
+            />
+            <SupportStep {...stepProps} shiftId={shift.id} tasks={tasks} />
+          </>
+        )}
+        {step === 'travel' && (
+          <>
+            <TravelStep {...stepProps} />
+            <UnwrittenWork shift={shift} />
+          </>
+        )}
+        {step === 'confirmation' && <ConfirmationStep {...stepProps} times={times} />}
       </Column>
-      {step === 'support' && (
-        <>
-          <Notice
-            tone="success"
-            title={
-              shift.clockOutAt && !openRequest
-                ? t('clockOut.timeSaved', { time: formatter.formatTime(shift.clockOutAt) })
-                : t('clockOut.requestSaved')
-            }
-            message={t('clockOut.answerLater')}
-          />
-          <SupportStep {...stepProps} shiftId={shift.id} tasks={tasks} />
-        </>
-      )}
-      {step === 'travel' && (
-        <>
-          <TravelStep {...stepProps} />
-          <UnwrittenWork shift={shift} />
-        </>
-      )}
-      {step === 'confirmation' && <ConfirmationStep {...stepProps} times={times} />}
     </StackScreen>
   );
 }

@@ -2,7 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/types';
+import { Directions } from '@/components/clients/Directions';
+import { KeyNeeds } from '@/components/clients/KeyNeeds';
 import { ConfirmationSummary } from '@/components/clockOut/ConfirmationSummary';
+import { OverdueClockOutNotice } from '@/components/clockOut/OverdueClockOutNotice';
 import { TaskChecklist, TaskSummary } from '@/components/clockOut/TaskSections';
 import { TimesSection } from '@/components/clockOut/TimesSection';
 import { ShiftForms } from '@/components/forms/ShiftForms';
@@ -12,16 +15,13 @@ import { ClientAlerts } from '@/components/shifts/ClientAlerts';
 import { RemovedShiftScreen } from '@/components/shifts/RemovedShiftScreen';
 import { ShiftFooter } from '@/components/shifts/ShiftFooter';
 import { ShiftSummaryCard } from '@/components/shifts/ShiftSummaryCard';
-import { Directions, KeyNeeds } from '@/components/shifts/VisitDetails';
 import { SyncNotice } from '@/components/sync/SyncNotice';
 import { SyncStateBadge } from '@/components/sync/SyncStateBadge';
-import { ListGroup, ListRow } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { StackScreen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useSyncState } from '@/hooks/useOutbox';
 import { useRecord } from '@/hooks/useRecords';
-import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useUserServices } from '@/hooks/useServices';
 import { useShiftEvidence } from '@/hooks/useShiftEvidence';
 import { useShift } from '@/hooks/useShifts';
@@ -36,7 +36,6 @@ export function ShiftDetailScreen({ route }: ScreenProps<'ShiftDetail'>): ReactE
 
 function ShiftDetail({ shift, client }: { shift: Shift; client: Client }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
   const { syncEngine } = useUserServices();
   const evidence = useShiftEvidence(shift);
   const { tasks, confirmation } = evidence;
@@ -50,7 +49,16 @@ function ShiftDetail({ shift, client }: { shift: Shift; client: Client }): React
       footer={<ShiftFooter shift={shift} client={client} />}
     >
       <SyncNotice />
-      <ShiftSummaryCard shift={shift} client={client} />
+      <ShiftSummaryCard
+        shift={shift}
+        clientName={client.fullName}
+        clientDetail={
+          client.preferredName
+            ? t('clients.preferredName', { name: client.preferredName })
+            : t('clients.record')
+        }
+      />
+      <OverdueClockOutNotice shift={shift} />
       {shift.status === 'cancelled' && isClockedIn(shift) && (
         <Notice tone="warning" message={t('shifts.cancelledWhileClockedIn')} />
       )}
@@ -74,17 +82,10 @@ function ShiftDetail({ shift, client }: { shift: Shift; client: Client }): React
       ) : (
         <TaskSummary tasks={tasks} />
       )}
-      {isClockedIn(shift) && <Handover shift={shift} />}
       <KeyNeeds client={client} />
       <ShiftForms shift={shift} />
       <ShiftNotes shift={shift} />
-      <ListGroup>
-        <ListRow
-          icon="camera"
-          title={t('shifts.addMedia')}
-          onPress={() => navigation.navigate('MediaCapture', { clientId: client.id })}
-        />
-      </ListGroup>
+      {isClockedIn(shift) && <Handover shift={shift} />}
       {hasStarted && <Directions client={client} otherAddress={shift.address} />}
       <TimesSection shift={shift} evidence={evidence} />
     </StackScreen>

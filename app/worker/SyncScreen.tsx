@@ -50,7 +50,7 @@ export function SyncScreen(): ReactElement {
       <ItemSection title={t('sync.failed')} items={listItems('failed')} />
       <ItemSection title={t('sync.waiting')} items={listItems('pending')} />
       <UploadList />
-      <DraftsSection />
+      <DraftsSection hasFormAddenda={false} />
       <UnfinishedSection />
       {totalCount === 0 && (
         <EmptyState

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DocumentRow } from '@/components/documents/DocumentRow';
-import { Directions, KeyNeeds } from '@/components/shifts/VisitDetails';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { DetailRow, ListGroup, ListRow } from '@/components/ui/List';
@@ -15,6 +14,9 @@ import { formatNdisNumber } from '@/lib/clients/client';
 import { getClientFirstName } from '@/lib/people/names';
 import { formatPhoneNumber } from '@/lib/people/phoneNumbers';
 import { formatDateWithYear } from '@/lib/time/plainDate';
+
+import { Directions } from './Directions';
+import { KeyNeeds } from './KeyNeeds';
 
 /** What a worker needs to know, most urgent first. */
 export function ClientOverview({ client, contacts, documents }: ClientRecord): ReactElement {

@@ -17,8 +17,8 @@ export function ClientSummaryCard({ client }: { client: Client }): ReactElement 
   const alertCount = client.alerts.length;
   return (
     <HeroCard>
-      <Row gap="lg" wrap>
-        <Avatar name={client.fullName} size={60} />
+      <Row gap="md" wrap>
+        <Avatar name={client.fullName} size={52} />
         <Column gap="none" style={styles.names}>
           <Text variant="heading" role="heading">
             {client.fullName}

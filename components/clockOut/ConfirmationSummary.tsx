@@ -34,7 +34,11 @@ export function ConfirmationSummary({
       <ListRow
         icon="truck"
         title={t('clockOut.summary.travel')}
-        subtitle={t('clockOut.summary.distances', { toClient, withClient })}
+        subtitle={
+          toClient + withClient > 0
+            ? t('clockOut.summary.distances', { toClient, withClient })
+            : t('clockOut.summary.noTravel')
+        }
       />
     </ListGroup>
   );

@@ -3,16 +3,14 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { OnCallNotice } from '@/components/incidents/OnCallNotice';
 import { RadioList } from '@/components/ui/Choices';
 import { FieldError } from '@/components/ui/Field';
 import { Column } from '@/components/ui/Layout';
-import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { FormTextField, Input } from '@/components/ui/TextField';
 import { MAX_REASON_LENGTH } from '@/constants/limits';
 import { SPACING } from '@/constants/theme';
-import { useDeviceLinks } from '@/hooks/useDeviceLinks';
-import { useOrganisation } from '@/hooks/useRecords';
 import { isReasonMissing, type Answers } from '@/lib/clockOut/answers';
 import type { ShiftTask } from '@/lib/clockOut/tasks';
 
@@ -32,8 +30,6 @@ export function SupportStep({
   tasks,
 }: SupportStepProps): ReactElement {
   const { t } = useTranslation();
-  const { callPhone } = useDeviceLinks();
-  const onCallPhone = useOrganisation()?.onCallPhone;
   const { field: outcome } = useController({ control, name: 'outcome' });
   const question = t('clockOut.support.question', { name });
   return (
@@ -51,23 +47,10 @@ export function SupportStep({
         onChange={outcome.onChange}
       />
       {outcome.value === 'delivered' ? (
-        <TaskChecklist
-          shiftId={shiftId}
-          tasks={tasks}
-          hint={t('clockOut.support.tasksHint')}
-          renderBelowTask={(task) => !task.isDone && <TaskReason control={control} task={task} />}
-        />
+        <TasksWithReasons control={control} shiftId={shiftId} tasks={tasks} />
       ) : (
         <>
-          <Notice
-            tone="warning"
-            message={t('clockOut.support.absenceWarning', { name })}
-            action={
-              onCallPhone
-                ? { label: t('clockOut.support.callOnCall'), onPress: () => callPhone(onCallPhone) }
-                : undefined
-            }
-          />
+          <OnCallNotice message={t('clockOut.support.absenceWarning', { name })} />
           <FormTextField
             control={control}
             name="absenceDetails"
@@ -82,29 +65,45 @@ export function SupportStep({
   );
 }
 
-function TaskReason({
+function TasksWithReasons({
   control,
-  task,
-}: {
-  control: Control<Answers>;
-  task: ShiftTask;
-}): ReactElement {
+  shiftId,
+  tasks,
+}: Omit<SupportStepProps, 'clientName'>): ReactElement {
   const { t } = useTranslation();
   // The reasons are one field, because a task's key is not a valid field path.
-  const { field, fieldState } = useController({ control, name: 'taskReasons' });
-  const error = isReasonMissing(task, field.value) ? fieldState.error?.message : undefined;
+  const {
+    field: { ref, value: reasons, onChange },
+    fieldState,
+  } = useController({ control, name: 'taskReasons' });
+  const unexplainedTasks = tasks.filter((task) => isReasonMissing(task, reasons));
+
+  function renderReason(task: ShiftTask): ReactElement {
+    const error = unexplainedTasks.includes(task) ? fieldState.error?.message : undefined;
+    return (
+      <Column gap="xs" style={styles.reason}>
+        <Input
+          // A failed step focuses the input that has the ref, which brings its error into view.
+          ref={task === unexplainedTasks[0] ? ref : undefined}
+          label={t('clockOut.support.taskReason', { task: task.task })}
+          placeholder={t('clockOut.support.taskReasonPlaceholder')}
+          maxLength={MAX_REASON_LENGTH}
+          isInvalid={Boolean(error)}
+          value={reasons[task.key] ?? ''}
+          onChangeText={(text) => onChange({ ...reasons, [task.key]: text })}
+        />
+        {error ? <FieldError message={error} /> : null}
+      </Column>
+    );
+  }
+
   return (
-    <Column gap="xs" style={styles.reason}>
-      <Input
-        label={t('clockOut.support.taskReason', { task: task.task })}
-        placeholder={t('clockOut.support.taskReasonPlaceholder')}
-        maxLength={MAX_REASON_LENGTH}
-        isInvalid={Boolean(error)}
-        value={field.value[task.key] ?? ''}
-        onChangeText={(text) => field.onChange({ ...field.value, [task.key]: text })}
-      />
-      {error ? <FieldError message={error} /> : null}
-    </Column>
+    <TaskChecklist
+      shiftId={shiftId}
+      tasks={tasks}
+      hint={t('clockOut.support.tasksHint')}
+      renderBelowTask={(task) => !task.isDone && renderReason(task)}
+    />
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DraftRow } from '@/components/notes/DraftRow';
 import { SyncStateBadge } from '@/components/sync/SyncStateBadge';
 import { IconTile, type IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/List';
@@ -46,23 +47,15 @@ interface FormDraftRowProps {
 }
 
 export function FormDraftRow({ draft, showsClient }: FormDraftRowProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const formatter = useTimeFormatter();
   const { id, clientId, shiftId, templateVersion } = draft;
   const { templateId, name } = templateVersion;
   const client = useRecord('clients', showsClient ? clientId : null);
   return (
-    <ListRow
-      leading={<IconTile name="edit-3" color="info" />}
+    <DraftRow
       title={name}
-      subtitle={[
-        t('forms.status.draft'),
-        client && getClientName(client),
-        formatter.formatDayAndTime(draft.createdAt),
-      ]
-        .filter(Boolean)
-        .join(' · ')}
+      clientName={client && getClientName(client)}
+      time={draft.createdAt}
       onPress={() =>
         navigation.navigate('FormRunner', { templateId, clientId, shiftId, draftId: id })
       }

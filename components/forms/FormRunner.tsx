@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 
+import { DeleteDraftButton } from '@/components/notes/DeleteDraftButton';
 import { DraftStatus } from '@/components/sync/DraftStatus';
 import { Button } from '@/components/ui/Button';
 import { ButtonPair } from '@/components/ui/ButtonPair';
@@ -112,12 +113,7 @@ export function FormRunner({ draft }: { draft: FormDraft }): ReactElement {
       </View>
       <Column style={styles.discard}>
         {isTextLarge && previousButton && <Button variant="secondary" {...previousButton} />}
-        <Button
-          variant="link"
-          icon="trash-2"
-          label={t('forms.runner.deleteDraft')}
-          onPress={actions.discard}
-        />
+        <DeleteDraftButton onDelete={actions.discard} />
       </Column>
     </StackScreen>
   );

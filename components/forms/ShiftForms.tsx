@@ -23,32 +23,15 @@ export function ShiftForms({ shift }: ShiftFormsProps): ReactElement {
     total: forms.length,
   };
 
-  function renderRow(form: ShiftForm): ReactElement {
-    switch (form.status) {
-      case 'notStarted':
-        return (
-          <NewFormRow
-            key={form.templateId}
-            name={form.template.name}
-            kind={form.template.kind}
-            subtitle={t('forms.status.notStarted')}
-            target={{ ...target, templateId: form.templateId }}
-          />
-        );
-      case 'inProgress':
-        return <FormDraftRow key={form.draft.id} draft={form.draft} />;
-      case 'submitted':
-        return <FormResponseRow key={form.response.id} response={form.response} />;
-    }
-  }
-
   return (
     <Section
       title={t('forms.title')}
       detail={forms.length > 0 ? t('forms.doneCount', counts) : undefined}
     >
       <ListGroup>
-        {forms.map(renderRow)}
+        {forms.map((form) => (
+          <ShiftFormRow key={form.key} form={form} shift={shift} />
+        ))}
         <ListRow
           icon="plus"
           title={t(forms.length > 0 ? 'forms.fillInAnother' : 'forms.fillIn')}
@@ -57,4 +40,23 @@ export function ShiftForms({ shift }: ShiftFormsProps): ReactElement {
       </ListGroup>
     </Section>
   );
+}
+
+export function ShiftFormRow({ form, shift }: ShiftFormsProps & { form: ShiftForm }): ReactElement {
+  const { t } = useTranslation();
+  switch (form.status) {
+    case 'notStarted':
+      return (
+        <NewFormRow
+          name={form.template.name}
+          kind={form.template.kind}
+          subtitle={t('forms.status.notStarted')}
+          target={{ clientId: shift.clientId, shiftId: shift.id, templateId: form.templateId }}
+        />
+      );
+    case 'inProgress':
+      return <FormDraftRow draft={form.draft} />;
+    case 'submitted':
+      return <FormResponseRow response={form.response} />;
+  }
 }

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { useDeviceLinks } from '@/hooks/useDeviceLinks';
 import { useAuthorName } from '@/hooks/useNotes';
-import { useOrganisation, useRecord } from '@/hooks/useRecords';
+import { useRecord } from '@/hooks/useRecords';
 import { useSyncProblem } from '@/hooks/useSyncSummary';
 import { useTimeFormatter } from '@/hooks/useTime';
 import { getThreadSyncState, type NoteThread } from '@/lib/notes/thread';
-import { formatPhoneNumber } from '@/lib/people/phoneNumbers';
+
+import { OnCallNotice } from './OnCallNotice';
 
 const EMERGENCY_NUMBER = '000';
 
@@ -62,20 +63,4 @@ export function IncidentStatusNotice({ thread }: { thread: NoteThread }): ReactE
   if (receipt.alertedAt)
     return <OnCallNotice icon="bell" message={t('incidents.status.alerted')} />;
   return <Notice tone="info" icon="send" message={t('incidents.status.sent')} />;
-}
-
-function OnCallNotice(props: {
-  icon: 'wifi-off' | 'clock' | 'bell';
-  message: string;
-}): ReactElement {
-  const { t } = useTranslation();
-  const { callPhone } = useDeviceLinks();
-  const onCallPhone = useOrganisation()?.onCallPhone;
-  const action = onCallPhone
-    ? {
-        label: t('incidents.callOnCall', { number: formatPhoneNumber(onCallPhone) }),
-        onPress: () => callPhone(onCallPhone),
-      }
-    : undefined;
-  return <Notice tone="warning" {...props} action={action} />;
 }

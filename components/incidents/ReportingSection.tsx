@@ -12,7 +12,7 @@ import { ClassificationCard } from './ClassificationCard';
 import { ClassificationSheet } from './ClassificationSheet';
 import { PastTimeSheet } from './PastTimeSheet';
 
-/** When the provider became aware, the schemes that apply, and their deadlines. */
+/** The schemes that apply with their deadlines, and when the provider became aware. */
 export function ReportingSection({ review }: { review: Schemas['IncidentReview'] }): ReactElement {
   const { t } = useTranslation();
   const formatter = useTimeFormatter();
@@ -30,6 +30,13 @@ export function ReportingSection({ review }: { review: Schemas['IncidentReview']
 
   return (
     <Section title={t('incidents.review.reporting')}>
+      {review.classifications.map((classification) => (
+        <ClassificationCard
+          key={classification.id}
+          review={review}
+          classification={classification}
+        />
+      ))}
       <ListGroup>
         <ListRow
           icon="eye"
@@ -50,13 +57,6 @@ export function ReportingSection({ review }: { review: Schemas['IncidentReview']
           />
         )}
       </ListGroup>
-      {review.classifications.map((classification) => (
-        <ClassificationCard
-          key={classification.id}
-          review={review}
-          classification={classification}
-        />
-      ))}
       <Text variant="supporting">{t('incidents.review.disclaimer')}</Text>
       {openSheet === 'awareness' && (
         <PastTimeSheet

@@ -1,10 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { SPACING } from '@/constants/theme';
 import { useUserServices } from '@/hooks/useServices';
 import { formatFileSize } from '@/lib/media/fileTypes';
 import { MAX_CAPTION_LENGTH } from '@/lib/media/limits';
@@ -38,7 +40,7 @@ export function StagedUploadCard({
   }
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <MediaThumbnail media={upload} aspectRatio={upload.kind === 'photo' ? 4 / 3 : 3} />
       <TextField
         label={t('media.capture.caption')}
@@ -61,3 +63,6 @@ export function StagedUploadCard({
     </Card>
   );
 }
+
+// The Remove link's touch target supplies the bottom padding.
+const styles = StyleSheet.create({ card: { paddingBottom: SPACING.xs } });

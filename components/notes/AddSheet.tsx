@@ -1,16 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ClientOptions } from '@/components/clients/ClientOptions';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { Sheet } from '@/components/ui/Sheet';
-import { useDefaultShift } from '@/hooks/useDefaultShift';
-import { useRecordList } from '@/hooks/useRecords';
+import { useClientOptions, type ClientOption } from '@/hooks/useClientOptions';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
-import { getClientName } from '@/lib/people/names';
-
-import { SearchableOptions } from './ChoiceSheet';
+import { useDueClientId } from '@/hooks/useShifts';
 
 const ACTIONS = [
   { name: 'note', icon: 'edit-3' },
@@ -26,7 +23,7 @@ interface AddSheetProps {
   onClose(): void;
 }
 
-/** Starts a record for the current client, or asks which client. */
+/** Starts a record for the client whose shift is due, or for one that the user chooses. */
 export function AddSheet({ isOpen, onClose }: AddSheetProps): ReactElement | null {
   return isOpen ? <OpenAddSheet onClose={onClose} /> : null;
 }
@@ -34,48 +31,47 @@ export function AddSheet({ isOpen, onClose }: AddSheetProps): ReactElement | nul
 function OpenAddSheet({ onClose }: Pick<AddSheetProps, 'onClose'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const clients = useRecordList('clients');
-  const shift = useDefaultShift();
-  const onlyClientId = clients.length === 1 ? clients[0]?.id : undefined;
-  const [clientId, setClientId] = useState(shift?.clientId ?? onlyClientId);
+  const clients = useClientOptions();
+  const [clientId, setClientId] = useState(useDueClientId());
+  // While the sheet asks for a client: the action to start next, if one was chosen.
+  const [clientPrompt, setClientPrompt] = useState<{ action?: ActionName } | null>(null);
   const client = clients.find(({ id }) => id === clientId);
 
-  function startRecord(action: ActionName, clientId: string): void {
-    const target = { clientId, shiftId: shift?.clientId === clientId ? shift.id : undefined };
-    onClose();
-    if (action === 'note') navigation.navigate('NoteEditor', target);
-    if (action === 'incident') navigation.navigate('NoteEditor', { ...target, type: 'incident' });
-    if (action === 'photo') navigation.navigate('MediaCapture', { clientId });
-    if (action === 'form') navigation.navigate('FormPicker', target);
+  function startRecord(action: ActionName, clientId: string | undefined): void {
+    // The editor asks for a missing client itself, so that an incident report opens at once.
+    if (action === 'note' || action === 'incident') {
+      onClose();
+      navigation.navigate('NoteEditor', {
+        clientId,
+        type: action === 'note' ? 'progress' : action,
+      });
+    } else if (clientId) {
+      onClose();
+      navigation.navigate(action === 'photo' ? 'MediaCapture' : 'FormPicker', { clientId });
+    } else {
+      setClientPrompt({ action });
+    }
   }
 
-  if (!client) {
-    const options = clients
-      .map((entry) => ({ value: entry.id, label: getClientName(entry) }))
-      .sort((first, second) => first.label.localeCompare(second.label));
-    const question = t('notes.add.clientQuestion');
+  function chooseClient({ id }: ClientOption): void {
+    if (clientPrompt?.action) return startRecord(clientPrompt.action, id);
+    setClientId(id);
+    setClientPrompt(null);
+  }
+
+  if (clientPrompt) {
     return (
-      <Sheet isOpen onClose={onClose} title={question}>
-        {options.length > 0 ? (
-          <SearchableOptions
-            label={question}
-            options={options}
-            value={null}
-            onChange={setClientId}
-          />
-        ) : (
-          <EmptyState
-            icon="users"
-            title={t('notes.add.noClientsTitle')}
-            message={t('notes.add.noClientsMessage')}
-          />
-        )}
+      <Sheet isOpen onClose={onClose} title={t('clients.choice.question')}>
+        <ClientOptions clientId={clientId} onChoose={chooseClient} />
       </Sheet>
     );
   }
-
   return (
-    <Sheet isOpen onClose={onClose} title={t('notes.add.title', { name: getClientName(client) })}>
+    <Sheet
+      isOpen
+      onClose={onClose}
+      title={client ? t('notes.add.title', { name: client.name }) : t('notes.add.question')}
+    >
       <ListGroup>
         {ACTIONS.map(({ name, icon }) => (
           <ListRow
@@ -83,16 +79,16 @@ function OpenAddSheet({ onClose }: Pick<AddSheetProps, 'onClose'>): ReactElement
             icon={icon}
             title={t(`notes.add.${name}`)}
             subtitle={t(`notes.add.${name}Hint`)}
-            onPress={() => startRecord(name, client.id)}
+            onPress={() => startRecord(name, client?.id)}
           />
         ))}
       </ListGroup>
-      {clients.length > 1 && (
+      {client && clients.length > 1 && (
         <Button
           variant="secondary"
           icon="users"
           label={t('notes.add.changeClient')}
-          onPress={() => setClientId(undefined)}
+          onPress={() => setClientPrompt({})}
         />
       )}
     </Sheet>

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { Section } from '@/components/ui/Section';
-import { useClientThreads } from '@/hooks/useNotes';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { useClientNoteHistory } from '@/hooks/useNotes';
+import { useRecord } from '@/hooks/useRecords';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 
 import { NoteCard } from './NoteCard';
@@ -15,24 +17,22 @@ const RECENT_NOTE_COUNT = 3;
 export function ClientNotes({ clientId }: { clientId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const threads = useClientThreads(clientId).slice(0, RECENT_NOTE_COUNT);
+  // A coordinator can open a client who is not on their own roster, and so has no cached notes.
+  const isCached = useRecord('clients', clientId) !== undefined;
+  const { threads, authors, query } = useClientNoteHistory(clientId, !isCached);
 
   return (
     <Section title={t('notes.list.recent')}>
       <NoteDrafts isMatch={(draft) => draft.clientId === clientId} />
-      {threads.map((thread) => (
-        <NoteCard key={thread.note.id} thread={thread} />
+      {query.isLoading && <Skeleton heights={[132]} />}
+      {threads.slice(0, RECENT_NOTE_COUNT).map((thread) => (
+        <NoteCard key={thread.note.id} thread={thread} authors={authors} />
       ))}
       <ListGroup>
         <ListRow
           icon="list"
           title={t('notes.list.showAll')}
           onPress={() => navigation.navigate('ClientNotes', { clientId })}
-        />
-        <ListRow
-          icon="edit-3"
-          title={t('notes.list.write')}
-          onPress={() => navigation.navigate('NoteEditor', { clientId })}
         />
       </ListGroup>
     </Section>

@@ -1,10 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useAction } from '@/hooks/useAction';
 import { useOutboxItems } from '@/hooks/useOutbox';
 import { useRecord } from '@/hooks/useRecords';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
@@ -18,54 +18,38 @@ import type { OutboxItem } from '@/lib/sync/outboxItem';
 export function FailedNoteActions({ noteId }: { noteId: string }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const { adapters, drafts, media, outbox, serverClock, syncEngine } = useUserServices();
-  const getErrorMessage = useErrorMessage();
+  const { outbox, reopenAsDraft, syncEngine } = useUserServices();
+  const { errorMessage, run } = useAction();
   const item = useOutboxItems('note').find(({ recordId }) => recordId === noteId);
   const client = useRecord('clients', item?.payload.clientId);
-  const [error, setError] = useState<unknown>(null);
   if (!item) return null;
 
-  async function editAsDraft({
-    id,
-    recordId,
-    payload,
-    lastError,
-  }: OutboxItem<'note'>): Promise<void> {
+  async function editAsDraft({ payload, lastError }: OutboxItem<'note'>): Promise<void> {
     // An addendum whose note is gone can only be sent as a note of its own.
     const parentNoteId = lastError === 'not_found' ? null : payload.parentNoteId;
-    // The old id can belong to a conflicting record on the server.
-    const draftId = adapters.crypto.createUuid();
     const clientName = client ? getClientName(client) : t('notes.unknownClient');
-    await drafts.getState().save({
-      id: draftId,
-      kind: NOTE_DRAFT_KIND,
-      updatedAt: serverClock.getIsoNow(),
-      data: convertPayloadToDraft({ ...payload, parentNoteId }, clientName),
-    });
-    await media.uploads.getState().moveDraft(recordId, draftId);
-    await outbox.getState().remove([id]);
-    navigation.replace('NoteEditor', { noteId: draftId, clientId: payload.clientId });
+    const data = convertPayloadToDraft({ ...payload, parentNoteId }, clientName);
+    const draftId = await reopenAsDraft(noteId, { kind: NOTE_DRAFT_KIND, data });
+    navigation.replace('NoteEditor', { noteId: draftId });
   }
 
   return (
     <>
       <Notice
         tone="danger"
-        message={
-          error ? getErrorMessage(error) : t(`sync.failures.${getFailureKey(item.lastError)}`)
-        }
+        message={errorMessage ?? t(`sync.failures.${getFailureKey(item.lastError)}`)}
       />
       <Row wrap>
         <Button
           isCompact
           label={t('common.tryAgain')}
-          onPress={() => outbox.getState().retry(item.id).then(syncEngine.resume, setError)}
+          onPress={() => run(() => outbox.getState().retry(item.id).then(syncEngine.resume))}
         />
         <Button
           isCompact
           variant="secondary"
           label={t('notes.detail.editAsDraft')}
-          onPress={() => editAsDraft(item).catch(setError)}
+          onPress={() => run(() => editAsDraft(item))}
         />
       </Row>
     </>

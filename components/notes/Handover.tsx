@@ -38,16 +38,16 @@ function ClientHandover({
   const handover = buildHandover({
     userId: useUserServices().user.id,
     client,
-    // The shift's own clock-in and notes do not count as the last visit.
+    // The shift's own clock-in and notes do not count as the last shift.
     shifts: useShifts().filter(({ id }) => id !== shiftId),
     threads: useClientThreads(client.id).filter(({ note }) => note.shiftId !== shiftId),
     incidentHandovers: useRecordList('incidentHandovers'),
     documents: useRecordList('documents'),
   });
-  const { lastVisitAt, threads, documents } = handover;
+  const { lastShiftAt, threads, documents } = handover;
   const count = countHandoverItems(handover);
   const hiddenNoteCount = threads.length - SHOWN_NOTE_COUNT;
-  if (count === 0 && lastVisitAt === null) return null;
+  if (count === 0 && lastShiftAt === null) return null;
 
   return (
     <Section
@@ -55,10 +55,10 @@ function ClientHandover({
       detail={count > 0 ? t('notes.handover.newCount', { count }) : undefined}
     >
       <Text variant="supporting">
-        {lastVisitAt === null
+        {lastShiftAt === null
           ? t('notes.handover.recent')
           : t(count === 0 ? 'notes.handover.nothingNew' : 'notes.handover.since', {
-              day: formatter.formatDay(lastVisitAt),
+              day: formatter.formatDay(lastShiftAt),
             })}
       </Text>
       {handover.haveAlertsChanged && (

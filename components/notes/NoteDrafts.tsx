@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/ui/Badge';
-import { ListGroup, ListRow } from '@/components/ui/List';
+import { ListGroup } from '@/components/ui/List';
 import { useNoteDrafts } from '@/hooks/useNotes';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
-import { useTimeFormatter } from '@/hooks/useTime';
 import type { NoteDraft } from '@/lib/notes/draft';
 import type { Draft } from '@/stores/drafts';
+
+import { DraftRow } from './DraftRow';
 
 /** Reads the drafts itself, so that typing does not re-render the screen below the editor. */
 export function NoteDrafts(props: { isMatch(draft: NoteDraft): boolean }): ReactElement | null {
@@ -22,18 +22,21 @@ export function NoteDrafts(props: { isMatch(draft: NoteDraft): boolean }): React
   );
 }
 
-export function NoteDraftRow({ draft }: { draft: Draft<NoteDraft> }): ReactElement {
+interface NoteDraftRowProps {
+  draft: Draft<NoteDraft>;
+  showsClient?: boolean;
+}
+
+export function NoteDraftRow({ draft, showsClient }: NoteDraftRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const formatter = useTimeFormatter();
-  const { clientId, clientName, parentNoteId, values } = draft.data;
+  const { clientName, parentNoteId, values } = draft.data;
   return (
-    <ListRow
-      icon={values.type === 'incident' ? 'alert-triangle' : 'file-text'}
+    <DraftRow
       title={parentNoteId ? t('notes.addendum') : t(`notes.typeNames.${values.type}`)}
-      subtitle={`${clientName} · ${formatter.formatDayAndTime(draft.updatedAt)}`}
-      value={<Badge tone="info" icon="edit-3" label={t('notes.drafts.draft')} />}
-      onPress={() => navigation.navigate('NoteEditor', { noteId: draft.id, clientId })}
+      clientName={showsClient ? clientName : undefined}
+      time={draft.updatedAt}
+      onPress={() => navigation.navigate('NoteEditor', { noteId: draft.id })}
     />
   );
 }

@@ -60,7 +60,8 @@ export function NoteList({
   );
 }
 
-function NoteListFooter({ query }: { query: NotePagesQuery }): ReactElement | null {
+/** The state of the next page: loading, failed, or a button that loads it. */
+export function NoteListFooter({ query }: { query: NotePagesQuery }): ReactElement | null {
   const { t } = useTranslation();
   const formatter = useTimeFormatter();
   const getErrorMessage = useErrorMessage();

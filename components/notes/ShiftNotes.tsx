@@ -10,7 +10,7 @@ import type { Shift } from '@/lib/shifts/shift';
 import { NoteCard } from './NoteCard';
 import { NoteDrafts } from './NoteDrafts';
 
-/** A shift's drafts and notes. */
+/** A shift's drafts and notes, and the ways to add to them. */
 export function ShiftNotes({ shift }: { shift: Pick<Shift, 'id' | 'clientId'> }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
@@ -33,6 +33,11 @@ export function ShiftNotes({ shift }: { shift: Pick<Shift, 'id' | 'clientId'> })
           icon="alert-triangle"
           title={t('notes.list.reportIncident')}
           onPress={() => navigation.navigate('NoteEditor', { clientId, shiftId, type: 'incident' })}
+        />
+        <ListRow
+          icon="camera"
+          title={t('media.addPhotoOrFile')}
+          onPress={() => navigation.navigate('MediaCapture', { clientId })}
         />
       </ListGroup>
     </Section>

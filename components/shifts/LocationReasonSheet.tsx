@@ -13,10 +13,10 @@ import { useDeviceLinks } from '@/hooks/useDeviceLinks';
 import { formatDistance } from '@/lib/shifts/location';
 
 const REASONS = {
-  outside: ['elsewhere', 'wrongAddress', 'wrongLocation', 'other'],
+  clock_in: ['elsewhere', 'wrongAddress', 'wrongLocation', 'other'],
+  clock_out: ['finishedElsewhere', 'alreadyLeft', 'wrongAddress', 'wrongLocation', 'other'],
   unavailable: ['noSignal', 'locationOff', 'other'],
 } as const;
-
 type Reason = (typeof REASONS)[keyof typeof REASONS][number];
 
 interface LocationReasonSheetProps {
@@ -53,10 +53,13 @@ export function LocationReasonSheet(props: LocationReasonSheetProps): ReactEleme
 function ReasonForm({ clocking, attempt }: LocationReasonSheetProps): ReactElement {
   const { t } = useTranslation();
   const { openSettings } = useDeviceLinks();
-  const [reason, setReason] = useState<Reason | null>(null);
+  const [chosenReason, setChosenReason] = useState<Reason | null>(null);
   const [details, setDetails] = useState('');
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const { check } = attempt;
+  const { check, kind } = attempt;
+  const reasons: readonly Reason[] = REASONS[check.flag === 'unavailable' ? 'unavailable' : kind];
+  // Checking the location again can change the reasons on offer.
+  const reason = reasons.find((candidate) => candidate === chosenReason);
   const lacksDetails = reason === 'other' && details.trim() === '';
 
   async function submit(): Promise<void> {
@@ -70,12 +73,12 @@ function ReasonForm({ clocking, attempt }: LocationReasonSheetProps): ReactEleme
     <>
       <RadioList<Reason>
         label={t('shifts.location.reasonLabel')}
-        options={REASONS[check.flag === 'unavailable' ? 'unavailable' : 'outside'].map((value) => ({
+        options={reasons.map((value) => ({
           value,
           label: t(`shifts.location.reasons.${value}`),
         }))}
         value={reason}
-        onChange={setReason}
+        onChange={setChosenReason}
       />
       {hasSubmitted && !reason && <FieldError message={t('shifts.location.reasonRequired')} />}
       <TextField
@@ -88,7 +91,7 @@ function ReasonForm({ clocking, attempt }: LocationReasonSheetProps): ReactEleme
         error={hasSubmitted && lacksDetails ? t('shifts.location.detailsRequired') : null}
       />
       {clocking.errorMessage && <Notice tone="danger" message={clocking.errorMessage} />}
-      <Button label={t(`shifts.actions.${attempt.kind}`)} onPress={submit} />
+      <Button label={t(`shifts.actions.${kind}`)} onPress={submit} />
       <Button
         variant="secondary"
         label={t('shifts.location.checkAgain')}

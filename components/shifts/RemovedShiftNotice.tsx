@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Layout';
+import { ButtonPair } from '@/components/ui/ButtonPair';
+import { FieldError } from '@/components/ui/Field';
+import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
-import { Text } from '@/components/ui/Text';
 import { useRemovedShift } from '@/hooks/useRemovedShift';
 import { useTimeFormatter } from '@/hooks/useTime';
 
@@ -16,27 +16,24 @@ export function RemovedShiftNotice(): ReactElement | null {
   if (!shift) return null;
 
   return (
-    <Notice
-      tone="warning"
-      icon="clock"
-      title={t('shifts.removedWhileClockedIn.title')}
-      message={t('shifts.removedWhileClockedIn.message', {
-        time: formatter.formatDayAndTime(shift.clockInAt),
-      })}
-    >
-      {shift.errorMessage && (
-        <Text variant="label" color="danger">
-          {shift.errorMessage}
-        </Text>
-      )}
-      <Row gap="lg" wrap>
-        <Button variant="link" label={t('shifts.actions.clock_out')} onPress={shift.clockOut} />
-        <Button
-          variant="link"
-          label={t('shifts.removedWhileClockedIn.dismiss')}
-          onPress={shift.dismiss}
-        />
-      </Row>
-    </Notice>
+    <Column>
+      <Notice
+        tone="warning"
+        icon="clock"
+        title={t('shifts.removedWhileClockedIn.title')}
+        message={t('shifts.removedWhileClockedIn.message', {
+          time: formatter.formatDayAndTime(shift.clockInAt),
+        })}
+      />
+      {shift.errorMessage && <FieldError message={shift.errorMessage} />}
+      <ButtonPair
+        secondary={{
+          isCompact: true,
+          label: t('shifts.removedWhileClockedIn.dismiss'),
+          onPress: shift.dismiss,
+        }}
+        primary={{ isCompact: true, label: t('shifts.actions.clock_out'), onPress: shift.clockOut }}
+      />
+    </Column>
   );
 }

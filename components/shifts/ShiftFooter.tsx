@@ -5,34 +5,50 @@ import { Button } from '@/components/ui/Button';
 import { ButtonPair } from '@/components/ui/ButtonPair';
 import { Notice } from '@/components/ui/Notice';
 import { useClocking } from '@/hooks/useClocking';
+import { useFeedback } from '@/hooks/useFeedback';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useUserServices } from '@/hooks/useServices';
 import { useShiftEvidence } from '@/hooks/useShiftEvidence';
-import { useClockValue, useTimeFormatter, useToday } from '@/hooks/useTime';
+import { useTimeFormatter } from '@/hooks/useTime';
 import { getClientFirstName } from '@/lib/people/names';
 import {
-  getClockInOpeningTime,
-  getClockInWindow,
+  getClockOutTiming,
   isClockedIn,
   isFinished,
   type Client,
   type Shift,
 } from '@/lib/shifts/shift';
-import { formatPlainDate } from '@/lib/time/plainDate';
 
+import { ClockInButton } from './ClockInButton';
 import { LocationReasonSheet } from './LocationReasonSheet';
 
 export function ShiftFooter({ shift, client }: { shift: Shift; client: Client }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const feedback = useFeedback();
+  const formatter = useTimeFormatter();
+  const { serverClock } = useUserServices();
   const { confirmation } = useShiftEvidence(shift);
   const openQuestions = (): void => navigation.navigate('ClockOut', { shiftId: shift.id });
   // The questions open only after the clock-out is stored, so they cannot delay it.
   const clocking = useClocking(shift, client, (kind) => {
     if (kind === 'clock_out' && !confirmation) openQuestions();
   });
-  const disabledReason = useClockInDisabledReason(shift);
+
   const openNoteEditor = (): void =>
     navigation.navigate('NoteEditor', { clientId: client.id, shiftId: shift.id });
+
+  // A clock-out cannot be undone, and its button appears where Clock in was just tapped.
+  async function clockOut(): Promise<void> {
+    const isEarly = getClockOutTiming(shift, serverClock.getNow()) === 'early';
+    const question = {
+      title: t('shifts.earlyClockOut.title'),
+      body: t('shifts.earlyClockOut.message', { time: formatter.formatTime(shift.endAt) }),
+      confirmLabel: t('shifts.earlyClockOut.confirm'),
+      cancelLabel: t('shifts.earlyClockOut.cancel'),
+    };
+    if (!isEarly || (await feedback.confirm(question))) await clocking.start('clock_out');
+  }
 
   return (
     <>
@@ -40,12 +56,7 @@ export function ShiftFooter({ shift, client }: { shift: Shift; client: Client })
         <Notice tone="danger" message={clocking.errorMessage} />
       )}
       {shift.clockInAt === null && !isFinished(shift) && (
-        <Button
-          label={t('shifts.actions.clock_in')}
-          busyLabel={t('shifts.location.checking')}
-          disabledReason={disabledReason}
-          onPress={() => clocking.start('clock_in')}
-        />
+        <ClockInButton shift={shift} onPress={() => clocking.start('clock_in')} />
       )}
       {(isClockedIn(shift) || (isFinished(shift) && !confirmation)) && (
         <ButtonPair
@@ -57,13 +68,13 @@ export function ShiftFooter({ shift, client }: { shift: Shift; client: Client })
               : {
                   label: t('shifts.actions.clock_out'),
                   busyLabel: t('shifts.location.checking'),
-                  onPress: () => clocking.start('clock_out'),
+                  onPress: clockOut,
                 }
           }
         />
       )}
       {isFinished(shift) && confirmation && (
-        <Button icon="edit-3" label={t('shifts.actions.writeNote')} onPress={openNoteEditor} />
+        <Button icon="edit-3" label={t('notes.list.write')} onPress={openNoteEditor} />
       )}
       {clocking.attempt && (
         <LocationReasonSheet
@@ -78,20 +89,4 @@ export function ShiftFooter({ shift, client }: { shift: Shift; client: Client })
       )}
     </>
   );
-}
-
-function useClockInDisabledReason(shift: Shift): string | null {
-  const { t } = useTranslation();
-  const formatter = useTimeFormatter();
-  const today = useToday();
-  const clockInWindow = useClockValue((now) => getClockInWindow(shift, now));
-  if (shift.status === 'cancelled') return t('shifts.window.cancelled');
-  if (clockInWindow === 'open') return null;
-  if (clockInWindow === 'closed') return t('shifts.window.closed');
-  const openingTime = getClockInOpeningTime(shift);
-  const date = formatter.getDate(openingTime);
-  const time = formatter.formatTime(openingTime);
-  return date === today
-    ? t('shifts.window.earlyToday', { time })
-    : t('shifts.window.early', { time, day: formatPlainDate(date) });
 }

@@ -9,43 +9,54 @@ import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useTimeFormatter } from '@/hooks/useTime';
+import { useWorkedTimesText } from '@/hooks/useWorkedTimesText';
 import { formatDistance } from '@/lib/shifts/location';
-import type { Client, Shift } from '@/lib/shifts/shift';
-import { formatPlainDate } from '@/lib/time/plainDate';
+import { isClockedIn, type Shift } from '@/lib/shifts/shift';
 
 import { ShiftCountdownBadge, ShiftHeadline } from './ShiftTiming';
 
+interface ShiftSummaryCardProps {
+  shift: Shift;
+  clientName: string;
+  /** The line below the client's name. */
+  clientDetail: string;
+}
+
+/** A shift's status and times, and the way to its client's record. */
 export function ShiftSummaryCard({
   shift,
-  client,
-}: {
-  shift: Shift;
-  client: Client;
-}): ReactElement {
+  clientName,
+  clientDetail,
+}: ShiftSummaryCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const describeTimes = useWorkedTimesText();
+  const { clientId, clockInAt, clockOutAt } = shift;
   return (
     <HeroCard>
       <Row spread>
         <ShiftCountdownBadge shift={shift} />
-        <Text variant="supporting">{useClockSummary(shift)}</Text>
+        <Text variant="supporting">{useDayOrClockIn(shift)}</Text>
       </Row>
-      <ShiftHeadline shift={shift} />
+      <Column gap="none">
+        <ShiftHeadline shift={shift} />
+        {clockInAt && clockOutAt && (
+          <Text variant="supporting">
+            {t('shifts.worked', { times: describeTimes({ clockInAt, clockOutAt }) })}
+          </Text>
+        )}
+      </Column>
       <Divider />
       <Pressable
         role="button"
         accessibilityHint={t('shifts.openClientHint')}
-        onPress={() => navigation.navigate('ClientRecord', { clientId: client.id })}
+        onPress={() => navigation.navigate('ClientRecord', { clientId })}
       >
         <Row gap="md">
-          <Avatar name={client.fullName} size={48} />
+          <Avatar name={clientName} size={48} />
           <Column gap="none" fill>
-            <Text variant="rowTitle">{client.fullName}</Text>
-            <Text variant="supporting">
-              {client.preferredName
-                ? t('shifts.preferredName', { name: client.preferredName })
-                : t('shifts.clientRecord')}
-            </Text>
+            <Text variant="rowTitle">{clientName}</Text>
+            <Text variant="supporting">{clientDetail}</Text>
           </Column>
           <Icon name="chevron-right" />
         </Row>
@@ -54,13 +65,10 @@ export function ShiftSummaryCard({
   );
 }
 
-function useClockSummary(shift: Shift): string {
+function useDayOrClockIn(shift: Shift): string {
   const { t } = useTranslation();
   const formatter = useTimeFormatter();
-  if (!shift.clockInAt) return formatPlainDate(formatter.getDate(shift.startAt), 'EEE d MMM');
-  if (shift.clockOutAt) {
-    return t('shifts.worked', { span: formatter.formatSpan(shift.clockInAt, shift.clockOutAt) });
-  }
+  if (!shift.clockInAt || !isClockedIn(shift)) return formatter.formatDay(shift.startAt);
   const time = formatter.formatTime(shift.clockInAt);
   return shift.clockInDistanceM === null
     ? t('shifts.clockedIn', { time })

@@ -4,15 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { useClockValue, useTimeFormatter } from '@/hooks/useTime';
+import { MINUTE_MS } from '@/constants/durations';
+import { useClockValue, useTimeFormatter, useToday } from '@/hooks/useTime';
 import { isClockedIn, type Shift } from '@/lib/shifts/shift';
 
 import { ShiftStatusBadge } from './ShiftStatusBadge';
 
-const MINUTE_MS = 60_000;
+interface ShiftCountdownBadgeProps {
+  shift: Shift;
+  /** Set where nothing else says which day the shift is on. */
+  showsDay?: boolean;
+}
 
-/** A countdown for a shift that has not started, and otherwise its status. */
-export function ShiftCountdownBadge({ shift }: { shift: Shift }): ReactElement {
+/** A countdown for a shift that starts today or within the hour, and otherwise its status. */
+export function ShiftCountdownBadge({ shift, showsDay }: ShiftCountdownBadgeProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useTimeFormatter();
   const minutesToStart = useClockValue((now) =>
@@ -20,21 +25,19 @@ export function ShiftCountdownBadge({ shift }: { shift: Shift }): ReactElement {
       ? Math.max(0, Math.ceil((Date.parse(shift.startAt) - now) / MINUTE_MS))
       : 0,
   );
-  const isToday = useClockValue(
-    (now) => formatter.getDate(now) === formatter.getDate(shift.startAt),
-  );
+  const isToday = useToday() === formatter.getDate(shift.startAt);
   if (shift.isFinishRequested || shift.status !== 'scheduled') {
     return <ShiftStatusBadge shift={shift} />;
   }
-  if (minutesToStart <= 0)
+  if (minutesToStart === 0) {
     return <Badge tone="warning" icon="clock" label={t('shifts.notStarted')} />;
-
-  const duration = formatter.formatDuration(minutesToStart * MINUTE_MS);
-  const label =
-    isToday || minutesToStart <= 60
-      ? t('shifts.startsIn', { duration })
-      : formatter.formatDay(shift.startAt);
-  return <Badge tone="success" icon="clock" label={label} />;
+  }
+  if (isToday || minutesToStart <= 60) {
+    const duration = formatter.formatDuration(minutesToStart * MINUTE_MS);
+    return <Badge tone="success" icon="clock" label={t('shifts.startsIn', { duration })} />;
+  }
+  if (!showsDay) return <ShiftStatusBadge shift={shift} />;
+  return <Badge tone="success" icon="calendar" label={formatter.formatDay(shift.startAt)} />;
 }
 
 /** The hero number: the start time, or the time worked while clocked in. */

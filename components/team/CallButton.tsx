@@ -1,12 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { useDeviceLinks } from '@/hooks/useDeviceLinks';
 import type { Schemas } from '@/lib/api/types';
 import { getFirstName } from '@/lib/people/names';
 
-export function CallButton({ worker }: { worker: Schemas['StaffContact'] }): ReactElement | null {
+interface CallButtonProps extends Pick<ButtonProps, 'style'> {
+  worker: Pick<Schemas['StaffContact'], 'displayName' | 'phone'>;
+}
+
+export function CallButton({ worker, style }: CallButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const { callPhone } = useDeviceLinks();
   const { phone } = worker;
@@ -16,6 +20,7 @@ export function CallButton({ worker }: { worker: Schemas['StaffContact'] }): Rea
       isCompact
       variant="secondary"
       icon="phone"
+      style={style}
       label={t('team.call', { name: getFirstName(worker.displayName) })}
       onPress={() => callPhone(phone)}
     />

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Row } from '@/components/ui/Layout';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
-import { RADII, SIZES, SPACING } from '@/constants/theme';
+import { RADII, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
+import { useFontScale } from '@/hooks/useFontScale';
 import type { Schemas } from '@/lib/api/types';
 import type { ShiftProgress } from '@/lib/team/teamShift';
 
@@ -16,6 +17,9 @@ const GROUPS = [
   ['not_started', 'notStarted'],
   ['done', 'done'],
 ] as const;
+
+/** The narrowest window in which four labels fit side by side, at the usual text size. */
+const MIN_ONE_ROW_WIDTH = 360;
 
 interface ProgressFilterProps {
   /** Undefined while loading. */
@@ -28,6 +32,7 @@ interface ProgressFilterProps {
 export function ProgressFilter({ counts, value, onChange }: ProgressFilterProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const isOneRow = useWindowDimensions().width / useFontScale() >= MIN_ONE_ROW_WIDTH;
   return (
     <Row wrap gap="xs" align="stretch">
       {GROUPS.map(([progress, countName]) => {
@@ -45,6 +50,7 @@ export function ProgressFilter({ counts, value, onChange }: ProgressFilterProps)
             style={[
               styles.tile,
               {
+                flexBasis: isOneRow ? '20%' : '40%',
                 backgroundColor: colors[isSelected ? 'action' : 'card'],
                 borderColor: colors.border,
               },
@@ -53,7 +59,7 @@ export function ProgressFilter({ counts, value, onChange }: ProgressFilterProps)
             <Text variant="title" color={isSelected ? 'onAction' : countColor}>
               {count ?? '–'}
             </Text>
-            <Text variant="tab" color={isSelected ? 'onAction' : 'secondary'}>
+            <Text isCentered variant="tab" color={isSelected ? 'onAction' : 'secondary'}>
               {label}
             </Text>
           </Pressable>
@@ -66,9 +72,7 @@ export function ProgressFilter({ counts, value, onChange }: ProgressFilterProps)
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: SIZES.target,
     alignItems: 'center',
-    paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.sm,
     borderWidth: 1,
     borderRadius: RADII.input,

@@ -13,7 +13,6 @@ import type { Schemas } from '@/lib/api/types';
 import { getFirstName } from '@/lib/people/names';
 import {
   isAwaitingWorker,
-  listReasons,
   type ReviewReason,
   type ShiftReviewSummary,
 } from '@/lib/team/shiftReviews';
@@ -38,7 +37,7 @@ export const ShiftReviewRow = memo(function ShiftReviewRow({
   item: ShiftReviewSummary;
 }): ReactElement {
   const navigation = useRootNavigation();
-  const [mainReason] = listReasons(item.review);
+  const [mainReason] = item.review.pendingReasons;
   return (
     <ListGroup>
       <ListRow

@@ -24,12 +24,12 @@ export function CurrentShiftCard(): ReactElement | null {
   return (
     <HeroCard>
       <Row spread>
-        <ShiftCountdownBadge shift={shift} />
+        <ShiftCountdownBadge shift={shift} showsDay />
         {client.alerts.length > 0 && (
           <Badge
             tone="warning"
             icon="alert-triangle"
-            label={t('today.alertCount', { count: client.alerts.length })}
+            label={t('clients.alertCount', { count: client.alerts.length })}
           />
         )}
       </Row>

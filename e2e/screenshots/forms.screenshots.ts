@@ -20,7 +20,7 @@ test('a checklist, from its shift to its addendum', async ({ openApp }) => {
   await page.getByLabel('What did you do').fill('Moved the heater cord behind the couch.');
   await addPhoto(page);
   await capture(page, 'form-photo');
-  await getButton(page, 'Review answers').click();
+  await getButton(page, 'Review').click();
   await capture(page, 'form-review');
 
   await setConnected(page, false);
@@ -97,7 +97,7 @@ test('a refused response with a long name', async ({ openApp, organisation }) =>
   await chooseOption(page, 'Do the hallway', 'Yes');
   await getButton(page, 'Next').click();
   await chooseOption(page, 'Does the smoke alarm', 'Yes, it sounded');
-  await getButton(page, 'Review answers').click();
+  await getButton(page, 'Review').click();
   await getButton(page, 'Submit form').click();
   await getButton(page, /^Home safety check.*Not sent/).click();
   await capture(page, 'form-response-failed');

@@ -1,15 +1,6 @@
-import type { Page } from '@playwright/test';
-
 import { expect, getButton, getText, setConnected, test } from '../support';
+import { getRadio, openClientRecord } from '../support/notes';
 import { capture } from './capture';
-
-async function openClientRecord(page: Page): Promise<void> {
-  await getButton(page, 'Open shift').click();
-  await getButton(page, /Margaret Chen/).click();
-}
-
-const selectSection = (page: Page, name: string): Promise<void> =>
-  page.getByRole('radio', { name }).click();
 
 test('Client Record and documents', async ({ openApp }) => {
   const page = await openApp();
@@ -17,21 +8,21 @@ test('Client Record and documents', async ({ openApp }) => {
   await capture(page, 'client-about');
   await getButton(page, /Get directions/).scrollIntoViewIfNeeded();
   await capture(page, 'client-about-end');
-  await selectSection(page, 'Notes');
+  await getRadio(page, 'Notes').click();
   await capture(page, 'client-notes');
-  await selectSection(page, 'Plans');
+  await getRadio(page, 'Plans').click();
   await capture(page, 'client-documents');
   await getButton(page, /Care plan/).click();
   await expect(getText(page, 'Page 1 of 2')).toBeVisible();
   await capture(page, 'document');
-  await selectSection(page, 'In short');
+  await getRadio(page, 'In short').click();
   await capture(page, 'document-summary');
 });
 
 test('Media Capture and uploads', async ({ openApp }) => {
   const page = await openApp();
   await openClientRecord(page);
-  await selectSection(page, 'Photos');
+  await getRadio(page, 'Photos').click();
   await capture(page, 'client-media-empty');
   await getButton(page, 'Add photo').click();
   await page.evaluate(() => window.fakeDevice.mediaPicker.setCameraAllowed(false));
@@ -80,7 +71,7 @@ test('A document that is not on the phone', async ({ openApp, organisation }) =>
   const page = await openApp();
   await setConnected(page, false);
   await openClientRecord(page);
-  await selectSection(page, 'Plans');
+  await getRadio(page, 'Plans').click();
   await getButton(page, /Mealtime plan/).click();
   await expect(getText(page, 'Not on this phone yet')).toBeVisible();
   await capture(page, 'document-not-downloaded');

@@ -56,13 +56,22 @@ test('reporting an incident', async ({ openApp, organisation }) => {
   await capture(page, 'incident-failed');
 });
 
+test('an incident with no shift due', async ({ openApp }) => {
+  const page = await openApp('dana.wright');
+  await getButton(page, 'Add').click();
+  await capture(page, 'add-sheet-no-client');
+  await getButton(page, /^Incident/).click();
+  await getButton(page, 'Review and submit').click();
+  await capture(page, 'incident-no-client');
+});
+
 test('reviewing an incident', async ({ openApp }) => {
   const page = await openApp('dana.wright');
   await page.getByRole('tab', { name: /^Team/ }).click();
   await getButton(page, 'Review incident').click();
   await expect(getButton(page, 'Call Sam')).toBeVisible();
   await capture(page, 'incident-review');
-  await getText(page, /^Deadlines are reminders/).scrollIntoViewIfNeeded();
+  await getText(page, /^Verandah never notifies/).scrollIntoViewIfNeeded();
   await capture(page, 'incident-deadlines');
   await getButton(page, /^Classify/).click();
   await getRadio(page, 'Aged care (SIRS)').click();

@@ -2,25 +2,27 @@ import type { Page } from '@playwright/test';
 
 import { expect, getButton, getText, setConnected, test } from '../support';
 import { drawSignature } from '../support/forms';
+import { getRadio } from '../support/notes';
 import { capture } from './capture';
 
-const choose = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).click();
 const tick = (page: Page, name: string | RegExp) => page.getByRole('checkbox', { name }).click();
 
 test('The clock-out questions', async ({ openApp }) => {
   const page = await openApp();
   await getButton(page, 'Open shift').click();
-  await capture(page, 'shift-handover');
   await getButton(page, 'Clock in').click();
   await tick(page, 'Shower and dress');
   await tick(page, 'Make breakfast together');
   await capture(page, 'shift-tasks');
+  await getButton(page, 'Clock out').click();
+  await capture(page, 'clock-out-early');
+  await getButton(page, 'Stay clocked in').click();
   await setConnected(page, false);
   await page.evaluate(() => window.fakeDevice.clock.advance(95 * 60_000));
   await getButton(page, 'Clock out').click();
-  await choose(page, 'No, Maggie was not there');
+  await getRadio(page, 'No, Maggie was not there').click();
   await capture(page, 'clock-out-absent');
-  await choose(page, 'Yes, I gave the support');
+  await getRadio(page, 'Yes, I gave the support').click();
   await tick(page, 'Walk to the library');
   await getButton(page, 'Next').click();
   await capture(page, 'clock-out-tasks');
@@ -38,6 +40,19 @@ test('The clock-out questions', async ({ openApp }) => {
   await capture(page, 'time-correction-request');
 });
 
+test('Forgotten clock times', async ({ openApp }) => {
+  const page = await openApp();
+  await setConnected(page, false);
+  await getButton(page, 'Open shift').click();
+  await getButton(page, 'Clock in').click();
+  await expect(getButton(page, 'Clock out')).toBeVisible();
+  await page.evaluate(() => window.fakeDevice.clock.advance(6 * 60 * 60_000));
+  await capture(page, 'shift-clock-out-overdue');
+  await getButton(page, 'Back').click();
+  await getButton(page, /Luca Bianchi/).click();
+  await capture(page, 'shift-ended');
+});
+
 test('The Team tab', async ({ openApp, organisation }) => {
   const startAt = new Date(Date.now() - 20 * 60_000).toISOString();
   await organisation.updateShift(organisation.shiftIds.teammate, { start_at: startAt });
@@ -53,7 +68,7 @@ test('The Team tab', async ({ openApp, organisation }) => {
   await expect(getButton(page, 'Accept')).toBeVisible();
   await capture(page, 'team-shift-review');
   await getButton(page, 'Back').click();
-  await choose(page, 'Shifts');
+  await getRadio(page, 'Shifts').click();
   await expect(getButton(page, /Thomas Okafor/)).toBeVisible();
   await capture(page, 'team-day');
   await getButton(page, /Thomas Okafor/).click();

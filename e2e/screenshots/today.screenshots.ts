@@ -20,6 +20,7 @@ test('Today, clocking and the Sync screen', async ({ openApp, organisation }) =>
   await expect(getButton(page, 'Clock out')).toBeVisible();
   await capture(page, 'shift-in-progress-offline');
   await getButton(page, 'Back').click();
+  await getButton(page, 'Offline').scrollIntoViewIfNeeded();
   await capture(page, 'today-offline');
   await getButton(page, 'Offline').click();
   await capture(page, 'sync-pending');

@@ -28,3 +28,8 @@ export async function submitNote(page: Page): Promise<void> {
   await getButton(page, 'Review and submit').click();
   await getButton(page, 'Submit').click();
 }
+
+export async function openClientRecord(page: Page): Promise<void> {
+  await getButton(page, 'Open shift').click();
+  await getButton(page, /Margaret Chen/).click();
+}

@@ -9,11 +9,10 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useUserServices } from '@/hooks/useServices';
+import { useUnsavedDraftGuard } from '@/hooks/useUnsavedDraftGuard';
 import { ADDENDUM_DRAFT_KIND, addendumDraftSchema } from '@/lib/forms/draft';
 import { MAX_ADDENDUM_LENGTH } from '@/lib/forms/limits';
 import type { FormRoutes } from '@/lib/forms/routes';
-
-import { useUnsavedDraftGuard } from './useUnsavedDraftGuard';
 
 interface AddendumEditor {
   control: Control<{ body: string }>;

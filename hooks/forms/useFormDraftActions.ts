@@ -7,11 +7,10 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useUserServices } from '@/hooks/useServices';
+import { useUnsavedDraftGuard } from '@/hooks/useUnsavedDraftGuard';
 import { FORM_DRAFT_KIND, type FormDraft, type FormDraftData } from '@/lib/forms/draft';
 import { convertInputsToAnswers, type FormInputs } from '@/lib/forms/inputs';
 import { buildResponsePayload, listPhotoIds } from '@/lib/forms/response';
-
-import { useUnsavedDraftGuard } from './useUnsavedDraftGuard';
 
 interface FormDraftActions {
   saveState: DraftSaveState;
@@ -77,22 +76,14 @@ export function useFormDraftActions(
         // Submitting queues every staged photo, so those of hidden fields go first.
         const photoIds = listPhotoIds(definition, payload.answers);
         await services.media.uploads.getState().discardDraft(draft.id, photoIds);
-        await services.submit({ entity: 'form_response', recordId: draft.id, payload });
+        await services.submit({
+          entity: 'form_response',
+          recordId: draft.id,
+          payload,
+          templateVersion: draft.templateVersion,
+        });
         feedback.showSuccess(t('forms.runner.submitted'));
       }),
-    async discard() {
-      const isConfirmed = await feedback.confirm({
-        title: t('forms.runner.deleteTitle'),
-        body: t('forms.runner.deleteBody'),
-        confirmLabel: t('forms.runner.deleteConfirm'),
-        cancelLabel: t('forms.runner.keep'),
-        isDestructive: true,
-      });
-      if (!isConfirmed) return;
-      await endDraft(async () => {
-        await deleteDraft();
-        await services.media.uploads.getState().discardDraft(draft.id);
-      });
-    },
+    discard: () => endDraft(() => services.discardDraft(draft.id)),
   };
 }

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useFormResponses } from '@/hooks/useForms';
+import { useFormResponses, useTemplateVersions } from '@/hooks/useForms';
 import { useOutboxItems } from '@/hooks/useOutbox';
 import { useRecordList, useRecordsById } from '@/hooks/useRecords';
 import { useUserServices } from '@/hooks/useServices';
@@ -28,7 +28,7 @@ interface DetailResult {
 export function useFormResponseDetail(responseId: string): DetailResult {
   const { apiClient, user } = useUserServices();
   const localResponse = useFormResponses().find(({ id }) => id === responseId);
-  const cachedVersions = useRecordList('formTemplateVersions');
+  const cachedVersions = useTemplateVersions();
   const cachedAddenda = useRecordList('formAddenda');
   const addendumItems = useOutboxItems('form_addendum');
   const people = useRecordsById('people');
@@ -45,7 +45,7 @@ export function useFormResponseDetail(responseId: string): DetailResult {
   const remote = responseQuery.data;
   const response = localResponse ?? remote?.response;
 
-  // The cache lacks a replaced version until the server has stored a response that pins it.
+  // A response that an earlier release queued does not hold its version, which the cache can lack.
   const { templateId = '', templateVersion: version = 0 } = localResponse ?? {};
   const cachedVersion = findTemplateVersion(cachedVersions, templateId, version);
   const versionQuery = useQuery({

@@ -15,25 +15,16 @@ export function useReopenResponse({
   const navigation = useRootNavigation();
   const feedback = useFeedback();
   const getErrorMessage = useErrorMessage();
-  const { adapters, drafts, media, outbox, serverClock } = useUserServices();
+  const { reopenAsDraft } = useUserServices();
 
   return async () => {
-    const draftId = adapters.crypto.createUuid();
     const { templateId, clientId, createdAt } = response;
     const shiftId = response.shiftId ?? undefined;
     const inputs = convertAnswersToInputs(templateVersion.schema, response.answers);
     const data: FormDraftData = { templateVersion, clientId, shiftId, createdAt, inputs };
-    const failedItems = outbox.getState().items.filter((item) => item.recordId === response.id);
-    try {
-      // The draft is stored before the item is removed, so the answers always exist somewhere.
-      const updatedAt = serverClock.getIsoNow();
-      await drafts.getState().save({ id: draftId, kind: FORM_DRAFT_KIND, updatedAt, data });
-      await media.uploads.getState().moveDraft(response.id, draftId);
-      await outbox.getState().remove(failedItems.map(({ id }) => id));
-    } catch (error) {
-      feedback.showError(getErrorMessage(error));
-      return;
-    }
-    navigation.replace('FormRunner', { templateId, clientId, shiftId, draftId });
+    await reopenAsDraft(response.id, { kind: FORM_DRAFT_KIND, data }).then(
+      (draftId) => navigation.replace('FormRunner', { templateId, clientId, shiftId, draftId }),
+      (error: unknown) => feedback.showError(getErrorMessage(error)),
+    );
   };
 }

@@ -4,7 +4,8 @@ import type { FormResponse, FormTemplate, FormTemplateVersion } from './types';
 /** A response with the name of its form, if the cache has that. */
 export type NamedResponse = FormResponse & { name?: string };
 
-export type ShiftForm = { templateId: string } & (
+/** `key` is unique within the shift. */
+export type ShiftForm = { key: string; templateId: string } & (
   | { status: 'notStarted'; template: FormTemplate }
   | { status: 'inProgress'; draft: FormDraft }
   | { status: 'submitted'; response: NamedResponse }
@@ -31,16 +32,26 @@ export function listShiftForms(
 ): ShiftForm[] {
   const openedForms: ShiftForm[] = [];
   for (const response of responses.filter(({ shiftId }) => shiftId === shift.id)) {
-    openedForms.push({ status: 'submitted', templateId: response.templateId, response });
+    openedForms.push({
+      status: 'submitted',
+      key: response.id,
+      templateId: response.templateId,
+      response,
+    });
   }
   for (const draft of drafts.filter(({ shiftId }) => shiftId === shift.id)) {
-    openedForms.push({ status: 'inProgress', templateId: draft.templateVersion.templateId, draft });
+    openedForms.push({
+      status: 'inProgress',
+      key: draft.id,
+      templateId: draft.templateVersion.templateId,
+      draft,
+    });
   }
   const attachedForms = [...new Set(shift.formTemplateIds)].flatMap((templateId): ShiftForm[] => {
     const forms = openedForms.filter((form) => form.templateId === templateId);
     const template = templates[templateId];
     return forms.length === 0 && template
-      ? [{ status: 'notStarted', templateId, template }]
+      ? [{ status: 'notStarted', key: templateId, templateId, template }]
       : forms;
   });
   return [...attachedForms, ...openedForms.filter((form) => !attachedForms.includes(form))];

@@ -13,7 +13,8 @@ import {
 export const NOTE_DRAFT_KIND = 'note';
 
 export const noteDraftSchema = z.object({
-  clientId: z.string(),
+  /** Null, with an empty name, until a client is chosen. */
+  clientId: z.string().nullable(),
   /** Kept here because a roster change can remove the client from the phone. */
   clientName: z.string(),
   parentNoteId: z.string().nullable(),
@@ -27,6 +28,7 @@ type NotePayload = Schemas['NotePayload'];
 /** `draft.values` must have passed the submission schema. */
 export function buildNotePayload(draft: NoteDraft, submittedAt: string): NotePayload {
   const { clientId, parentNoteId, createdAt, values } = draft;
+  if (clientId === null) throw new Error('A note requires clientId');
   return {
     clientId,
     parentNoteId,

@@ -9,6 +9,7 @@ export interface DateRange {
 
 export interface NoteFilters extends DateRange {
   clientId?: string;
+  shiftId?: string;
   authorId?: string;
   type?: NoteType;
   search?: string;

@@ -2,7 +2,7 @@ import type { Schemas } from '@/lib/api/types';
 
 import { listThreadNotes, type NoteThread } from './thread';
 
-type Visit = Pick<Schemas['Shift'], 'clientId' | 'clockInAt'>;
+type Shift = Pick<Schemas['Shift'], 'clientId' | 'clockInAt'>;
 type Client = Pick<Schemas['Client'], 'id' | 'alertsChangedAt'>;
 type ClientDocument = Pick<Schemas['Document'], 'id' | 'clientId' | 'title' | 'publishedAt'>;
 type IncidentHandover = Schemas['IncidentHandover'];
@@ -11,7 +11,7 @@ export interface HandoverSources {
   userId: string;
   client: Client;
   /** The worker's own shifts. */
-  shifts: readonly Visit[];
+  shifts: readonly Shift[];
   /** The client's threads, newest first. */
   threads: readonly NoteThread[];
   incidentHandovers: readonly IncidentHandover[];
@@ -19,8 +19,8 @@ export interface HandoverSources {
 }
 
 export interface Handover {
-  /** Null if the phone knows of no earlier visit, in which case everything is new. */
-  lastVisitAt: string | null;
+  /** Null if the phone knows of no earlier shift, in which case everything is new. */
+  lastShiftAt: string | null;
   haveAlertsChanged: boolean;
   incidentHandovers: IncidentHandover[];
   threads: NoteThread[];
@@ -30,14 +30,14 @@ export interface Handover {
 /** Lists what others have added to a client's record since the worker last saw the client. */
 export function buildHandover(sources: HandoverSources): Handover {
   const { userId, client } = sources;
-  const lastVisitAt = findLastVisitTime(sources);
+  const lastShiftAt = findLastShiftTime(sources);
   const isNew = (time: string): boolean =>
-    lastVisitAt === null || Date.parse(time) > Date.parse(lastVisitAt);
+    lastShiftAt === null || Date.parse(time) > Date.parse(lastShiftAt);
 
   return {
-    lastVisitAt,
+    lastShiftAt,
     haveAlertsChanged:
-      lastVisitAt !== null && client.alertsChangedAt !== null && isNew(client.alertsChangedAt),
+      lastShiftAt !== null && client.alertsChangedAt !== null && isNew(client.alertsChangedAt),
     incidentHandovers: sources.incidentHandovers
       .filter(({ clientId, authorId }) => clientId === client.id && authorId !== userId)
       .filter(({ changedAt }) => isNew(changedAt))
@@ -59,15 +59,15 @@ export function countHandoverItems(handover: Handover): number {
   return Number(haveAlertsChanged) + incidentHandovers.length + threads.length + documents.length;
 }
 
-function findLastVisitTime({ userId, client, shifts, threads }: HandoverSources): string | null {
-  // The handover is read before clock-in, so anything that arrived during that visit is unread.
+function findLastShiftTime({ userId, client, shifts, threads }: HandoverSources): string | null {
+  // The handover is read before clock-in, so anything that arrived during that shift is unread.
   const clockInTimes = shifts.flatMap(({ clientId, clockInAt }) =>
     clientId === client.id && clockInAt !== null ? [clockInAt] : [],
   );
   const lastClockInAt = clockInTimes
     .sort((first, second) => Date.parse(first) - Date.parse(second))
     .at(-1);
-  // Shifts are cached for a week, but a shift note can show an earlier visit.
+  // Shifts are cached for a week, but a shift note can show an earlier one.
   const lastOwnNote = threads.find(({ note }) => note.authorId === userId && note.shiftId !== null);
   return lastClockInAt ?? lastOwnNote?.note.createdAt ?? null;
 }

@@ -4,7 +4,8 @@ export type NoteRoutes = {
   NoteEditor: {
     /** The draft to reopen; omitted for a new note. */
     noteId?: string;
-    clientId: string;
+    /** Omitted when the editor should ask. */
+    clientId?: string;
     shiftId?: string;
     type?: NoteType;
     parentNoteId?: string;

@@ -1,3 +1,4 @@
+import { HOUR_MS, MINUTE_MS } from '@/constants/durations';
 import type { Schemas } from '@/lib/api/types';
 import type { OutboxItem } from '@/lib/sync/outboxItem';
 import type { PlainDate } from '@/lib/time/plainDate';
@@ -12,7 +13,11 @@ export type Shift = Schemas['Shift'] & {
 export type Client = Schemas['Client'];
 type ShiftTimes = Pick<Shift, 'startAt' | 'endAt'>;
 
-const CLOCK_IN_LEAD_TIME_MS = 15 * 60_000;
+const CLOCK_IN_LEAD_TIME_MS = 15 * MINUTE_MS;
+const EARLY_CLOCK_OUT_MARGIN_MS = 15 * MINUTE_MS;
+const OVERDUE_CLOCK_OUT_MARGIN_MS = HOUR_MS;
+/** How long after its end a shift is still the default for a new note or form. */
+const WRITE_UP_PERIOD_MS = 4 * HOUR_MS;
 
 export function getClockInOpeningTime(shift: ShiftTimes): number {
   return Date.parse(shift.startAt) - CLOCK_IN_LEAD_TIME_MS;
@@ -21,6 +26,12 @@ export function getClockInOpeningTime(shift: ShiftTimes): number {
 export function getClockInWindow(shift: ShiftTimes, now: number): 'early' | 'open' | 'closed' {
   if (now < getClockInOpeningTime(shift)) return 'early';
   return now <= Date.parse(shift.endAt) ? 'open' : 'closed';
+}
+
+export function getClockOutTiming(shift: ShiftTimes, now: number): 'early' | 'due' | 'overdue' {
+  const endTime = Date.parse(shift.endAt);
+  if (now < endTime - EARLY_CLOCK_OUT_MARGIN_MS) return 'early';
+  return now > endTime + OVERDUE_CLOCK_OUT_MARGIN_MS ? 'overdue' : 'due';
 }
 
 /** True even for a shift that was cancelled after the clock-in, which still needs a clock-out. */
@@ -94,11 +105,30 @@ export function findCurrentShift(shifts: readonly Shift[], now: number): Shift |
   const clockedInShift = shifts.filter(isClockedIn).at(-1);
   const nextShift = shifts.find(isOpen);
   // A forgotten clock-out must not hide a shift that is about to start.
-  const isClockOutOverdue = clockedInShift && getClockInWindow(clockedInShift, now) === 'closed';
-  if (isClockOutOverdue && nextShift && getClockInWindow(nextShift, now) === 'open') {
+  const hasEnded = clockedInShift && getClockInWindow(clockedInShift, now) === 'closed';
+  if (hasEnded && nextShift && getClockInWindow(nextShift, now) === 'open') {
     return nextShift;
   }
   return clockedInShift ?? nextShift;
+}
+
+/** Returns the current shift, unless its clock-in window has yet to open. */
+export function findDueShift(shifts: readonly Shift[], now: number): Shift | undefined {
+  const shift = findCurrentShift(shifts, now);
+  return shift && getClockInWindow(shift, now) !== 'early' ? shift : undefined;
+}
+
+/** Returns the shift that a new record about `clientId` belongs to: one that is due or just done. */
+export function findDefaultShift(
+  shifts: readonly Shift[],
+  clientId: string,
+  now: number,
+): Shift | undefined {
+  const clientShifts = shifts.filter((shift) => shift.clientId === clientId);
+  const recentShifts = clientShifts.filter(
+    (shift) => isFinished(shift) && now < Date.parse(shift.endAt) + WRITE_UP_PERIOD_MS,
+  );
+  return findDueShift(clientShifts, now) ?? recentShifts.at(-1);
 }
 
 /** An overnight shift falls on both of its days. */

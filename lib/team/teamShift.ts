@@ -1,5 +1,8 @@
 import type { Schemas } from '@/lib/api/types';
+import { findLatest } from '@/lib/clockOut/evidence';
 import type { KnownTimes } from '@/lib/clockOut/workedTimes';
+
+import type { ReviewReason } from './shiftReviews';
 
 export type TeamShift = Schemas['TeamShiftDetail'];
 export type ShiftProgress = 'late' | 'in_progress' | 'not_started' | 'done';
@@ -48,4 +51,18 @@ export function getKnownTimes(detail: TeamShift, workerId: string): KnownTimes {
     clockInAt: proposal?.clockInAt ?? correction?.clockInAt ?? findEventTime('clock_in'),
     clockOutAt: proposal?.clockOutAt ?? correction?.clockOutAt ?? findEventTime('clock_out'),
   };
+}
+
+/** Lists what the worker wrote to explain one of the review's reasons. */
+export function listWorkerReasons(detail: TeamShift, reviewReason: ReviewReason): string[] {
+  const listFlaggedEvents = (flag: string): Schemas['ClockEvent'][] =>
+    detail.clockEvents.filter(({ locationFlag }) => locationFlag === flag);
+  const recordsByReason: Partial<Record<ReviewReason, ({ reason?: string | null } | undefined)[]>> =
+    {
+      outside_site: listFlaggedEvents('outside'),
+      location_unavailable: listFlaggedEvents('unavailable'),
+      time_correction: [findLatest(detail.timeCorrectionRequests)],
+      client_absent: detail.confirmations.filter(({ outcome }) => outcome === 'client_absent'),
+    };
+  return (recordsByReason[reviewReason] ?? []).flatMap((record) => record?.reason ?? []);
 }

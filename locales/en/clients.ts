@@ -1,5 +1,7 @@
 export const clients = {
   title: 'Client',
+  record: 'Client record',
+  recordHint: 'Contacts, plans and notes',
   preferredName: 'Likes to be called {{name}}',
   age: '{{age}} years old',
   alertCount_one: '1 alert',
@@ -12,8 +14,17 @@ export const clients = {
     documents: 'Plans',
     media: 'Photos',
   },
+  choice: {
+    question: 'Who is this for?',
+    emptyTitle: 'No clients on this phone',
+    emptyMessage: 'You can add records for clients on your roster in the last or next 7 days.',
+  },
   addNote: 'Add note',
   addPhoto: 'Add photo',
+  keyNeeds: 'Key needs',
+  gettingThere: 'Getting there',
+  directions: 'Get directions',
+  entryInstructions: 'How to get in',
   carePlan: 'Care plan',
   goals: 'Goals',
   emergencyContacts: 'Emergency contacts',
@@ -26,6 +37,6 @@ export const clients = {
   noDocumentsTitle: 'No plans or documents',
   noDocumentsMessage: 'Care plans and other documents appear here when your provider adds them.',
   noMediaTitle: 'No photos or files',
-  noMediaMessage: 'Photos and files that you and other staff add appear here.',
+  noMediaMessage: 'Photos and files from you and the team appear here.',
   showOlder: 'Show older',
 } as const;

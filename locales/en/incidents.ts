@@ -55,14 +55,14 @@ export const incidents = {
   },
   choose: 'Choose',
   reportableHint:
-    'Reportable means your provider may have to tell a regulator. It covers death, serious injury, abuse, neglect, sexual misconduct, theft, a missing person and unauthorised restraint, even if only alleged. Your coordinator makes the final decision.',
+    'Choose Yes for death, serious injury, abuse, neglect, sexual misconduct, theft, a missing person or unauthorised restraint, even if only alleged. Your coordinator decides whether a regulator must be told.',
   reportableYes: 'Yes or not sure',
   handoverHint: 'Other workers see only this, never the rest of your report.',
 
   status: {
-    offlineDraft: 'You are offline. Nobody will be told until this phone syncs.',
+    offlineDraft: 'You are offline. Nobody will be told until you are back online.',
     addendumUnsent: 'Nobody has been told about your addendum yet. It is saved on this phone.',
-    pending: 'Nobody has been told yet. This is saved on your phone and sends when it can connect.',
+    pending: 'Nobody has been told yet. This is saved, and sends when you are back online.',
     failed: 'This was not sent, so nobody has been told yet.',
     alerted: 'Sent, and your coordinator has been alerted. Nobody has acknowledged it yet.',
     sent: 'Sent to your coordinator for review.',
@@ -99,15 +99,13 @@ export const incidents = {
     title: 'Incident review',
     open: 'Open the review',
     acknowledge: 'Acknowledge',
-    callAuthor: 'Call {{name}}',
     report: 'Worker’s report',
     awareness: 'Provider became aware',
     awarenessUnset: 'Not set, so deadlines count from the report',
     awarenessQuestion: 'When did the provider become aware?',
     awarenessHint: 'Deadlines count from this time. A phone call before the report counts.',
     reporting: 'Reporting',
-    disclaimer:
-      'Deadlines are reminders, so confirm them with the regulator. Verandah never notifies a regulator for you.',
+    disclaimer: 'Verandah never notifies a regulator for you. Confirm each deadline with them.',
     close: 'Close incident',
     closeQuestion: 'What was the outcome?',
     closeHint: 'Your assessment, and what has been done to stop it happening again.',
@@ -120,7 +118,7 @@ export const incidents = {
   },
   classification: {
     add: 'Classify under a scheme',
-    addHint: 'Add each one that applies to see its deadlines.',
+    addHint: 'Add each one to see its deadlines',
     incomplete: 'Answer each question first.',
     removeConfirm: 'Remove scheme',
     schemeQuestion: 'Which scheme applies?',

@@ -13,7 +13,7 @@ export const media = {
   notDownloaded: 'Not on phone',
   sources: {
     camera: 'Take a photo',
-    cameraHint: 'Kept out of your own photos',
+    cameraHint: 'Not saved with your own photos',
     library: 'Choose from your photos',
     libraryHint: 'Location details are removed',
     file: 'Choose a file',
@@ -22,7 +22,7 @@ export const media = {
   },
   problems: {
     cameraDenied:
-      'Verandah is not allowed to use the camera. You can choose a file instead, or allow the camera in your phone’s settings.',
+      'Verandah is not allowed to use the camera. Allow it in settings, or choose a file.',
     tooLarge: 'That file is bigger than 25 MB. Choose a smaller one, or take a photo of it.',
     unsupportedType: 'That kind of file cannot be added here. Choose a photo, or take one.',
     pickerFailed: 'That did not work. Try again, or choose another way to add it.',
@@ -33,7 +33,7 @@ export const media = {
     forRecord: 'Goes in their record',
     forNote: 'Goes with the note',
     consent: 'Ask {{name}} before you take a photo of them or their home.',
-    audience: 'Other staff can see what you add here. Add photos of an incident to its report.',
+    audience: 'Other staff can see these, so put incident photos in the incident report.',
     caption: 'Caption (optional)',
     captionPlaceholder: 'What does it show?',
     save: 'Save to record',

@@ -29,11 +29,10 @@ export const team = {
       implausible_time: 'Phone’s clock looks wrong',
     },
     explanations: {
-      missed:
-        'Nothing arrived within an hour of the start. This clears by itself if a clock-in syncs.',
-      client_absent: 'Check that the client is safe.',
+      missed: 'None arrived within an hour of the start. This clears if one arrives later.',
+      client_absent: 'Check that the client is safe. Tap their name for contacts.',
       no_clock_out: 'There was no clock-out within 4 hours of the end.',
-      time_correction: 'The worker says that they worked different times.',
+      time_correction: 'The worker says they worked different times.',
       shift_changed:
         'The shift was cancelled, moved or given to someone else. Everything recorded for it is kept.',
       outside_site: 'The phone was more than 300 m from the address.',
@@ -45,7 +44,7 @@ export const team = {
       clock_in: 'Clock-in {{distance}} from site',
       clock_out: 'Clock-out {{distance}} from site',
     },
-    changed: 'This was just updated or decided. Check it again.',
+    changed: 'Someone has just changed or reviewed this. Check it again.',
     timeInFuture: 'A time is in the future. Open the shift and correct the times.',
   },
   accept: {
@@ -63,6 +62,7 @@ export const team = {
     done_one: 'Shift accepted',
     done_other: '{{count}} shifts accepted',
     records: 'If you accept: {{times}}',
+    changesNothing: 'Accepting closes this review. No times change.',
   },
   day: {
     label: 'Day',
@@ -80,7 +80,6 @@ export const team = {
   },
   shift: {
     title: 'Shift',
-    counted: 'Time worked: {{times}}',
     decided: { accepted: 'Reviewed and accepted.', corrected: 'Reviewed, with corrected times.' },
     previousWorker: 'No longer on this shift',
     history: 'What happened',
@@ -91,7 +90,7 @@ export const team = {
     noLocation: 'Location not checked',
     requested: '{{name}} asked for {{times}}',
     corrected: '{{name}} set {{times}}',
-    tasksBy: 'By {{name}}',
+    byline: 'By {{name}}',
     correct: 'Correct times',
     correctTitle: 'When did {{name}} work?',
     correctDescription: 'The original times are kept, and {{name}} is told.',

@@ -4,8 +4,6 @@ export const today = {
     afternoon: 'Hello, {{name}}',
     evening: 'Evening, {{name}}',
   },
-  alertCount_one: '1 alert',
-  alertCount_other: '{{count}} alerts',
   openShift: 'Open shift',
   chooseDay: 'Choose a day',
   shiftCount_zero: 'no shifts',

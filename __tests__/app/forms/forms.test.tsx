@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { TextField } from '@/components/ui/TextField';
 import type { FakeDevice } from '@/dev/standIns';
@@ -6,11 +6,13 @@ import type { FakeDevice } from '@/dev/standIns';
 import { buildTextFields, publishVersion } from '../../support/formTemplates';
 import {
   createTestOrganisation,
+  enterText,
   press,
   renderApp,
   restartApp,
   type TestOrganisation,
 } from '../../support/renderApp';
+import { expectRows } from '../../support/rows';
 
 // Counts renders; the component itself is unchanged.
 jest.mock('@/components/ui/TextField', () => {
@@ -52,7 +54,7 @@ async function answerSafely(): Promise<void> {
   await choose(LIGHTS_QUESTION, 'Yes');
   await press('Next');
   await press('Yes, it sounded', 'radio');
-  await press('Review answers');
+  await press('Review');
   await screen.findByText('Check your answers');
 }
 
@@ -69,13 +71,22 @@ function recordPulledVersions(): number[] {
   return versions;
 }
 
-async function expectResponses(expectedResponses: object[]): Promise<void> {
-  const sql = 'SELECT template_version, answers FROM form_responses WHERE shift_id = :id';
-  await waitFor(async () =>
-    expect(await organisation.executeSql(sql, { id: organisation.shiftIds.next })).toEqual(
-      expectedResponses,
-    ),
+const expectResponses = (expectedResponses: object[]) =>
+  expectRows(
+    organisation,
+    'SELECT template_version, answers FROM form_responses WHERE shift_id = :shiftId',
+    expectedResponses,
   );
+
+/** Starts a draft of version 1, and reopens it once the phone has replaced that with version 2. */
+async function reopenDraftOfReplacedVersion(): Promise<void> {
+  await startSafetyCheck();
+  await choose(PATHS_QUESTION, 'Yes');
+  await publishVersion(organisation, 'home-safety-check', buildTextFields(1));
+  const pulledVersions = recordPulledVersions();
+  await restartApp(organisation, device);
+  await waitFor(() => expect(pulledVersions).toContain(2));
+  await openSafetyCheck();
 }
 
 test('an unanswered required field blocks the next section', async () => {
@@ -105,26 +116,59 @@ test('an edit from the review step leads through a section that it reveals', asy
 
   await press('Edit Getting in and around');
   await choose(LIGHTS_QUESTION, 'No');
-  await press('Review answers');
+  await press('Review');
 
   expect(await screen.findByText('Hazards you found')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Submit form' })).toBeNull();
 });
 
 test('a draft reopens and submits as version 1 after version 2 is published', async () => {
-  await startSafetyCheck();
-  await choose(PATHS_QUESTION, 'Yes');
-  await publishVersion(organisation, 'home-safety-check', buildTextFields(1));
-  const pulledVersions = recordPulledVersions();
-
-  await restartApp(organisation, device);
-  await waitFor(() => expect(pulledVersions).toContain(2));
-  await openSafetyCheck();
+  await reopenDraftOfReplacedVersion();
 
   expect(await findOption(PATHS_QUESTION, 'Yes')).toBeChecked();
   await answerSafely();
   await press('Submit form');
   await expectResponses([{ template_version: 1, answers: SAFE_ANSWERS }]);
+});
+
+test('an unsent response to a replaced version can be read offline', async () => {
+  await reopenDraftOfReplacedVersion();
+  await answerSafely();
+  await act(() => device.network.setConnected(false));
+  await press('Submit form');
+
+  await press(/^Home safety check.*Pending/);
+
+  expect(await screen.findByText('Yes, it sounded')).toBeOnTheScreen();
+});
+
+test('a form started from the client’s record belongs to the current shift', async () => {
+  await renderApp(organisation);
+  await press('Open shift');
+  await press(/Margaret Chen/);
+  await press('Notes', 'radio');
+  await press(/^Fill in a form/);
+  await press(/^Home safety check/);
+
+  await answerSafely();
+  await press('Submit form');
+
+  await expectResponses([{ template_version: 1, answers: SAFE_ANSWERS }]);
+});
+
+test('an unfinished addendum is listed on Today', async () => {
+  await startSafetyCheck();
+  await answerSafely();
+  await press('Submit form');
+  await press(/^Home safety check.*Submitted/);
+  await press('Add addendum');
+  await enterText(/^What do you want to correct/, 'The hall light flickers.');
+  await screen.findByText(/^Draft saved/);
+
+  await restartApp(organisation, device);
+  await press(/^Addendum to a form/);
+
+  expect(await screen.findByRole('button', { name: 'Finish your addendum' })).toBeOnTheScreen();
 });
 
 test('one client’s unfinished checklist does not prefill another’s', async () => {

@@ -10,6 +10,7 @@ import {
   restartApp,
   type TestOrganisation,
 } from '../../support/renderApp';
+import { expectRows } from '../../support/rows';
 
 const BODY_LABEL = 'How did it go with Maggie?';
 const BODY = 'Bà Nguyễn ăn hết · أكل جيداً · 👩🏽‍🦽';
@@ -21,14 +22,11 @@ beforeEach(async () => {
   organisation = await createTestOrganisation();
 });
 
-async function expectRows(sql: string, expectedRows: object[]): Promise<void> {
-  await waitFor(async () => expect(await organisation.executeSql(sql)).toMatchObject(expectedRows));
-}
-
 const expectNewNotes = (expectedRows: object[]) =>
   expectRows(
+    organisation,
     "SELECT * FROM notes WHERE payload_hash <> 'demo' ORDER BY submitted_at",
-    expectedRows,
+    expectedRows.map((row) => expect.objectContaining(row)),
   );
 
 const setConnected = (isConnected: boolean) => act(() => device.network.setConnected(isConnected));
@@ -66,12 +64,33 @@ describe('a worker', () => {
     await screen.findByText(/^Draft saved/);
     await restartApp(organisation, device);
 
-    await press(/^Progress note.*Draft/);
+    await press(/^Progress note.*Maggie Chen/);
     await submit();
 
     await expectNewNotes([
       { body: BODY, goals: ['Cook one meal a day'], shift_id: organisation.shiftIds.next },
     ]);
+  });
+
+  test('a draft that is moved to another client leaves its goal and shift behind', async () => {
+    await writeNote();
+    await press('Cook one meal a day', 'checkbox');
+
+    await press(/^Client/);
+    await press('Luca Bianchi', 'radio');
+    await submit();
+
+    await expectNewNotes([{ client_id: organisation.clientIds.luca, goals: [], shift_id: null }]);
+  });
+
+  test('a draft with a photo keeps its client', async () => {
+    await writeNote();
+
+    await press('Add a photo or file');
+    await press(/^Take a photo/);
+
+    await screen.findByRole('button', { name: 'Remove photo 1' });
+    expect(screen.queryByRole('button', { name: /^Client/ })).toBeNull();
   });
 
   test('three taps on Submit store one note', async () => {
@@ -149,9 +168,11 @@ describe('a worker', () => {
     await press('Critical', 'radio');
     await submit();
 
-    await expectRows("SELECT * FROM notifications WHERE kind = 'incident_reported'", [
-      { user_id: organisation.userIds['dana.wright'] },
-    ]);
+    await expectRows(
+      organisation,
+      "SELECT user_id FROM notifications WHERE kind = 'incident_reported'",
+      [{ user_id: organisation.userIds['dana.wright'] }],
+    );
   });
 
   test('the handover shows another worker’s incident summary', async () => {
@@ -161,10 +182,79 @@ describe('a worker', () => {
   });
 });
 
+describe('a worker with no shift due', () => {
+  beforeEach(async () => {
+    await organisation.updateShift(organisation.shiftIds.next, { worker_id: null });
+    device = await renderApp(organisation);
+  });
+
+  test('an incident report opens in two taps', async () => {
+    await press('Add');
+    await press(/^Incident/);
+
+    expect(await screen.findByLabelText('What happened?')).toBeOnTheScreen();
+  });
+
+  test('a note without a client cannot be reviewed', async () => {
+    await press('Add');
+    await press(/^Note/);
+    await enterText('How did it go?', BODY);
+
+    await press('Review and submit');
+
+    expect(await screen.findByText('Choose who this is about.')).toBeOnTheScreen();
+  });
+
+  test('a client chosen in the editor is kept with the shift that has just finished', async () => {
+    await press('Add');
+    await press(/^Note/);
+    await enterText('How did it go?', BODY);
+    await press(/^Client/);
+    await press('Tom Okafor', 'radio');
+    await press('Back');
+
+    await press(/^Progress note.*Tom Okafor/);
+    await submit();
+
+    await expectNewNotes([
+      { client_id: organisation.clientIds.tom, shift_id: organisation.shiftIds.finished },
+    ]);
+  });
+
+  test('a form asks for its client', async () => {
+    await press('Add');
+    await press(/^Form/);
+
+    await press('Luca Bianchi', 'radio');
+
+    expect(await screen.findByText('For Luca Bianchi')).toBeOnTheScreen();
+  });
+});
+
 describe('a coordinator', () => {
   beforeEach(async () => {
     device = await renderApp(organisation, 'dana.wright');
     await press(/^Team/, 'tab');
+  });
+
+  test('a note can be written for a team client who is not on their roster', async () => {
+    await press('Add');
+    await press(/^Note/);
+    await press(/^Client/);
+    await press('Luca Bianchi', 'radio');
+
+    await enterText('How did it go with Luca?', BODY);
+    await submit();
+
+    await expectNewNotes([{ client_id: organisation.clientIds.luca }]);
+  });
+
+  test('an incident review leads to the client’s emergency contacts', async () => {
+    await press('Review incident');
+
+    await press(/^Client record/);
+
+    expect(await screen.findByText('Emergency contacts')).toBeOnTheScreen();
   });
 
   test('classifying an incident shows its deadline', async () => {
@@ -214,6 +304,8 @@ describe('a coordinator', () => {
     await enterText('Reason', 'This is about Tom.');
     await press('Retract note');
 
-    await expectRows('SELECT * FROM note_retractions', [{ reason: 'This is about Tom.' }]);
+    await expectRows(organisation, 'SELECT reason FROM note_retractions', [
+      { reason: 'This is about Tom.' },
+    ]);
   });
 });

@@ -7,6 +7,7 @@ import {
   renderApp,
   type TestOrganisation,
 } from '../../support/renderApp';
+import { expectRows } from '../../support/rows';
 
 let organisation: TestOrganisation;
 
@@ -19,10 +20,6 @@ async function openTeamTab() {
   await press(/^Team/, 'tab');
   await screen.findByRole('button', { name: /No clock-in/ });
   return device;
-}
-
-function expectRows(sql: string, expected: object[]) {
-  return waitFor(async () => expect(await organisation.executeSql(sql)).toEqual(expected));
 }
 
 test('a missed shift is listed above a newer location problem', async () => {
@@ -49,7 +46,7 @@ test('several reviews are accepted at once', async () => {
   await press(/Clock-in 800 m from site/, 'checkbox');
   await press('Accept 2 shifts');
 
-  await expectRows("SELECT reasons FROM shift_reviews WHERE status = 'open'", [
+  await expectRows(organisation, "SELECT reasons FROM shift_reviews WHERE status = 'open'", [
     { reasons: ['time_correction'] },
   ]);
 });
@@ -88,7 +85,7 @@ test('a missing site is set from a clock-in', async () => {
   await press('Use this clock-in’s location');
   await press('Yes, set the location');
 
-  await expectRows("SELECT site_lat FROM clients WHERE external_id = 'tom'", [
+  await expectRows(organisation, "SELECT site_lat FROM clients WHERE external_id = 'tom'", [
     { site_lat: -33.916 },
   ]);
 });
@@ -105,4 +102,32 @@ test('the Late count lists only late shifts', async () => {
     expect(screen.getAllByRole('button', { name: / (am|pm) · / })).toHaveLength(1),
   );
   expect(screen.getByRole('button', { name: /Sam Taylor.*Henry Chen/ })).toBeOnTheScreen();
+});
+
+test('a review quotes the worker’s reason beside the problem', async () => {
+  await openTeamTab();
+
+  await press(/Asks to fix times/);
+
+  expect(await screen.findByText('“I forgot to clock out until I got home.”')).toBeOnTheScreen();
+});
+
+test('a team shift shows its own notes', async () => {
+  await openTeamTab();
+  await press('Shifts', 'radio');
+
+  await press(/Priya Nair.*Thomas Okafor/);
+
+  expect(await screen.findAllByRole('button', { name: /^Progress note/ })).toHaveLength(1);
+});
+
+test('a review leads to the recent notes of a client who is not on the coordinator’s roster', async () => {
+  await openTeamTab();
+  await press(/Asks to fix times/);
+  await screen.findByRole('button', { name: 'Accept' });
+
+  await press(/Thomas Okafor/);
+  await press('Notes', 'radio');
+
+  expect(await screen.findAllByRole('button', { name: /^Progress note/ })).toHaveLength(3);
 });

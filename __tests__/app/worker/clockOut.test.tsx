@@ -1,4 +1,6 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+
+import { HOUR_MS } from '@/constants/durations';
 
 import {
   createTestOrganisation,
@@ -8,6 +10,7 @@ import {
   restartApp,
   type TestOrganisation,
 } from '../../support/renderApp';
+import { expectRows } from '../../support/rows';
 
 let organisation: TestOrganisation;
 
@@ -23,23 +26,62 @@ async function clockOut() {
   await press('Open shift');
   await press('Clock in');
   await press('Clock out');
+  await press('Yes, clock out');
   await screen.findByText('Was Maggie there?');
   return device;
 }
 
-async function expectRows(columns: string, table: string, expected: object[]) {
-  const sql = `SELECT ${columns} FROM ${table} WHERE shift_id = :id`;
-  await waitFor(async () =>
-    expect(await organisation.executeSql(sql, { id: organisation.shiftIds.next })).toEqual(
-      expected,
-    ),
-  );
+/** Opens the next shift offline, 80 minutes after its end. */
+async function openEndedShift({ isClockedIn = false } = {}) {
+  const device = await renderApp(organisation);
+  await act(() => device.network.setConnected(false));
+  await press('Open shift');
+  if (isClockedIn) {
+    await press('Clock in');
+    await screen.findByRole('button', { name: 'Clock out' });
+  }
+  await act(() => device.clock.advance(3 * HOUR_MS));
+  return device;
 }
+
+async function sendRosteredTimes() {
+  await press('Enter my times');
+  await enterText('Reason', 'My phone was flat');
+  await press('Send to coordinator');
+  await screen.findByText('Was Maggie there?');
+}
+
+const expectShiftRows = (columns: string, table: string, expectedRows: object[]) =>
+  expectRows(
+    organisation,
+    `SELECT ${columns} FROM ${table} WHERE shift_id = :shiftId`,
+    expectedRows,
+  );
+
+test('an early clock-out that is not confirmed leaves the worker clocked in', async () => {
+  await renderApp(organisation);
+  await press('Open shift');
+  await press('Clock in');
+  await press('Clock out');
+
+  await press('Stay clocked in');
+
+  expect(await screen.findByRole('button', { name: 'Clock out' })).toBeOnTheScreen();
+  await expectShiftRows('kind', 'clock_events', [{ kind: 'clock_in' }]);
+});
+
+test('a clock-out after the shift’s end needs no confirmation', async () => {
+  await openEndedShift({ isClockedIn: true });
+
+  await press('Clock out');
+
+  expect(await screen.findByText('Was Maggie there?')).toBeOnTheScreen();
+});
 
 test('the clock-out is stored before any question is answered', async () => {
   await clockOut();
 
-  await expectRows('count(*)', 'clock_events', [{ count: 2 }]);
+  await expectShiftRows('count(*)', 'clock_events', [{ count: 2 }]);
 });
 
 test('a task that is not done cannot be left without a reason', async () => {
@@ -61,10 +103,10 @@ test('the answers reach the server', async () => {
   await enterText('Why could nobody confirm?', 'She was asleep');
   await press('Finish shift');
 
-  await expectRows('travel_with_client_km::text AS km, reason', 'shift_confirmations', [
+  await expectShiftRows('travel_with_client_km::text AS km, reason', 'shift_confirmations', [
     { km: '4.5', reason: 'She was asleep' },
   ]);
-  await expectRows('is_done, reason', 'task_outcomes', [
+  await expectShiftRows('is_done, reason', 'task_outcomes', [
     { is_done: false, reason: 'The machine is broken' },
   ]);
 });
@@ -75,7 +117,29 @@ test('an unwritten note is pointed out', async () => {
   await enterText('Reason for not doing: Laundry', 'No time');
   await press('Next');
 
-  expect(await screen.findByText('You have not sent a note for this shift.')).toBeOnTheScreen();
+  expect(await screen.findByText('This shift has no note yet')).toBeOnTheScreen();
+});
+
+test('an unfinished form opens from the questions', async () => {
+  await clockOut();
+  await enterText('Reason for not doing: Laundry', 'No time');
+  await press('Next');
+  await screen.findByText('Still to do');
+
+  await press(/^Home safety check/);
+
+  expect(await screen.findByText('Getting in and around')).toBeOnTheScreen();
+});
+
+test('leaving answers that could not be saved asks first', async () => {
+  const device = await clockOut();
+  device.storage.isFull = true;
+  await enterText('Reason for not doing: Laundry', 'No time');
+  await screen.findByText(/^Draft not saved/);
+
+  await press('Back');
+
+  expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
 });
 
 test('an absent client is recorded without a confirmation step', async () => {
@@ -86,7 +150,7 @@ test('an absent client is recorded without a confirmation step', async () => {
   await press('Next');
   await press('Finish shift');
 
-  await expectRows('outcome', 'shift_confirmations', [{ outcome: 'client_absent' }]);
+  await expectShiftRows('outcome', 'shift_confirmations', [{ outcome: 'client_absent' }]);
 });
 
 test('typed answers survive a restart', async () => {
@@ -115,34 +179,24 @@ test('answers that cannot be saved stay on the screen with an error', async () =
   expect(screen.getByDisplayValue('7')).toBeOnTheScreen();
 });
 
-test('a worker who forgot to clock can send times offline and answer the questions', async () => {
-  const device = await renderApp(organisation);
-  await press('Open shift');
-  await act(() => {
-    device.network.setConnected(false);
-    device.clock.advance(3 * 60 * 60_000);
-  });
+test.each([
+  ['in', false],
+  ['out', true],
+])(
+  'times entered offline after a forgotten clock-%s reach the coordinator',
+  async (_kind, isClockedIn) => {
+    const device = await openEndedShift({ isClockedIn });
+    await sendRosteredTimes();
 
-  await press(/Fix my times/);
-  await enterText('Reason', 'My phone was flat');
-  await press('Send to coordinator');
+    await act(() => device.network.setConnected(true));
 
-  expect(await screen.findByText('Was Maggie there?')).toBeOnTheScreen();
-  await act(() => device.network.setConnected(true));
-  await expectRows('pending_reasons', 'shift_reviews', [{ pending_reasons: ['time_correction'] }]);
-});
+    await expectShiftRows('reason', 'time_correction_requests', [{ reason: 'My phone was flat' }]);
+  },
+);
 
 test('Today marks a shift whose requested times are in review', async () => {
-  const device = await renderApp(organisation);
-  await press('Open shift');
-  await act(() => {
-    device.network.setConnected(false);
-    device.clock.advance(3 * 60 * 60_000);
-  });
-  await press(/Fix my times/);
-  await enterText('Reason', 'My phone was flat');
-  await press('Send to coordinator');
-  await screen.findByText('Was Maggie there?');
+  await openEndedShift();
+  await sendRosteredTimes();
 
   await press('Back');
   await press('Back');

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { FakeDevice } from '@/dev/standIns';
 import type { LocationScenario } from '@/dev/standIns/location';
@@ -10,6 +10,7 @@ import {
   renderApp,
   type TestOrganisation,
 } from '../../support/renderApp';
+import { expectRows } from '../../support/rows';
 
 let organisation: TestOrganisation;
 let device: FakeDevice;
@@ -25,14 +26,12 @@ async function startClockIn(scenario: LocationScenario): Promise<void> {
   await press('Clock in');
 }
 
-async function expectClockEvents(expectedEvents: object[]): Promise<void> {
-  const sql = 'SELECT * FROM clock_events WHERE shift_id = :id ORDER BY occurred_at';
-  await waitFor(async () =>
-    expect(await organisation.executeSql(sql, { id: organisation.shiftIds.next })).toMatchObject(
-      expectedEvents,
-    ),
+const expectClockEvents = (expectedEvents: object[]) =>
+  expectRows(
+    organisation,
+    'SELECT * FROM clock_events WHERE shift_id = :shiftId ORDER BY occurred_at',
+    expectedEvents.map((event) => expect.objectContaining(event)),
   );
-}
 
 test('three taps on Clock in store one clock-in', async () => {
   await press('Open shift');
@@ -81,6 +80,31 @@ test('checking the location again clocks in once the worker is on site', async (
   await press('Check my location again');
 
   await expectClockEvents([{ location_flag: 'ok', reason: null }]);
+});
+
+test('a location check that ends after the clock-in does not ask for a reason again', async () => {
+  await startClockIn('old fix');
+  await press('There is no signal here', 'radio');
+  device.location.setScenario('no fix');
+  await press('Check my location again');
+  await press('Clock in');
+  await screen.findByRole('button', { name: 'Clock out' });
+
+  await act(() => device.clock.advance(20_000));
+
+  expect(screen.queryByText('Your phone could not find your location')).toBeNull();
+});
+
+test('a reason is dropped when a new location check no longer offers it', async () => {
+  await startClockIn('800 m away');
+  await press('The address is wrong', 'radio');
+  device.location.setScenario('old fix');
+  await press('Check my location again');
+  await screen.findByText('Your phone only has an old location');
+
+  await press('Clock in');
+
+  expect(await screen.findByText('Choose a reason.')).toBeOnTheScreen();
 });
 
 test('a clock-in that cannot be saved says so', async () => {

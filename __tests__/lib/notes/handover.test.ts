@@ -4,7 +4,7 @@ import { buildThreads, type Note } from '@/lib/notes/thread';
 import { buildNote } from './buildNote';
 
 const BEFORE = '2027-01-05T00:00:00Z';
-const LAST_VISIT = '2027-01-07T00:00:00Z';
+const LAST_SHIFT = '2027-01-07T00:00:00Z';
 const AFTER = '2027-01-09T00:00:00Z';
 
 function build(overrides: Partial<HandoverSources>) {
@@ -12,7 +12,7 @@ function build(overrides: Partial<HandoverSources>) {
     userId: 'priya',
     client: { id: 'maggie', alertsChangedAt: null },
     shifts: [
-      { clientId: 'maggie', clockInAt: LAST_VISIT },
+      { clientId: 'maggie', clockInAt: LAST_SHIFT },
       { clientId: 'tom', clockInAt: '2027-01-10T00:00:00Z' },
     ],
     threads: [],
@@ -26,7 +26,7 @@ function listNewNoteIds(notes: Note[], overrides: Partial<HandoverSources> = {})
   return build({ threads: buildThreads(notes), ...overrides }).threads.map(({ note }) => note.id);
 }
 
-test('only notes since the last visit to this client are new', () => {
+test('only notes since the last shift with this client are new', () => {
   expect(listNewNoteIds([buildNote('old', BEFORE), buildNote('new', AFTER)])).toEqual(['new']);
 });
 
@@ -34,7 +34,7 @@ test('the worker’s own notes are not new', () => {
   expect(listNewNoteIds([buildNote('own', AFTER, { authorId: 'priya' })])).toEqual([]);
 });
 
-test('a note that synced after the last visit is new', () => {
+test('a note that synced after the last shift is new', () => {
   expect(listNewNoteIds([buildNote('late', BEFORE, { receivedAt: AFTER })])).toEqual(['late']);
 });
 
@@ -44,14 +44,14 @@ test('a new addendum makes an old note new', () => {
   expect(listNewNoteIds(notes)).toEqual(['old']);
 });
 
-test('without a cached visit, the worker’s last shift note marks it', () => {
-  const ownNote = buildNote('own', LAST_VISIT, { authorId: 'priya' });
+test('without a cached shift, the worker’s last shift note marks it', () => {
+  const ownNote = buildNote('own', LAST_SHIFT, { authorId: 'priya' });
   const notes = [buildNote('old', BEFORE), ownNote, buildNote('new', AFTER)];
 
   expect(listNewNoteIds(notes, { shifts: [] })).toEqual(['new']);
 });
 
-test('on a first visit every note is new', () => {
+test('on a first shift every note is new', () => {
   expect(listNewNoteIds([buildNote('old', BEFORE)], { shifts: [] })).toEqual(['old']);
 });
 

@@ -17,31 +17,17 @@ export function Directions({ client, otherAddress }: DirectionsProps): ReactElem
   const { openDirections } = useDeviceLinks();
   const address = otherAddress ?? client.address;
   return (
-    <Section title={t('shifts.gettingThere')}>
+    <Section title={t('clients.gettingThere')}>
       <ListGroup>
         <ListRow
           icon="navigation"
-          title={t('shifts.directions')}
+          title={t('clients.directions')}
           subtitle={address}
           onPress={() => void openDirections(address)}
         />
         {client.entryInstructions && !otherAddress ? (
-          <DetailRow label={t('shifts.entryInstructions')} value={client.entryInstructions} />
+          <DetailRow label={t('clients.entryInstructions')} value={client.entryInstructions} />
         ) : null}
-      </ListGroup>
-    </Section>
-  );
-}
-
-export function KeyNeeds({ client }: { client: Client }): ReactElement | null {
-  const { t } = useTranslation();
-  if (client.keyNeeds.length === 0) return null;
-  return (
-    <Section title={t('shifts.keyNeeds')}>
-      <ListGroup>
-        {client.keyNeeds.map((need, index) => (
-          <ListRow key={index} icon="star" title={need} />
-        ))}
       </ListGroup>
     </Section>
   );

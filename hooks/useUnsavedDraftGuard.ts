@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFeedback } from '@/hooks/useFeedback';
-import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useFeedback } from './useFeedback';
+import { useRootNavigation } from './useRootNavigation';
 
 /** Asks before the screen closes while `hasUnsavedInput` returns true. */
 export function useUnsavedDraftGuard(hasUnsavedInput: () => boolean): void {
@@ -17,10 +17,10 @@ export function useUnsavedDraftGuard(hasUnsavedInput: () => boolean): void {
         if (!shouldAsk()) return;
         event.preventDefault();
         const isConfirmed = await feedback.confirm({
-          title: t('forms.runner.leaveTitle'),
-          body: t('forms.runner.leaveBody'),
-          confirmLabel: t('forms.runner.leave'),
-          cancelLabel: t('forms.runner.stay'),
+          title: t('notes.drafts.leaveTitle'),
+          body: t('notes.drafts.leaveMessage'),
+          confirmLabel: t('notes.drafts.leave'),
+          cancelLabel: t('notes.drafts.stay'),
           isDestructive: true,
         });
         if (isConfirmed) navigation.dispatch(event.data.action);

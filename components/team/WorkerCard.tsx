@@ -1,36 +1,32 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { ConfirmationSummary } from '@/components/clockOut/ConfirmationSummary';
-import { TaskSummary } from '@/components/clockOut/TaskSections';
 import { WorkedTimesSheet } from '@/components/clockOut/WorkedTimesSheet';
-import { SignatureImage } from '@/components/forms/SignatureImage';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
-import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useLastSyncText } from '@/hooks/useReviewText';
 import { useShiftDecisions } from '@/hooks/useTeamShifts';
 import { useClockValue } from '@/hooks/useTime';
 import type { Schemas } from '@/lib/api/types';
-import { findLatest } from '@/lib/clockOut/evidence';
-import { listShiftTasks } from '@/lib/clockOut/tasks';
 import { getFirstName } from '@/lib/people/names';
 import { getClockInWindow } from '@/lib/shifts/shift';
 import { getKnownTimes, type TeamShift } from '@/lib/team/teamShift';
 
 import { CallButton } from './CallButton';
 
-interface WorkerProps {
+interface WorkerCardProps {
   detail: TeamShift;
   worker: Schemas['StaffContact'];
 }
 
 /** One of the shift's workers, to call or to correct the times of. */
-export function WorkerCard({ detail, worker }: WorkerProps): ReactElement {
+export function WorkerCard({ detail, worker }: WorkerCardProps): ReactElement {
   const { t } = useTranslation();
   const feedback = useFeedback();
   const { correctTimes } = useShiftDecisions();
@@ -40,7 +36,7 @@ export function WorkerCard({ detail, worker }: WorkerProps): ReactElement {
   const isEarly = useClockValue((now) => getClockInWindow(detail.shift, now) === 'early');
   const name = getFirstName(worker.displayName);
   return (
-    <Card>
+    <Card style={styles.card}>
       <Row gap="md">
         <Avatar name={worker.displayName} />
         <Column gap="none" fill>
@@ -52,11 +48,12 @@ export function WorkerCard({ detail, worker }: WorkerProps): ReactElement {
         </Column>
       </Row>
       <Row wrap>
-        <CallButton worker={worker} />
+        <CallButton worker={worker} style={styles.button} />
         {(!isEarly || known.clockInAt) && (
           <Button
             isCompact
             variant="secondary"
+            style={styles.button}
             label={t('team.shift.correct')}
             onPress={() => setCorrectedDetail(detail)}
           />
@@ -82,27 +79,7 @@ export function WorkerCard({ detail, worker }: WorkerProps): ReactElement {
   );
 }
 
-/** One worker's task outcomes and clock-out answers. */
-export function WorkerOutcomes({ detail, worker }: WorkerProps): ReactElement {
-  const { t } = useTranslation();
-  const isByWorker = ({ authorId }: { authorId: string }): boolean => authorId === worker.id;
-  const outcomes = detail.taskOutcomes.filter(isByWorker);
-  const confirmation = findLatest(detail.confirmations.filter(isByWorker));
-  const byline = t('team.shift.tasksBy', { name: getFirstName(worker.displayName) });
-  return (
-    <>
-      {outcomes.length > 0 && <TaskSummary tasks={listShiftTasks(detail.shift.tasks, outcomes)} />}
-      {confirmation && (
-        <Section title={t('clockOut.summary.title')} detail={byline}>
-          <ConfirmationSummary confirmation={confirmation} />
-          {confirmation.signature ? (
-            <SignatureImage
-              path={confirmation.signature}
-              label={t('clockOut.confirmation.signature')}
-            />
-          ) : null}
-        </Section>
-      )}
-    </>
-  );
-}
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md },
+  button: { flexGrow: 1 },
+});

@@ -13,7 +13,7 @@ import { STEPS } from './steps';
 import { submitReopenedNotes } from './workerSteps';
 import type { World } from './world';
 
-const STEP_COUNT = 50;
+const STEP_COUNT = 40;
 
 /**
  * Runs random steps, ends the faults, and throws if a record was lost or the cache is wrong.

@@ -16,7 +16,8 @@ const EXPECTED_FONTS = [
   'DMSans_700Bold',
   'Feather',
 ];
-const FORBIDDEN_SOURCE = /^\/?(dev|__tests__|e2e|benchmarks)\/|node_modules\/react-native-web\//;
+const FORBIDDEN_SOURCE =
+  /^\/?(dev|__tests__|e2e|benchmarks|simulation)\/|node_modules\/react-native-web\//;
 
 function exportBundles(outputDirectory: string): void {
   const platformOptions = PLATFORMS.flatMap((platform) => ['--platform', platform]);

@@ -1,3 +1,4 @@
+import { createFakeDevice } from '@/dev/standIns';
 import { createNetworkError } from '@/dev/standIns/network';
 import type { NewOutboxItem } from '@/lib/sync/outboxItem';
 
@@ -16,7 +17,10 @@ let phone: Phone;
 
 beforeEach(async () => {
   organisation = await createTestOrganisation();
-  phone = await startPhone(organisation);
+  const device = createFakeDevice();
+  // A socket starts a sync whenever it connects, which would change the counts of attempts.
+  interceptUrl(device, '/socket-tokens', () => Promise.reject(createNetworkError()));
+  phone = await startPhone(organisation, 'priya.nair', device);
 });
 
 const buildNote = (body: string): NewOutboxItem => buildNoteItem(organisation, { body });

@@ -143,6 +143,19 @@ describe('change requests', () => {
     expect(await screen.findByText('Withdrawn')).toBeOnTheScreen();
   });
 
+  test('an approval says that its time is the one first booked', async () => {
+    await organisation.executeSql(
+      `INSERT INTO notifications (org_id, id, user_id, kind, event_at, created_at)
+       SELECT org_id, gen_random_uuid(), id, 'change_request_approved', now(), now()
+       FROM users WHERE username = 'maggie.chen'`,
+    );
+    await renderApp(organisation, 'maggie.chen');
+
+    await press(/^Notifications/);
+
+    expect(await screen.findByText(/^First booked for: Today/)).toBeOnTheScreen();
+  });
+
   test('a coordinator declines with a note', async () => {
     await renderApp(organisation, 'dana.wright');
     await press(/^Team/, 'tab');
@@ -236,6 +249,17 @@ describe('nominee', () => {
     await press(/^Notifications/);
 
     expect(await screen.findByText('For Maggie Chen')).toBeOnTheScreen();
+  });
+
+  test('is told whose document is open, whoever is selected', async () => {
+    await notifyOfMaggiesDocument();
+    await renderApp(organisation, 'grace.chen');
+
+    await press(/^Notifications/);
+    await press(/^New document/);
+
+    await screen.findByRole('heading', { name: 'Care plan' });
+    expect(screen.getByText(/for Maggie Chen$/i)).toBeOnTheScreen();
   });
 
   test('cannot send feedback about one client under another, when a link ends', async () => {

@@ -286,7 +286,9 @@ describe('signing out', () => {
     const { device, services, stop } = await startPhone(organisation);
     device.network.setConnected(false);
     await services.submit(buildNoteItem(organisation));
-    await services.drafts.getState().save({ id: 'a', kind: 'test', updatedAt: '', data: {} });
+    await services.drafts
+      .getState()
+      .save({ id: 'a', kind: 'test', updatedAt: services.serverClock.getIsoNow(), data: {} });
     await stop();
     await launchApp(organisation, device);
     await openTabs();

@@ -208,6 +208,7 @@ export function DateTimeField({
         days={listDays(today, ...dayRange)}
         value={parts.day}
         initialDay={parts.day ?? today}
+        numberVariant="heading"
         onChange={(day) => update({ day })}
       />
       <TimeInputs {...field} initialValue={parts.time} onChange={(time) => update({ time })} />

@@ -20,6 +20,8 @@ interface DaySelectorProps {
   initialDay?: PlainDate | null;
   /** How many items a day has, as dots and in words. */
   getCount?(day: PlainDate): { count: number; label: string };
+  /** Clients read the day's number more easily as a `heading`. */
+  numberVariant?: 'amount' | 'heading';
 }
 
 export function DaySelector({
@@ -29,6 +31,7 @@ export function DaySelector({
   onChange,
   initialDay = value,
   getCount,
+  numberVariant = 'amount',
 }: DaySelectorProps): ReactElement {
   const colors = useColors();
   const { playSelection } = useFeedback();
@@ -70,7 +73,7 @@ export function DaySelector({
               <Text variant="tab" color={isSelected ? color : 'secondary'}>
                 {formatPlainDate(day, 'EEE')}
               </Text>
-              <Text variant="amount" color={color}>
+              <Text variant={numberVariant} color={color}>
                 {formatPlainDate(day, 'd')}
               </Text>
               {items && (

@@ -12,7 +12,7 @@ async function takeScreenshot(page: Page): Promise<Buffer> {
   return page.screenshot();
 }
 
-// docs/images/screens.png is screenshots/readme.png, reduced to 256 colours.
+// docs/images/screens.png is a copy of screenshots/readme.png.
 test('the README’s picture', async ({ openApp, organisation }) => {
   const roundToQuarterHour = (column: string) =>
     `${column} = date_bin('15 minutes', ${column} + interval '5 minutes', '2000-01-01')`;

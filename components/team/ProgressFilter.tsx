@@ -19,7 +19,7 @@ const GROUPS = [
 ] as const;
 
 /** The narrowest window in which four labels fit side by side, at the usual text size. */
-const MIN_ONE_ROW_WIDTH = 360;
+const MIN_ONE_ROW_WIDTH = 385;
 
 interface ProgressFilterProps {
   /** Undefined while loading. */
@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     alignItems: 'center',
+    paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.sm,
     borderWidth: 1,
     borderRadius: RADII.input,

@@ -90,7 +90,7 @@ def _belongs_to_client(model: Any, client: Client) -> Any:
 
     note_ids = select_own(Note.id).where(~is_retracted()).correlate(None)
     if model in (Note, IncidentReview):
-        return model.id.in_(note_ids)
+        return (model.client_id == client.id) & model.id.in_(note_ids)
     if model is MediaItem:
         is_kept = or_(MediaItem.note_id.is_(None), MediaItem.note_id.in_(note_ids))
         return or_((MediaItem.client_id == client.id) & is_kept, model.conversation_id == client.id)

@@ -155,7 +155,7 @@ describe('the lock', () => {
     jest.spyOn(device.files, 'deleteAllTemporaryFiles').mockResolvedValueOnce();
 
     await restartApp(organisation, device);
-    await press(/Draft/);
+    await press(/Progress note/);
 
     expect(await screen.findByDisplayValue('Maggie chose two books')).toBeOnTheScreen();
     expect(await screen.findByRole('button', { name: 'Remove photo 1' })).toBeOnTheScreen();

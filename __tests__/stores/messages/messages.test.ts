@@ -198,7 +198,7 @@ describe('a notification', () => {
     await waitUntil(findAlert);
     expect(findAlert()).toMatchObject({
       title: 'Incident needs review',
-      body: 'A serious or reportable incident was reported.',
+      body: 'It is serious or reportable.',
     });
   });
 

@@ -1,5 +1,6 @@
 """Settings that gunicorn loads when it starts in this directory."""
 
+import gc
 import logging
 import os
 from typing import Any
@@ -26,6 +27,8 @@ def post_worker_init(_worker: Any) -> None:
     error_logger.addFilter(_remove_request_details)
     for handler in error_logger.handlers:
         handler.setFormatter(RedactingFormatter())
+    # A full garbage collection would otherwise pause a request to visit every imported object.
+    gc.freeze()
 
 
 def _remove_request_details(record: logging.LogRecord) -> bool:
